@@ -1,0 +1,62 @@
+const ESM_PACKAGES = [
+    'flatqueue',
+    'flatbush',
+    'cheap-ruler',
+    'd3-[a-z]+',
+    'internmap',
+    'quick-lru',
+];
+const REACT_NATIVE_PACKAGES = [
+    '(jest-)?react-native[^/]*',
+    '@react-native[^/]*',
+    '@react-navigation',
+    'expo[^/]*',
+    '@expo[^/]*',
+    '@gorhom',
+    '@shopify',
+    '@reduxjs',
+    'immer',
+    'react-redux',
+    'standard-navigation',
+];
+
+function excludeFromTransformExcept(packageNames) {
+    return [`/node_modules/(?!(${packageNames.join('|')})/)`];
+}
+
+/** Components, phone services and the whole app run once for each platform. */
+function createPhoneProject(platform) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        roots: ['<rootDir>/src', '<rootDir>/test'],
+        testMatch: ['**/*.test.tsx', '**/src/services/**/*.test.ts'],
+        resolver: 'react-native-reanimated/jest/resolver',
+        setupFiles: [
+            'react-native-gesture-handler/jestSetup',
+            '<rootDir>/test/setup/nativeModules.ts',
+        ],
+        setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
+        transformIgnorePatterns: excludeFromTransformExcept([
+            ...ESM_PACKAGES,
+            ...REACT_NATIVE_PACKAGES,
+        ]),
+    };
+}
+
+module.exports = {
+    testTimeout: 120_000,
+    workerIdleMemoryLimit: '2GB',
+    projects: [
+        {
+            displayName: 'node',
+            roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/tools', '<rootDir>/dev'],
+            testMatch: ['**/*.test.ts'],
+            testPathIgnorePatterns: ['<rootDir>/src/services/'],
+            transform: { '\\.(ts|m?js)$': '@swc/jest' },
+            transformIgnorePatterns: excludeFromTransformExcept(ESM_PACKAGES),
+        },
+        createPhoneProject('ios'),
+        createPhoneProject('android'),
+    ],
+};
