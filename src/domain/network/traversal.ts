@@ -1,0 +1,61 @@
+import { group } from 'd3-array';
+
+import type { Vertex } from '../geo/geometry';
+import { memoizeByObject } from '../memoizeByObject';
+import type { Section, SectionColor, TrailNetwork } from './types';
+
+/** A section with its figures resolved for one walking direction. */
+export interface Traversal {
+    section: Section;
+    isForward: boolean;
+    fromPointId: string;
+    toPointId: string;
+    timeMin: number;
+    isTimeEstimated: boolean;
+    ascentM: number;
+    descentM: number;
+}
+
+export function createTraversal(section: Section, isForward: boolean): Traversal {
+    const timeSource = isForward ? section.timeForwardSource : section.timeBackwardSource;
+    return {
+        section,
+        isForward,
+        fromPointId: isForward ? section.fromPointId : section.toPointId,
+        toPointId: isForward ? section.toPointId : section.fromPointId,
+        timeMin: isForward ? section.timeForwardMin : section.timeBackwardMin,
+        isTimeEstimated: timeSource === 'estimated',
+        ascentM: isForward ? section.ascentM : section.descentM,
+        descentM: isForward ? section.descentM : section.ascentM,
+    };
+}
+
+/** False for the backward direction of a one-way section. */
+export function isTraversalAllowed({ section, isForward }: Traversal): boolean {
+    return isForward || !section.isOneWay;
+}
+
+export function getTraversalGeometry({ section, isForward }: Traversal): readonly Vertex[] {
+    return isForward ? section.geometry : [...section.geometry].reverse();
+}
+
+export function getSectionColors(section: Section): SectionColor[] {
+    return [section.markColor, ...(section.extraMarkColors ?? [])];
+}
+
+const getTraversalsByStart = memoizeByObject((network: TrailNetwork) => {
+    const traversals = network.sections.flatMap((section) => [
+        createTraversal(section, true),
+        createTraversal(section, false),
+    ]);
+    return group(traversals, (traversal) => traversal.fromPointId);
+});
+
+/** Returns every section at the point, directed away from it, forbidden directions included. */
+export function getTraversalsFrom(network: TrailNetwork, pointId: string): readonly Traversal[] {
+    return getTraversalsByStart(network).get(pointId) ?? [];
+}
+
+export function isTrailPoint(network: TrailNetwork, pointId: string): boolean {
+    return getTraversalsByStart(network).has(pointId);
+}
