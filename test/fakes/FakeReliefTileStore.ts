@@ -7,7 +7,7 @@ export class FakeReliefTileStore implements ReliefTileStore {
     /** Succeeds at once. Override it with `mockRejectedValue` or `mockImplementation`. */
     readonly installTiles = jest.fn(async (_onProgress: (fraction: number) => void) => {});
 
-    readonly loadTileUri = jest.fn(
-        async (tile: TileCoordinates): Promise<string | null> => `tile:${formatTilePath(tile)}`,
+    readonly getTileUri = jest.fn(
+        (tile: TileCoordinates): string | null => `tile:${formatTilePath(tile)}`,
     );
 }

@@ -12,7 +12,7 @@ export interface ReliefTileStore {
     installTiles(onProgress: (fraction: number) => void): Promise<void>;
 
     /** Returns a URI that an image view can load, or null when `tile` is not installed. */
-    loadTileUri(tile: TileCoordinates): Promise<string | null>;
+    getTileUri(tile: TileCoordinates): string | null;
 }
 
 export class InsufficientStorageError extends Error {
