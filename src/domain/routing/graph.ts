@@ -1,0 +1,59 @@
+import { memoizeByObject } from '../memoizeByObject';
+import { createTraversal, type Traversal } from '../network/traversal';
+import type { TrailNetwork } from '../network/types';
+
+export interface GraphEdge {
+    /** Position of the section in the network: the last tie-break between equal paths. */
+    sectionIndex: number;
+    sourceIndex: number;
+    targetIndex: number;
+    timeMin: number;
+    distanceM: number;
+    traversal: Traversal;
+}
+
+/** Trail points as numbered nodes. Both directions of a one-way section have an edge. */
+export interface Graph {
+    pointIds: string[];
+    nodeIndexByPointId: Map<string, number>;
+    edgesByNode: GraphEdge[][];
+}
+
+function addNode(graph: Graph, pointId: string): number {
+    let nodeIndex = graph.nodeIndexByPointId.get(pointId);
+    if (nodeIndex === undefined) {
+        nodeIndex = graph.pointIds.length;
+        graph.nodeIndexByPointId.set(pointId, nodeIndex);
+        graph.pointIds.push(pointId);
+        graph.edgesByNode.push([]);
+    }
+    return nodeIndex;
+}
+
+function buildGraph(network: TrailNetwork, isTransposed: boolean): Graph {
+    const graph: Graph = { pointIds: [], nodeIndexByPointId: new Map(), edgesByNode: [] };
+    network.sections.forEach((section, sectionIndex) => {
+        for (const isForward of [true, false]) {
+            const traversal = createTraversal(section, isForward);
+            const fromIndex = addNode(graph, traversal.fromPointId);
+            const toIndex = addNode(graph, traversal.toPointId);
+            const sourceIndex = isTransposed ? toIndex : fromIndex;
+            graph.edgesByNode[sourceIndex].push({
+                sectionIndex,
+                sourceIndex,
+                targetIndex: isTransposed ? fromIndex : toIndex,
+                timeMin: traversal.timeMin,
+                distanceM: section.distanceM,
+                traversal,
+            });
+        }
+    });
+    return graph;
+}
+
+export const getGraph = memoizeByObject((network: TrailNetwork) => buildGraph(network, false));
+
+/** Each edge points against its traversal, so a search finds the paths that end at its origin. */
+export const getTransposedGraph = memoizeByObject((network: TrailNetwork) =>
+    buildGraph(network, true),
+);
