@@ -1,0 +1,80 @@
+import { sort } from 'd3-array';
+
+import type { TrailNetwork } from '../../src/domain/network/types';
+import { assignPointIds, assignSectionIds } from './assignIds';
+import type { SectionEdges } from './generatedFiles';
+import { closeGaps, removeIslands, removeStubs } from './graph/repairGraph';
+import { buildTrailGraph, type GraphNode } from './graph/trailGraph';
+import { createOffTrailPoints, createTrailPoints } from './points/createPoints';
+import { applyPointSearchRows } from './points/pointNames';
+import type { IgnoredPlaceRow, PointTables } from './points/pointTables';
+import { selectSites } from './points/selectSites';
+import { createRowError } from './readTable';
+import { createSection, orientSection } from './sections/createSection';
+import { traceSections } from './sections/traceSections';
+import type { Place } from './sources/places';
+import type { SourceData } from './sources/readSources';
+
+export interface IdHistory {
+    previousNetwork: TrailNetwork;
+    shippedIds: readonly string[];
+}
+
+export interface Topology {
+    network: TrailNetwork;
+    sectionEdges: SectionEdges[];
+}
+
+function buildRepairedGraph(sources: SourceData, tables: PointTables): GraphNode[] {
+    const nodes = buildTrailGraph(sources.ways);
+    removeStubs(nodes);
+    closeGaps(nodes);
+    return removeIslands(nodes, tables.trailPoints);
+}
+
+function removeIgnoredPlaces(places: readonly Place[], rows: readonly IgnoredPlaceRow[]): Place[] {
+    const unmatchedRow = rows.find((row) => !places.some(({ names }) => names.includes(row.name)));
+    if (unmatchedRow) {
+        throw createRowError(unmatchedRow, `name "${unmatchedRow.name}" matches no place`);
+    }
+    return places.filter(({ names }) => !rows.some((row) => names.includes(row.name)));
+}
+
+/** The first stage of the build: everything that needs the source directory. */
+export function buildTopology(
+    allSources: SourceData,
+    tables: PointTables,
+    { previousNetwork, shippedIds }: IdHistory,
+): Topology {
+    const places = removeIgnoredPlaces(allSources.places, tables.ignoredPlaces);
+    const sources = { ...allSources, places };
+    const nodes = buildRepairedGraph(sources, tables);
+    const sites = selectSites(nodes, places, tables.trailPoints);
+
+    // Trail points come first, so a site's index is also its point's index.
+    const points = assignPointIds(
+        [...createTrailPoints(sites, sources), ...createOffTrailPoints(nodes, sites, sources)],
+        previousNetwork.points,
+        shippedIds,
+    );
+    const tracedSections = traceSections(sites.map(({ node }) => node)).map((traced) =>
+        orientSection(traced, points),
+    );
+    const sections = assignSectionIds(
+        tracedSections.map((traced) => createSection(traced, points, sources.sampleElevationM)),
+        previousNetwork.sections,
+        shippedIds,
+    );
+    const sectionEdges = sections.map(({ id }, index) => ({
+        sectionId: id,
+        edges: tracedSections[index].ownEdges,
+    }));
+    return {
+        network: {
+            dataVersion: sources.extractDate,
+            points: sort(applyPointSearchRows(points, tables.pointSearch), ({ id }) => id),
+            sections: sort(sections, ({ id }) => id),
+        },
+        sectionEdges: sort(sectionEdges, ({ sectionId }) => sectionId),
+    };
+}
