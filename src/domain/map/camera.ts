@@ -56,7 +56,7 @@ export function projectToScreen(position: LatLon, viewport: Viewport): PixelPoin
     return { x: x - left, y: y - top };
 }
 
-export function getMetersPerPoint({ center, zoom }: Camera): number {
-    const parallelLengthM = 360 * METERS_PER_DEGREE_LAT * Math.cos((center.lat * Math.PI) / 180);
+export function getMetersPerPoint(lat: number, zoom: number): number {
+    const parallelLengthM = 360 * METERS_PER_DEGREE_LAT * Math.cos((lat * Math.PI) / 180);
     return parallelLengthM / (TILE_SIZE_PX * 2 ** zoom);
 }

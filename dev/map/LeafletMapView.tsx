@@ -1,0 +1,172 @@
+import 'leaflet/dist/leaflet.css';
+
+import {
+    map as createMap,
+    type LatLng,
+    type LeafletEventHandlerFnMap,
+    type Map as LeafletMap,
+} from 'leaflet';
+import {
+    useCallback,
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useRef,
+    useState,
+    type ReactElement,
+} from 'react';
+
+import type { LatLon } from '../../src/domain/geo/geometry';
+import type { MapBackground } from '../../src/domain/map/background';
+import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../src/domain/map/camera';
+import { BADGE_Z_INDEX, LABEL_Z_INDEX, SYMBOLS } from '../../src/domain/map/symbols';
+import { RELIEF_BACKGROUND_COLOR } from '../../src/domain/relief/coverage';
+import type { MapViewProps } from '../../src/services/map/mapView';
+import { BadgeView, LabelView, SymbolView } from '../../src/services/map/markerViews';
+import { SET_CAMERA_EVENT } from './cameraEvent';
+import {
+    LeafletCircle,
+    LeafletLines,
+    LeafletMapContext,
+    LeafletMarker,
+    LeafletRelief,
+} from './leafletLayers';
+
+/** The preview calls no tile host, so the provider's backgrounds are plain colours. */
+const GROUND_COLORS: Record<MapBackground, string> = {
+    relief: RELIEF_BACKGROUND_COLOR,
+    standard: '#EDEBDD',
+    satellite: '#2C3A2E',
+};
+
+function convertToLatLon({ lat, lng }: LatLng): LatLon {
+    return { lat, lon: lng };
+}
+
+function setCamera(map: LeafletMap, { center, zoom }: Camera): void {
+    map.invalidateSize({ pan: false });
+    map.setView([center.lat, center.lon], zoom, { animate: false });
+}
+
+/** A long press is a right click with a mouse. `data-camera` tells browser tests the camera. */
+function useMapEvents(map: LeafletMap | null, props: MapViewProps): void {
+    const onCameraChange = useEffectEvent(props.onCameraChange);
+    const onPan = useEffectEvent(props.onPan);
+    const onPress = useEffectEvent(props.onPress);
+    const onLongPress = useEffectEvent(props.onLongPress);
+
+    useEffect(() => {
+        if (!map) {
+            return undefined;
+        }
+        const element = map.getContainer();
+        const handlers = {
+            moveend() {
+                const camera = { center: convertToLatLon(map.getCenter()), zoom: map.getZoom() };
+                element.setAttribute('data-camera', JSON.stringify(camera));
+                onCameraChange(camera);
+            },
+            dragstart: () => onPan(),
+            click: ({ latlng }) => onPress(convertToLatLon(latlng)),
+            contextmenu: ({ latlng }) => onLongPress(convertToLatLon(latlng)),
+        } satisfies LeafletEventHandlerFnMap;
+        const controller = new AbortController();
+        const options = { signal: controller.signal, passive: true };
+        const handleSetCamera = (event: Event): void => {
+            onPan();
+            setCamera(map, (event as CustomEvent<Camera>).detail);
+        };
+        map.on(handlers);
+        element.addEventListener('wheel', () => onPan(), options);
+        element.addEventListener(SET_CAMERA_EVENT, handleSetCamera, options);
+        handlers.moveend();
+        return () => {
+            map.off(handlers);
+            controller.abort();
+        };
+    }, [map]);
+}
+
+/** The browser's stand-in for `NativeMapView`. It draws the same images and label views. */
+export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
+    const { background, lineLayers, markers, location } = props;
+    const [initialCamera] = useState(props.initialCamera);
+    const [map, setMap] = useState<LeafletMap | null>(null);
+    const mapRef = useRef<LeafletMap>(null);
+
+    const attachMap = useCallback(
+        (element: HTMLDivElement) => {
+            const newMap = createMap(element, {
+                minZoom: MIN_ZOOM,
+                maxZoom: MAX_ZOOM,
+                zoomSnap: 0,
+                wheelPxPerZoomLevel: 30,
+                zoomControl: false,
+                attributionControl: false,
+                doubleClickZoom: false,
+                fadeAnimation: false,
+                preferCanvas: true,
+            });
+            newMap.setView(
+                [initialCamera.center.lat, initialCamera.center.lon],
+                initialCamera.zoom,
+            );
+            mapRef.current = newMap;
+            setMap(newMap);
+            return () => void newMap.remove();
+        },
+        [initialCamera],
+    );
+
+    useMapEvents(map, props);
+    useImperativeHandle(ref, () => ({
+        moveCamera: (camera) => mapRef.current && setCamera(mapRef.current, camera),
+    }));
+
+    const symbols = location ? [...markers.symbols, location.symbol] : markers.symbols;
+    return (
+        <LeafletMapContext value={map}>
+            <div
+                ref={attachMap}
+                role="application"
+                aria-label={props.accessibilityLabel}
+                data-testid="map"
+                style={{
+                    position: 'absolute',
+                    inset: 0,
+                    zIndex: 0,
+                    background: GROUND_COLORS[background],
+                }}
+            />
+            {background === 'relief' && <LeafletRelief reliefTiles={props.reliefTiles} />}
+            {lineLayers.map((layer, layerIndex) => (
+                <LeafletLines key={layer.id} layer={layer} layerIndex={layerIndex} />
+            ))}
+            {location && <LeafletCircle {...location.accuracyCircle} />}
+            {symbols.map((symbol) => (
+                <LeafletMarker
+                    key={symbol.id}
+                    position={symbol.position}
+                    zIndex={SYMBOLS[symbol.name].zIndex}
+                >
+                    <SymbolView symbol={symbol} />
+                </LeafletMarker>
+            ))}
+            {markers.labels.map((label) => (
+                <LeafletMarker
+                    key={label.id}
+                    position={label.position}
+                    offset={label.offset}
+                    zIndex={LABEL_Z_INDEX}
+                >
+                    <LabelView label={label} />
+                </LeafletMarker>
+            ))}
+            {markers.badges.map((badge) => (
+                <LeafletMarker key={badge.id} position={badge.position} zIndex={BADGE_Z_INDEX}>
+                    <BadgeView badge={badge} />
+                </LeafletMarker>
+            ))}
+        </LeafletMapContext>
+    );
+}

@@ -1,0 +1,90 @@
+import type { GeoBounds, LatLon } from '../geo/geometry';
+import { projectToPixels, unprojectFromPixels, type PixelPoint } from '../geo/webMercator';
+import type { Box } from './box';
+import {
+    getViewportBox,
+    MIN_ZOOM,
+    projectBounds,
+    type Camera,
+    type MapInsets,
+    type Size,
+    type Viewport,
+} from './camera';
+
+/** The opening view: from Dolina Chochołowska to Tatranská Lomnica. */
+export const OPENING_BOUNDS: GeoBounds = { south: 49.11, west: 19.8, north: 49.31, east: 20.27 };
+
+const MAX_FIT_ZOOM = 15;
+/** Keeps badges and symbols at the edge of a fitted area whole. */
+const FIT_MARGIN = 36;
+const MIN_FREE_HEIGHT = 48;
+
+/** Returns the part of the map view that no panel covers, less a margin. */
+function getFreeBox({ width, height }: Size, insets: MapInsets): Box {
+    const centerY = (insets.top + height - insets.bottom) / 2;
+    const freeHeight = Math.max(
+        MIN_FREE_HEIGHT,
+        height - insets.top - insets.bottom - 2 * FIT_MARGIN,
+    );
+    return {
+        left: FIT_MARGIN,
+        top: centerY - freeHeight / 2,
+        right: width - FIT_MARGIN,
+        bottom: centerY + freeHeight / 2,
+    };
+}
+
+function centerPixel({ x, y }: PixelPoint, zoom: number, insets: MapInsets): Camera {
+    const center = unprojectFromPixels({ x, y: y + (insets.bottom - insets.top) / 2 }, zoom);
+    return { center, zoom };
+}
+
+/** Returns the camera that shows `position` in the middle of the free area. */
+export function centerCamera(position: LatLon, zoom: number, insets: MapInsets): Camera {
+    return centerPixel(projectToPixels(position, zoom), zoom, insets);
+}
+
+/** Returns the closest camera that shows all of `bounds` in the free area. */
+export function fitCamera(bounds: GeoBounds, size: Size, insets: MapInsets): Camera {
+    const freeBox = getFreeBox(size, insets);
+    const worldBox = projectBounds(bounds, 0);
+    const scale = Math.min(
+        (freeBox.right - freeBox.left) / (worldBox.right - worldBox.left),
+        (freeBox.bottom - freeBox.top) / (worldBox.bottom - worldBox.top),
+    );
+    const zoom = Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
+    const { left, top, right, bottom } = projectBounds(bounds, zoom);
+    return centerPixel({ x: (left + right) / 2, y: (top + bottom) / 2 }, zoom, insets);
+}
+
+/**
+ * Pans by the least distance that brings `bounds` into the free area. Returns `viewport.camera`
+ * itself when they are there already, and null when they do not fit at its zoom.
+ */
+export function panCameraToBounds(
+    bounds: GeoBounds,
+    viewport: Viewport,
+    insets: MapInsets,
+): Camera | null {
+    const { camera, size } = viewport;
+    const origin = getViewportBox(viewport);
+    const freeBox = getFreeBox(size, insets);
+    const box = projectBounds(bounds, camera.zoom);
+    // Each overflow is positive when the bounds cross that side of the free area.
+    const left = Math.round(origin.left + freeBox.left - box.left);
+    const top = Math.round(origin.top + freeBox.top - box.top);
+    const right = Math.round(box.right - origin.left - freeBox.right);
+    const bottom = Math.round(box.bottom - origin.top - freeBox.bottom);
+    if (left + right > 0 || top + bottom > 0) {
+        return null;
+    }
+    if (Math.max(left, top, right, bottom) <= 0) {
+        return camera;
+    }
+    const { x, y } = projectToPixels(camera.center, camera.zoom);
+    const pixel = {
+        x: x + Math.max(0, right) - Math.max(0, left),
+        y: y + Math.max(0, bottom) - Math.max(0, top),
+    };
+    return { center: unprojectFromPixels(pixel, camera.zoom), zoom: camera.zoom };
+}

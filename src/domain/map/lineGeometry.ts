@@ -1,0 +1,52 @@
+import simplify from 'simplify-js';
+
+import { METERS_PER_DEGREE_LAT, METERS_PER_DEGREE_LON, type Vertex } from '../geo/geometry';
+
+/** Limits the spike that an offset line forms at a hairpin, as a multiple of the offset. */
+const MITER_LIMIT = 1.4;
+
+interface PlanarVector {
+    x: number;
+    y: number;
+}
+
+export function simplifyVertices(
+    vertices: readonly Vertex[],
+    toleranceM: number,
+): readonly Vertex[] {
+    if (toleranceM === 0) {
+        return vertices;
+    }
+    const planarPoints = vertices.map((vertex) => ({
+        x: vertex[1] * METERS_PER_DEGREE_LON,
+        y: vertex[0] * METERS_PER_DEGREE_LAT,
+        vertex,
+    }));
+    const keptPoints = simplify(planarPoints, toleranceM) as typeof planarPoints;
+    return keptPoints.map((point) => point.vertex);
+}
+
+function computeDirection(from: Vertex, to: Vertex): PlanarVector {
+    const x = (to[1] - from[1]) * METERS_PER_DEGREE_LON;
+    const y = (to[0] - from[0]) * METERS_PER_DEGREE_LAT;
+    const length = Math.hypot(x, y) || 1;
+    return { x: x / length, y: y / length };
+}
+
+/** Returns a parallel line, to the right of the walking direction for a positive `offsetM`. */
+export function offsetVertices(vertices: readonly Vertex[], offsetM: number): Vertex[] {
+    const directions = vertices.slice(1).map((to, index) => computeDirection(vertices[index], to));
+    return vertices.map(([lat, lon, elevationM], index) => {
+        const incoming = directions[index - 1] ?? directions[index];
+        const outgoing = directions[index] ?? incoming;
+        const x = incoming.x + outgoing.x;
+        const y = incoming.y + outgoing.y;
+        const length = Math.hypot(x, y) || 1;
+        const scale = (offsetM * Math.min(2 / length, MITER_LIMIT)) / length;
+        return [
+            lat - (x * scale) / METERS_PER_DEGREE_LAT,
+            lon + (y * scale) / METERS_PER_DEGREE_LON,
+            elevationM,
+        ];
+    });
+}

@@ -1,0 +1,102 @@
+import { group } from 'd3-array';
+
+import type { Vertex } from '../geo/geometry';
+import { memoizeByObject } from '../memoizeByObject';
+import type { Section } from '../network/types';
+import { simplifyVertices } from './lineGeometry';
+import type { ZoomBand } from './zoomBands';
+
+/** A section, directed away from `fromPointId`. */
+interface Edge {
+    section: Section;
+    isForward: boolean;
+    fromPointId: string;
+    toPointId: string;
+}
+
+function createEdge(section: Section, isForward: boolean): Edge {
+    return {
+        section,
+        isForward,
+        fromPointId: isForward ? section.fromPointId : section.toPointId,
+        toPointId: isForward ? section.toPointId : section.fromPointId,
+    };
+}
+
+/** Each section is simplified alone, so that junctions stay put and stacked lines coincide. */
+export const getSectionSimplifier = memoizeByObject((band: ZoomBand) =>
+    memoizeByObject((section: Section) =>
+        simplifyVertices(section.geometry, band.simplifyToleranceM),
+    ),
+);
+
+function chainSections(sections: readonly Section[], maxRetraceCount: number): Edge[][] {
+    const edges = sections.flatMap((section) => [
+        createEdge(section, true),
+        createEdge(section, false),
+    ]);
+    const edgesByStart = group(edges, (edge) => edge.fromPointId);
+    const remainingSections = new Set(sections);
+
+    function findRemainingEdge(pointId: string): Edge | undefined {
+        return edgesByStart.get(pointId)?.find((edge) => remainingSections.has(edge.section));
+    }
+
+    /** Returns the edges that lead from the end of `chain` onto a remaining section. */
+    function findContinuation(chain: Edge[]): Edge[] {
+        const nextEdge = findRemainingEdge(chain[chain.length - 1].toPointId);
+        if (nextEdge) {
+            return [nextEdge];
+        }
+        const retracedEdges: Edge[] = [];
+        while (retracedEdges.length < Math.min(maxRetraceCount, chain.length)) {
+            const { section, isForward, fromPointId } =
+                chain[chain.length - 1 - retracedEdges.length];
+            retracedEdges.push(createEdge(section, !isForward));
+            const branchEdge = findRemainingEdge(fromPointId);
+            if (branchEdge) {
+                return [...retracedEdges, branchEdge];
+            }
+        }
+        return [];
+    }
+
+    // A chain that starts at a dead end or a fork cannot split a longer chain in two.
+    const preferredEdges = [...edgesByStart.values()].filter(({ length }) => length % 2 === 1);
+    preferredEdges.sort((first, second) => first.length - second.length);
+
+    const chains: Edge[][] = [];
+    for (const firstEdge of [...preferredEdges.flat(), ...edges]) {
+        if (remainingSections.has(firstEdge.section)) {
+            const chain: Edge[] = [];
+            for (let next = [firstEdge]; next.length > 0; next = findContinuation(chain)) {
+                chain.push(...next);
+                remainingSections.delete(next[next.length - 1].section);
+            }
+            chains.push(chain);
+        }
+    }
+    return chains;
+}
+
+/**
+ * Joins sections that share an end point into long lines, because each line is a native view.
+ * A line may run back over `maxRetraceCount` of its sections to reach a branch, which is
+ * invisible only when the line is solid and opaque.
+ */
+export function mergeSections(
+    sections: readonly Section[],
+    band: ZoomBand,
+    maxRetraceCount = 0,
+): Vertex[][] {
+    const simplifySection = getSectionSimplifier(band);
+    return chainSections(sections, maxRetraceCount).map((chain) => {
+        const line: Vertex[] = [];
+        for (const { section, isForward } of chain) {
+            const vertices = simplifySection(section);
+            line.pop();
+            line.push(...(isForward ? vertices : [...vertices].reverse()));
+        }
+        return line;
+    });
+}

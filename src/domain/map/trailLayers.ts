@@ -1,0 +1,150 @@
+import { group } from 'd3-array';
+
+import type { Vertex } from '../geo/geometry';
+import { getSectionColors } from '../network/traversal';
+import type { Section, SectionColor, TrailNetwork } from '../network/types';
+import { isSectionClosed } from '../network/closure';
+import { getMetersPerPoint } from './camera';
+import { offsetVertices, simplifyVertices } from './lineGeometry';
+import { TRAIL_MARK_COLORS } from './mapColors';
+import type { MapLine, MapLineLayer } from './mapContent';
+import { mergeSections } from './mergeSections';
+import { CLOSE_BAND, type ZoomBand } from './zoomBands';
+
+const YELLOW_CASING_COLOR = '#8A6A00';
+const YELLOW_CASING_WIDTH_RATIO = 1.45;
+const HALO_COLOR = '#FFFFFF';
+const HALO_WIDTH_RATIO = 2.1;
+const HALO_RETRACE_COUNT = 8;
+const UNMARKED_WIDTH_RATIO = 0.65;
+const SELECTION_CASING_COLOR = '#264653';
+
+interface TrailPath {
+    vertices: readonly Vertex[];
+    markColor: SectionColor;
+    isClosed: boolean;
+}
+
+function createTrailLine({ vertices, markColor, isClosed }: TrailPath, band: ZoomBand): MapLine {
+    return {
+        vertices,
+        color: TRAIL_MARK_COLORS[markColor],
+        width: band.trailWidth * (markColor === 'none' ? UNMARKED_WIDTH_RATIO : 1),
+        dashPattern: isClosed ? band.dashPattern : undefined,
+    };
+}
+
+function createTrailLines(paths: readonly TrailPath[], band: ZoomBand): MapLine[] {
+    const casings = paths
+        .filter((path) => path.markColor === 'yellow')
+        .map((path) => ({
+            ...createTrailLine(path, band),
+            color: YELLOW_CASING_COLOR,
+            width: band.trailWidth * YELLOW_CASING_WIDTH_RATIO,
+        }));
+    return [...casings, ...paths.map((path) => createTrailLine(path, band))];
+}
+
+/** Dates on which the same closures apply have the same key. */
+function getClosureKey(network: TrailNetwork, tripDate: string): string {
+    const periods = network.sections
+        .filter((section) => isSectionClosed(section, tripDate))
+        .map(({ seasonalClosure }) => `${seasonalClosure?.from}..${seasonalClosure?.to}`);
+    return [...new Set(periods)].join();
+}
+
+/** Draws each section in its first marking colour. */
+export function createTrailLayer(
+    network: TrailNetwork,
+    tripDate: string,
+    band: ZoomBand,
+): MapLineLayer {
+    const sectionsByStyle = group(
+        network.sections,
+        (section) => `${section.markColor}:${isSectionClosed(section, tripDate)}`,
+    );
+    const paths = [...sectionsByStyle.values()].flatMap((sections) => {
+        const { markColor } = sections[0];
+        const isClosed = isSectionClosed(sections[0], tripDate);
+        return mergeSections(sections, band).map((vertices) => ({ vertices, markColor, isClosed }));
+    });
+    return {
+        id: `trails:${band.name}:${getClosureKey(network, tripDate)}`,
+        lines: createTrailLines(paths, band),
+    };
+}
+
+/** A white line under every trail, which keeps dark markings legible on satellite images. */
+export function createTrailHaloLayer(network: TrailNetwork, band: ZoomBand): MapLineLayer {
+    const width = band.trailWidth * HALO_WIDTH_RATIO;
+    return {
+        id: `halo:${band.name}`,
+        lines: mergeSections(network.sections, band, HALO_RETRACE_COUNT).map((vertices) => ({
+            vertices,
+            color: HALO_COLOR,
+            width,
+        })),
+    };
+}
+
+/**
+ * Map lines have no offset in screen units, so shared markings are offset in metres for the
+ * nearest half zoom level. Returns null when `zoom` is too low to show them.
+ */
+export function getSharedMarkZoom(zoom: number): number | null {
+    return zoom >= CLOSE_BAND.minZoom ? Math.round(zoom * 2) / 2 : null;
+}
+
+/** Further markings alternate between the two sides of the path: 1, -1, 2, -2. */
+function getLaneNumber(extraColorIndex: number): number {
+    return (Math.floor(extraColorIndex / 2) + 1) * (extraColorIndex % 2 === 0 ? 1 : -1);
+}
+
+/** Draws the further markings of shared paths beside the lines of `createTrailLayer`. */
+export function createSharedMarkLayer(
+    network: TrailNetwork,
+    tripDate: string,
+    zoom: number,
+): MapLineLayer {
+    const sectionsByStyle = group(
+        network.sections.filter((section) => section.extraMarkColors?.length),
+        (section) => `${getSectionColors(section)}:${isSectionClosed(section, tripDate)}`,
+    );
+    const paths = [...sectionsByStyle.values()].flatMap((sections) => {
+        const extraColors = getSectionColors(sections[0]).slice(1);
+        const isClosed = isSectionClosed(sections[0], tripDate);
+        return mergeSections(sections, CLOSE_BAND).flatMap((vertices) => {
+            const metersPerPoint = getMetersPerPoint(vertices[0][0], zoom);
+            const centerLine = simplifyVertices(vertices, metersPerPoint / 2);
+            const laneWidthM = CLOSE_BAND.trailWidth * 1.1 * metersPerPoint;
+            return extraColors.map((markColor, index) => ({
+                vertices: offsetVertices(centerLine, getLaneNumber(index) * laneWidthM),
+                markColor,
+                isClosed,
+            }));
+        });
+    });
+    return {
+        id: `shared:${zoom}:${getClosureKey(network, tripDate)}`,
+        lines: createTrailLines(paths, CLOSE_BAND),
+    };
+}
+
+/** Draws the section again, thicker, inside a white band with a dark edge. */
+export function createSelectedSectionLayer(
+    section: Section,
+    tripDate: string,
+    band: ZoomBand,
+): MapLineLayer {
+    const [vertices] = mergeSections([section], band);
+    const isClosed = isSectionClosed(section, tripDate);
+    const line = createTrailLine({ vertices, markColor: section.markColor, isClosed }, band);
+    return {
+        id: `selection:${band.name}:${section.id}:${isClosed}`,
+        lines: [
+            { vertices, color: SELECTION_CASING_COLOR, width: band.trailWidth + 9 },
+            { vertices, color: HALO_COLOR, width: band.trailWidth + 6.5 },
+            { ...line, width: band.trailWidth + 1.5 },
+        ],
+    };
+}

@@ -1,0 +1,67 @@
+import { least, minIndex, pairs } from 'd3-array';
+import Flatbush from 'flatbush';
+
+import {
+    computeBounds,
+    computeCumulativeDistancesM,
+    getVertexPosition,
+    METERS_PER_DEGREE_LAT,
+    METERS_PER_DEGREE_LON,
+    type LatLon,
+} from '../geo/geometry';
+import { projectOntoSegment } from '../geo/segmentProjection';
+import { memoizeByObject } from '../memoizeByObject';
+import type { Section, TrailNetwork } from './types';
+
+export interface NearestSection {
+    section: Section;
+    /** From the given position to the trail. */
+    distanceM: number;
+    /** Along the section from `fromPointId`, between 0 and `section.distanceM`. */
+    offsetM: number;
+}
+
+/** Bounding boxes in metres, so that the index measures true distances. */
+const getSectionIndex = memoizeByObject((network: TrailNetwork) => {
+    const index = new Flatbush(network.sections.length);
+    for (const section of network.sections) {
+        const { south, west, north, east } = computeBounds(section.geometry);
+        index.add(
+            west * METERS_PER_DEGREE_LON,
+            south * METERS_PER_DEGREE_LAT,
+            east * METERS_PER_DEGREE_LON,
+            north * METERS_PER_DEGREE_LAT,
+        );
+    }
+    index.finish();
+    return index;
+});
+
+function projectOntoSection(position: LatLon, section: Section): NearestSection {
+    const { geometry } = section;
+    const projections = pairs(geometry.map(getVertexPosition), (from, to) =>
+        projectOntoSegment(position, from, to),
+    );
+    const segmentIndex = minIndex(projections, (projection) => projection.distanceM);
+    const { distanceM, fraction } = projections[segmentIndex];
+    const distancesM = computeCumulativeDistancesM(geometry);
+    const [startM, endM] = distancesM.slice(segmentIndex);
+    const lengthM = distancesM[distancesM.length - 1] || 1;
+    const offsetM = ((startM + fraction * (endM - startM)) / lengthM) * section.distanceM;
+    return { section, distanceM, offsetM };
+}
+
+/** Returns undefined when no trail passes within `maxDistanceM` of `position`. */
+export function findNearestSection(
+    network: TrailNetwork,
+    position: LatLon,
+    maxDistanceM: number,
+): NearestSection | undefined {
+    const x = position.lon * METERS_PER_DEGREE_LON;
+    const y = position.lat * METERS_PER_DEGREE_LAT;
+    const candidates = getSectionIndex(network)
+        .neighbors(x, y, Infinity, maxDistanceM)
+        .map((sectionIndex) => projectOntoSection(position, network.sections[sectionIndex]))
+        .filter((candidate) => candidate.distanceM <= maxDistanceM);
+    return least(candidates, (candidate) => candidate.distanceM);
+}
