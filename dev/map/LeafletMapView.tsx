@@ -19,10 +19,10 @@ import {
 import type { LatLon } from '../../src/domain/geo/geometry';
 import type { MapBackground } from '../../src/domain/map/background';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '../../src/domain/map/camera';
-import { BADGE_Z_INDEX, LABEL_Z_INDEX, SYMBOLS } from '../../src/domain/map/symbols';
+import { BADGE_Z_INDEX, LABEL_Z_INDEX } from '../../src/domain/map/symbols';
 import { RELIEF_BACKGROUND_COLOR } from '../../src/domain/relief/coverage';
 import type { MapViewProps } from '../../src/services/map/mapView';
-import { BadgeView, LabelView, SymbolView } from '../../src/services/map/markerViews';
+import { BadgeView, LabelView } from '../../src/services/map/markerViews';
 import { SET_CAMERA_EVENT } from './cameraEvent';
 import {
     LeafletCircle,
@@ -30,6 +30,7 @@ import {
     LeafletMapContext,
     LeafletMarker,
     LeafletRelief,
+    LeafletSymbol,
 } from './leafletLayers';
 
 /** The preview calls no tile host, so the provider's backgrounds are plain colours. */
@@ -48,7 +49,7 @@ function setCamera(map: LeafletMap, { center, zoom }: Camera): void {
     map.setView([center.lat, center.lon], zoom, { animate: false });
 }
 
-/** A long press is a right click with a mouse. `data-camera` tells browser tests the camera. */
+/** A long press is a right click with a mouse. */
 function useMapEvents(map: LeafletMap | null, props: MapViewProps): void {
     const onCameraChange = useEffectEvent(props.onCameraChange);
     const onPan = useEffectEvent(props.onPan);
@@ -61,11 +62,8 @@ function useMapEvents(map: LeafletMap | null, props: MapViewProps): void {
         }
         const element = map.getContainer();
         const handlers = {
-            moveend() {
-                const camera = { center: convertToLatLon(map.getCenter()), zoom: map.getZoom() };
-                element.setAttribute('data-camera', JSON.stringify(camera));
-                onCameraChange(camera);
-            },
+            moveend: () =>
+                onCameraChange({ center: convertToLatLon(map.getCenter()), zoom: map.getZoom() }),
             dragstart: () => onPan(),
             click: ({ latlng }) => onPress(convertToLatLon(latlng)),
             contextmenu: ({ latlng }) => onLongPress(convertToLatLon(latlng)),
@@ -92,6 +90,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
     const { background, lineLayers, markers, location } = props;
     const [initialCamera] = useState(props.initialCamera);
     const [map, setMap] = useState<LeafletMap | null>(null);
+    const [reportedCamera, setReportedCamera] = useState<Camera>();
     const mapRef = useRef<LeafletMap>(null);
 
     const attachMap = useCallback(
@@ -118,7 +117,13 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
         [initialCamera],
     );
 
-    useMapEvents(map, props);
+    useMapEvents(map, {
+        ...props,
+        onCameraChange(newCamera) {
+            setReportedCamera(newCamera);
+            props.onCameraChange(newCamera);
+        },
+    });
     useImperativeHandle(ref, () => ({
         moveCamera: (camera) => mapRef.current && setCamera(mapRef.current, camera),
     }));
@@ -131,6 +136,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
                 role="application"
                 aria-label={props.accessibilityLabel}
                 data-testid="map"
+                data-camera={JSON.stringify(reportedCamera)}
                 style={{
                     position: 'absolute',
                     inset: 0,
@@ -144,13 +150,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
             ))}
             {location && <LeafletCircle {...location.accuracyCircle} />}
             {symbols.map((symbol) => (
-                <LeafletMarker
-                    key={symbol.id}
-                    position={symbol.position}
-                    zIndex={SYMBOLS[symbol.name].zIndex}
-                >
-                    <SymbolView symbol={symbol} />
-                </LeafletMarker>
+                <LeafletSymbol key={symbol.id} symbol={symbol} />
             ))}
             {markers.labels.map((label) => (
                 <LeafletMarker

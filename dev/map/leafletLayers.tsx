@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import {
     circle,
     divIcon,
@@ -20,7 +21,9 @@ import { createPortal } from 'react-dom';
 
 import type { LatLon } from '../../src/domain/geo/geometry';
 import type { PixelPoint } from '../../src/domain/geo/webMercator';
-import type { MapCircle, MapLineLayer } from '../../src/domain/map/mapContent';
+import type { MapCircle, MapLineLayer, MapSymbol } from '../../src/domain/map/mapContent';
+import { SYMBOLS } from '../../src/domain/map/symbols';
+import { SYMBOL_IMAGES } from '../../src/services/map/symbolImages';
 import type { ReliefTileStore } from '../../src/services/reliefTiles/reliefTileStore';
 import { ReliefGridLayer } from './ReliefGridLayer';
 
@@ -110,6 +113,12 @@ interface LeafletMarkerProps {
     children: ReactNode;
 }
 
+/** Like a rasterised marker on a phone, the content is invisible to a search of the page's text. */
+function createMarkerElement(): { element: HTMLElement; shadowRoot: ShadowRoot } {
+    const element = document.createElement('div');
+    return { element, shadowRoot: element.attachShadow({ mode: 'closed' }) };
+}
+
 export function LeafletMarker({
     position,
     offset,
@@ -117,7 +126,7 @@ export function LeafletMarker({
     children,
 }: LeafletMarkerProps): ReactElement {
     const { lat, lon } = position;
-    const [element] = useState(() => document.createElement('div'));
+    const [{ element, shadowRoot }] = useState(createMarkerElement);
     const layer = useMemo(
         () =>
             marker([lat, lon], {
@@ -140,6 +149,23 @@ export function LeafletMarker({
         <div aria-hidden style={style}>
             {children}
         </div>,
-        element,
+        shadowRoot,
+    );
+}
+
+export function LeafletSymbol({ symbol }: { symbol: MapSymbol }): ReactElement {
+    const { size, zIndex } = SYMBOLS[symbol.name];
+    // Metro gives a browser the 1x image, whatever the pixel ratio.
+    const uri = Asset.fromModule(SYMBOL_IMAGES[symbol.name]).uri;
+    return (
+        <LeafletMarker position={symbol.position} zIndex={zIndex}>
+            <img
+                alt=""
+                src={uri}
+                width={size}
+                height={size}
+                style={{ rotate: `${symbol.rotationDeg ?? 0}deg` }}
+            />
+        </LeafletMarker>
     );
 }

@@ -5,11 +5,9 @@ import { View } from 'react-native';
 import type { LatLon } from '../../src/domain/geo/geometry';
 import { MAX_ZOOM, type Camera } from '../../src/domain/map/camera';
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
-import { getPoint, getSection } from '../../src/domain/network/lookup';
-import { createTraversal } from '../../src/domain/network/traversal';
-import type { TrailNetwork } from '../../src/domain/network/types';
-import { getRoutePosition } from '../../src/domain/profile/routePosition';
+import { getPoint } from '../../src/domain/network/lookup';
 import type { MapViewProps } from '../../src/services/map/mapView';
+import { getSectionMiddle } from '../fixtures/map';
 
 /** So close that the middle of the shortest section is out of reach of its end points. */
 const SECTION_PRESS_ZOOM = 21;
@@ -61,11 +59,6 @@ export async function panMap({ lat, lon }: LatLon, zoom = getMap().camera.zoom) 
 async function pressAt(position: LatLon, zoom: number, handlerName: 'onPress' | 'onLongPress') {
     await panMap(position, zoom);
     await act(() => getMap()[handlerName](position));
-}
-
-function getSectionMiddle(network: TrailNetwork, sectionId: string) {
-    const section = getSection(network, sectionId);
-    return getRoutePosition([createTraversal(section, true)], section.distanceM / 2);
 }
 
 /** Zooms in on the point, then presses it. */

@@ -3,7 +3,8 @@ import { getMetersPerPoint, type Camera } from './camera';
 const ROUND_MULTIPLES = [5, 2, 1];
 
 export interface ScaleBar {
-    distanceM: number;
+    /** Such as "500 m" or "2 km". */
+    text: string;
     width: number;
 }
 
@@ -14,5 +15,6 @@ export function computeScaleBar({ center, zoom }: Camera, maxWidth: number): Sca
     const magnitudeM = 10 ** Math.floor(Math.log10(maxDistanceM));
     const multiple = ROUND_MULTIPLES.find((value) => value * magnitudeM <= maxDistanceM) ?? 1;
     const distanceM = multiple * magnitudeM;
-    return { distanceM, width: distanceM / metersPerPoint };
+    const text = distanceM < 1000 ? `${distanceM} m` : `${distanceM / 1000} km`;
+    return { text, width: distanceM / metersPerPoint };
 }

@@ -2,19 +2,20 @@ import { isWithinBounds, type GeoBounds } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
 import type { Point, TrailNetwork } from '../network/types';
 
-/** Points with this score or more are shown in the view of the whole range. */
+/** The least `importanceScore` that is shown from each zoom on, closest first. */
+const MIN_SCORE_STEPS = [
+    { zoom: 15, minScore: 0 },
+    { zoom: 14, minScore: 15 },
+    { zoom: 13, minScore: 22 },
+    { zoom: 12, minScore: 27 },
+    { zoom: 11.25, minScore: 45 },
+    { zoom: 10.5, minScore: 70 },
+];
 const OVERVIEW_MIN_SCORE = 90;
-const OVERVIEW_ZOOM = 10;
-const ALL_POINTS_ZOOM = 14;
 
 const getPointsByImportance = memoizeByObject((network: TrailNetwork) =>
     [...network.points].sort((first, second) => second.importanceScore - first.importanceScore),
 );
-
-export function getMinImportanceScore(zoom: number): number {
-    const fraction = (ALL_POINTS_ZOOM - zoom) / (ALL_POINTS_ZOOM - OVERVIEW_ZOOM);
-    return OVERVIEW_MIN_SCORE * Math.min(1, fraction);
-}
 
 /** Returns the points within `bounds` that are important enough for `zoom`, highest score first. */
 export function findCandidatePoints(
@@ -23,7 +24,8 @@ export function findCandidatePoints(
     zoom: number,
     maxCount: number,
 ): Point[] {
-    const minScore = getMinImportanceScore(zoom);
+    const minScore =
+        MIN_SCORE_STEPS.find((step) => zoom >= step.zoom)?.minScore ?? OVERVIEW_MIN_SCORE;
     const candidates: Point[] = [];
     for (const point of getPointsByImportance(network)) {
         if (point.importanceScore < minScore || candidates.length === maxCount) {
