@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'playwright.config.ts'];
 
 const DEVELOPMENT_IMPORTS = {
     regex: '^(\\.\\./)+(dev|test|tools|e2e)/',
@@ -77,6 +77,11 @@ module.exports = defineConfig([
             ],
             '@typescript-eslint/no-non-null-assertion': 'error',
         },
+    },
+    // The return type of a style factory would only repeat its keys.
+    {
+        files: ['**/{styles,*Styles}.ts'],
+        rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
     },
     { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
     {
