@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { JsonStorage } from '../storage/JsonStorage';
+import { deviceAppLifecycle } from './appLifecycle';
+import { deviceBackButton } from './backButton';
+import { deviceClock } from './clock';
+import { createDeviceConnectivity } from './connectivity';
+import { deviceFiles } from './files';
+import { deviceHaptics } from './haptics';
+import { NativeMapView } from './map/NativeMapView';
+import { DeviceReliefTileStore } from './reliefTiles/DeviceReliefTileStore';
+import type { Services } from './services';
+import { deviceSystem } from './system';
+
+export function createDeviceServices(): Services {
+    return {
+        MapView: NativeMapView,
+        appLifecycle: deviceAppLifecycle,
+        backButton: deviceBackButton,
+        clock: deviceClock,
+        connectivity: createDeviceConnectivity(),
+        files: deviceFiles,
+        haptics: deviceHaptics,
+        reliefTiles: new DeviceReliefTileStore(),
+        storage: new JsonStorage(AsyncStorage),
+        system: deviceSystem,
+    };
+}

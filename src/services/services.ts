@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+
+import type { JsonStorage } from '../storage/JsonStorage';
+import type { AppLifecycle } from './appLifecycle';
+import type { BackButton } from './backButton';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { FileService } from './files';
+import type { Haptics } from './haptics';
+import type { MapViewProps } from './map/mapView';
+import type { ReliefTileStore } from './reliefTiles/reliefTileStore';
+import type { SystemService } from './system';
+
+/** Every device capability that the app uses. The entry point hands them in. */
+export interface Services {
+    MapView: ComponentType<MapViewProps>;
+    appLifecycle: AppLifecycle;
+    backButton: BackButton;
+    clock: Clock;
+    connectivity: Connectivity;
+    files: FileService;
+    haptics: Haptics;
+    reliefTiles: ReliefTileStore;
+    storage: JsonStorage;
+    system: SystemService;
+}
