@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type TextVariant } from '../theme/tokens';
+import { AppText } from './AppText';
+
+export interface Stat {
+    value: string;
+    caption: string;
+}
+
+interface StatRowProps {
+    stats: readonly Stat[];
+    valueVariant?: TextVariant;
+    isOnPrimary?: boolean;
+}
+
+/** Bold figures over small captions. The row wraps when they do not fit. */
+export function StatRow({
+    stats,
+    valueVariant = 'bodyStrong',
+    isOnPrimary = false,
+}: StatRowProps): ReactElement {
+    return (
+        <View style={styles.row}>
+            {stats.map(({ value, caption }) => (
+                <View key={caption} accessible aria-label={`${caption}: ${value}`}>
+                    <AppText variant={valueVariant} color={isOnPrimary ? 'onPrimary' : 'text'}>
+                        {value}
+                    </AppText>
+                    <AppText variant="caption" color={isOnPrimary ? 'onPrimaryMuted' : 'textMuted'}>
+                        {caption}
+                    </AppText>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: spacing.md,
+        rowGap: spacing.sm,
+    },
+});

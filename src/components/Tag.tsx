@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../theme/theme';
+import { radius, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { type Tone, TONE_COLORS } from './tone';
+
+interface TagProps {
+    label: string;
+    icon?: IconName;
+    tone?: Tone;
+}
+
+/** A small read-only pill. */
+export function Tag({ label, icon, tone = 'neutral' }: TagProps): ReactElement {
+    const colors = useColors();
+    const { background, content } = TONE_COLORS[tone];
+    return (
+        <View style={[styles.tag, { backgroundColor: colors[background] }]}>
+            {icon && <Icon name={icon} size={14} color={content} />}
+            <AppText variant="caption" color={content} style={styles.label}>
+                {label}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tag: {
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.sm,
+        paddingVertical: spacing.xs,
+        borderRadius: radius.card,
+    },
+    label: { flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const feedbackSlice = createSlice({ name: 'feedback', initialState: {}, reducers: {} });

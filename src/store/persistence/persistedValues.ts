@@ -1,0 +1,4 @@
+import { persistedSettings } from '../settings/persistedSettings';
+import type { PersistedValue } from './persistedValue';
+
+export const PERSISTED_VALUES: PersistedValue<unknown>[] = [persistedSettings];

@@ -1,0 +1,24 @@
+import type { Services } from '../services/services';
+import { combineSubscriptions, type Unsubscribe } from '../services/subscription';
+import { watchEnvironment } from './environment/watchEnvironment';
+import { restoreStoredValues } from './persistence/restoreStoredValues';
+import { watchAutosavedValues } from './persistence/watchAutosavedValues';
+import { installReliefTiles } from './relief/installReliefTiles';
+import { watchLanguage } from './settings/language';
+import type { AppStore, AppThunk } from './types';
+import type { Watcher } from './watchState';
+
+const WATCHERS: Watcher[] = [watchEnvironment, watchLanguage, watchAutosavedValues];
+
+/** Loads the stored values and starts the watchers. The first frame waits for this. */
+export async function initializeStore(store: AppStore, services: Services): Promise<Unsubscribe> {
+    await store.dispatch(restoreStoredValues());
+    return combineSubscriptions(WATCHERS.map((startWatcher) => startWatcher(store, services)));
+}
+
+/** Work that waits until the first frame is on screen. */
+export function runDeferredStartup(): AppThunk {
+    return (dispatch) => {
+        void dispatch(installReliefTiles());
+    };
+}
