@@ -1,0 +1,13 @@
+import type { Connectivity } from '../src/services/connectivity';
+
+export const browserConnectivity: Connectivity = {
+    checkIsOnline: async () => navigator.onLine,
+    subscribe(listener) {
+        const controller = new AbortController();
+        const notifyListener = (): void => listener(navigator.onLine);
+        window.addEventListener('online', notifyListener, { signal: controller.signal });
+        window.addEventListener('offline', notifyListener, { signal: controller.signal });
+        notifyListener();
+        return () => controller.abort();
+    },
+};

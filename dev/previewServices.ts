@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { deviceAppLifecycle } from '../src/services/appLifecycle';
+import { type Clock, deviceClock } from '../src/services/clock';
+import type { Services } from '../src/services/services';
+import { deviceSystem } from '../src/services/system';
+import { JsonStorage } from '../src/storage/JsonStorage';
+import { createBrowserBackButton } from './browserBackButton';
+import { browserConnectivity } from './browserConnectivity';
+import { browserFiles } from './browserFiles';
+import { LeafletMapView } from './map/LeafletMapView';
+import { BrowserReliefTileStore } from './relief/BrowserReliefTileStore';
+
+function createShiftedClock(startTime: string): Clock {
+    const offsetMs = Date.parse(startTime) - Date.now();
+    if (Number.isNaN(offsetMs)) {
+        throw new Error(`URL parameter "now" must be an ISO 8601 time, but is "${startTime}"`);
+    }
+    return { getNowMs: () => Date.now() + offsetMs };
+}
+
+/** The URL parameter `now` sets the time at which the app's clock starts. */
+export function createPreviewServices(urlParameters: URLSearchParams): Services {
+    const startTime = urlParameters.get('now');
+    return {
+        MapView: LeafletMapView,
+        appLifecycle: deviceAppLifecycle,
+        backButton: createBrowserBackButton(),
+        clock: startTime ? createShiftedClock(startTime) : deviceClock,
+        connectivity: browserConnectivity,
+        files: browserFiles,
+        haptics: { playSelection() {}, playWarning() {} },
+        reliefTiles: new BrowserReliefTileStore(),
+        storage: new JsonStorage(AsyncStorage),
+        system: {
+            ...deviceSystem,
+            shareText: (text) =>
+                browserFiles.shareFile({
+                    name: 'limba.txt',
+                    mimeType: 'text/plain',
+                    uti: 'public.plain-text',
+                    text,
+                }),
+        },
+    };
+}

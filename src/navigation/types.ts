@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+    NativeStackNavigationProp,
+    NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type RootStackParams = {
+    /** The map inside the side panel's drawer. */
+    Home: undefined;
+    RouteDetail: undefined;
+    /** `stepIndex` is given when the section is opened from the displayed route's listing. */
+    SectionDetail: { sectionId: string; isForward: boolean; stepIndex?: number };
+    TripOptions: undefined;
+    SavedRoutes: undefined;
+    Backup: undefined;
+    Feedback: { pointId?: string; sectionId?: string } | undefined;
+    About: undefined;
+    HikeIdeas: undefined;
+    Emergency: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+    RootStackParams,
+    Name
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RootStackParams> {
+    return useNavigation();
+}

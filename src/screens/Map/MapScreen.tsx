@@ -1,0 +1,76 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Snackbar } from '../../components/Snackbar';
+import { selectIsHiking } from '../../store/hike/hikeSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectMapMode } from '../../store/settings/settingsSlice';
+import { MAP_MARGIN, spacing, SQUARE_BUTTON_SIZE } from '../../theme/tokens';
+import { FeatureSheet } from './FeatureSheet/FeatureSheet';
+import { HikeBar } from './Hike/HikeBar';
+import { HikeCard } from './Hike/HikeCard';
+import { LocationControls } from './Location/LocationControls';
+import { MapControls } from './MapControls';
+import { PlanningBanner } from './Planning/PlanningBanner';
+import { RouteSummary } from './Planning/RouteSummary';
+import { SEARCH_FIELD_HEIGHT, SearchPanel } from './Search/SearchPanel';
+import { styles } from './styles';
+import { TrailMap } from './TrailMap/TrailMap';
+
+export function MapScreen(): ReactElement {
+    const safeArea = useSafeAreaInsets();
+    const isHiking = useAppSelector(selectIsHiking);
+    const [topPanelHeight, setTopPanelHeight] = useState(0);
+    const [bottomBarHeight, setBottomBarHeight] = useState(0);
+    const [sheetHeight, setSheetHeight] = useState(0);
+
+    const searchPanelTop = safeArea.top + spacing.sm;
+    const topPanelTop = isHiking
+        ? searchPanelTop
+        : searchPanelTop + SEARCH_FIELD_HEIGHT + spacing.sm;
+    const top = topPanelTop + topPanelHeight;
+    const bottom = Math.max(safeArea.bottom, bottomBarHeight, sheetHeight);
+    const mapInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+    return (
+        <View style={styles.screen}>
+            <MapStatusBar />
+            <TrailMap insets={mapInsets} />
+            {/* The Android map takes every touch, so the drawer's edge swipe needs a view above it. */}
+            <View style={styles.edgeSwipeStrip} collapsable={false} />
+            <MapControls bottomInset={bottom}>
+                <LocationControls />
+            </MapControls>
+            <View
+                style={[styles.topPanels, { top: topPanelTop }]}
+                onLayout={(event) => setTopPanelHeight(event.nativeEvent.layout.height)}
+            >
+                {isHiking ? <HikeCard /> : <PlanningBanner />}
+            </View>
+            <View
+                style={styles.bottomPanels}
+                onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
+            >
+                {isHiking ? <HikeBar /> : <RouteSummary />}
+            </View>
+            {!isHiking && <SearchPanel top={searchPanelTop} />}
+            <FeatureSheet onHeightChange={setSheetHeight} />
+            <Snackbar bottomInset={bottom + MAP_MARGIN + SQUARE_BUTTON_SIZE} />
+        </View>
+    );
+}
+
+/** The map is light in both themes, and dark only in satellite mode. */
+function MapStatusBar(): ReactElement | null {
+    const mapMode = useAppSelector(selectMapMode);
+    const isFocused = useIsFocused();
+    const isSidePanelOpen = useDrawerStatus() === 'open';
+    if (!isFocused || isSidePanelOpen) {
+        return null;
+    }
+    return <StatusBar style={mapMode === 'satellite' ? 'light' : 'dark'} />;
+}
