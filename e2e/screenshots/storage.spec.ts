@@ -1,0 +1,26 @@
+import { expect, test } from '../support/test';
+
+test('damaged data dialog', async ({ app, page }) => {
+    await app.open({ stored: { settings: '{"mapMode":' } });
+
+    await expect(page.getByText(app.t('storage.recovered.title'))).toBeVisible();
+    await app.captureScreenshot('storage-recovered');
+});
+
+test('unreadable data dialogs', async ({ app, page }) => {
+    await page.addInitScript(() => {
+        Storage.prototype.getItem = (key) => {
+            if (key.startsWith('limba/settings')) {
+                throw new Error(`key "${key}" is unreadable`);
+            }
+            return null;
+        };
+    });
+    await app.open();
+    await app.captureScreenshot('storage-unreadable');
+
+    await app.pressButton(app.t('storage.unreadable.reset'));
+
+    await expect(page.getByText(app.t('storage.reset.title'))).toBeVisible();
+    await app.captureScreenshot('storage-reset');
+});

@@ -1,0 +1,39 @@
+import { JsonStorage } from '../../src/storage/JsonStorage';
+import { FakeClock, SUMMER_MORNING } from './FakeClock';
+import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeReliefTileStore } from './FakeReliefTileStore';
+import { FakeConnectivity, FakeSignal } from './FakeSignal';
+
+/** The services that the store uses. `keyValueStore` is the device storage behind `storage`. */
+export function createFakeServices({
+    now = SUMMER_MORNING,
+    isOnline = true,
+    languageCode = 'en',
+} = {}) {
+    const keyValueStore = new FakeKeyValueStore();
+    let uuidCount = 0;
+    return {
+        keyValueStore,
+        appLifecycle: new FakeSignal(true),
+        clock: new FakeClock(now),
+        connectivity: new FakeConnectivity(isOnline),
+        files: {
+            shareFile: jest.fn().mockResolvedValue(undefined),
+            pickFile: jest.fn().mockResolvedValue(null),
+        },
+        haptics: { playSelection: jest.fn(), playWarning: jest.fn() },
+        reliefTiles: new FakeReliefTileStore(),
+        storage: new JsonStorage(keyValueStore),
+        system: {
+            appVersion: '1.0.0',
+            getLanguageCodes: () => [languageCode],
+            createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
+            openUrl: jest.fn().mockResolvedValue(undefined),
+            openAppSettings: jest.fn().mockResolvedValue(undefined),
+            copyText: jest.fn().mockResolvedValue(undefined),
+            shareText: jest.fn().mockResolvedValue(undefined),
+        },
+    };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,0 +1,47 @@
+import { act, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { App } from '../../src/App';
+import { AppProviders } from '../../src/providers/AppProviders';
+import { deviceBackButton } from '../../src/services/backButton';
+import { JsonStorage } from '../../src/storage/JsonStorage';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { FakeMapView } from '../fakes/FakeMapView';
+import { startStore } from './startStore';
+
+const VIEW_SERVICES = { MapView: FakeMapView, backButton: deviceBackButton };
+
+/** Starts the whole app on the real network, and resolves once the map screen is shown. */
+export async function renderApp(services = createFakeServices()) {
+    services.storage = new JsonStorage(services.keyValueStore);
+    await render(<App services={{ ...VIEW_SERVICES, ...services }} />);
+    return services;
+}
+
+/** Simulates a process kill: only what the services hold survives. */
+export async function restartApp(services: FakeServices) {
+    await screen.unmount();
+    return renderApp(services);
+}
+
+/** Renders one component inside the app's providers. */
+export async function renderWithProviders(element: ReactElement, storeOptions = {}) {
+    const { store, services } = await startStore(storeOptions);
+    const allServices = { ...VIEW_SERVICES, ...services };
+    await render(element, {
+        wrapper: ({ children }) => (
+            <AppProviders services={allServices} store={store}>
+                {children}
+            </AppProviders>
+        ),
+    });
+    return { store, services };
+}
+
+/** iOS has no device Back button. */
+export const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
+
+export async function pressDeviceBack() {
+    await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}

@@ -1,0 +1,20 @@
+import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
+import { JsonStorage } from '../../src/storage/JsonStorage';
+import { createAppStore } from '../../src/store/createAppStore';
+import { initializeStore } from '../../src/store/startup';
+import { createFakeServices } from '../fakes/createFakeServices';
+
+const stopFunctions: (() => void)[] = [];
+
+afterEach(() => stopFunctions.splice(0).forEach((stopWatchers) => stopWatchers()));
+
+/** Starts the store without a UI. Passing the same `services` again simulates a restart. */
+export async function startStore({
+    services = createFakeServices(),
+    network = loadBundledNetwork(),
+} = {}) {
+    services.storage = new JsonStorage(services.keyValueStore);
+    const store = createAppStore(services, network);
+    stopFunctions.push(await initializeStore(store, services));
+    return { store, services };
+}

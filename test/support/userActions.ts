@@ -1,0 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+    await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function chooseOption(name: string | RegExp) {
+    await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function openSidePanel() {
+    await pressButton('Open side panel');
+}
+
+export async function openSidePanelLink(name: string) {
+    await openSidePanel();
+    await pressButton(name);
+}
