@@ -12,13 +12,13 @@ export const MAX_ARCHIVE_BYTE_COUNT = 25_000_000;
 /** A constant local time, so that equal tiles give an identical archive in every time zone. */
 const ENTRY_MODIFICATION_TIME = new Date(2000, 0, 1);
 
-export interface ReliefArchive {
+export interface TileArchive {
     bytes: Uint8Array;
     manifest: ReliefManifest;
 }
 
 /** Stores `tiles` without compression, so that the phone only has to copy bytes. */
-export function createArchive(tiles: EncodedTile[]): ReliefArchive {
+export function createArchive(tiles: EncodedTile[]): TileArchive {
     const entries = sort(tiles, formatTilePath).map((tile) => [formatTilePath(tile), tile.jpeg]);
     const bytes = zipSync(Object.fromEntries(entries), {
         level: 0,

@@ -30,7 +30,7 @@ async function renderTiles(sources: ReliefSources, metatiles: Metatile[]): Promi
 async function writeArchive(sources: ReliefSources, outputDirectory: string): Promise<void> {
     const metatiles = groupIntoMetatiles([
         ...listFullCoverageTiles(),
-        ...listMountainTrailTiles(sources.trailPositions, sources.elevationGrid),
+        ...listMountainTrailTiles(sources),
     ]);
     const allTiles = encodeBlankTiles(listBlankTiles());
     for (const [zoom, zoomMetatiles] of group(metatiles, (metatile) => metatile.zoom)) {

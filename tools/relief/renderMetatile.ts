@@ -10,8 +10,11 @@ import { createTerrain } from './layers/terrain';
 import type { Metatile } from './metatile';
 import { createRaster } from './raster/raster';
 import type { ReliefSources } from './sources';
-import { createContext, createShapeQuery, readAlpha } from './vector/drawing';
+import { createContext, createShapeQuery, rasterizeLines, readAlpha } from './vector/drawing';
 import { warpElevation } from './warpElevation';
+
+/** The app draws the trails over the tiles, so labels keep clear of them. */
+const TRAIL_CLEARANCE_WIDTH_PX = 10;
 
 /** Returns the finished image of `metatile`, margin included. */
 export function renderMetatile(sources: ReliefSources, metatile: Metatile): Canvas {
@@ -22,9 +25,10 @@ export function renderMetatile(sources: ReliefSources, metatile: Metatile): Canv
     const streams = rasterizeStreams(metatile, findShapes);
     const overlay = renderOverlay(metatile, findShapes);
     const overlayAlpha = readAlpha(overlay);
+    const trails = rasterizeLines(metatile, findShapes('trail').flat(), TRAIL_CLEARANCE_WIDTH_PX);
     const labelObstacles = createRaster(
         metatile,
-        (index) => overlayAlpha.data[index] + streams.data[index],
+        (index) => overlayAlpha.data[index] + streams.data[index] + trails.data[index],
     );
 
     const image = renderLandCover(terrain, findShapes);

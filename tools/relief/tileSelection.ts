@@ -17,8 +17,9 @@ import {
     listTilesInBounds,
     type TileCoordinates,
 } from '../../src/domain/relief/tiles';
-import type { ElevationGrid } from './elevationGrid';
-import { getPixelValue } from './raster/raster';
+import { createElevationSampler } from '../trail-data/sources/elevationModel';
+import { toLatLon } from '../trail-data/sources/geoJson';
+import type { ReliefSources } from './sources';
 
 const MOUNTAIN_TRAIL_MIN_ELEVATION_M = 1000;
 const TRAIL_BUFFER_M = 150;
@@ -38,12 +39,6 @@ export function listFullCoverageTiles(): TileCoordinates[] {
     );
 }
 
-function getNearestElevationM(grid: ElevationGrid, { lat, lon }: LatLon): number {
-    const column = Math.round((lon - grid.origin.lon) / grid.step.lon);
-    const row = Math.round((lat - grid.origin.lat) / grid.step.lat);
-    return getPixelValue(grid, column, row);
-}
-
 function bufferPosition({ lat, lon }: LatLon): GeoBounds {
     const latBuffer = TRAIL_BUFFER_M / METERS_PER_DEGREE_LAT;
     const lonBuffer = TRAIL_BUFFER_M / METERS_PER_DEGREE_LON;
@@ -56,14 +51,16 @@ function bufferPosition({ lat, lon }: LatLon): GeoBounds {
 }
 
 /** Returns the tiles of `RELIEF_MAX_ZOOM` that lie near a trail in the mountains. */
-export function listMountainTrailTiles(
-    trailPositions: LatLon[],
-    grid: ElevationGrid,
-): TileCoordinates[] {
-    const tiles = trailPositions
-        .filter(
-            (position) => getNearestElevationM(grid, position) >= MOUNTAIN_TRAIL_MIN_ELEVATION_M,
-        )
+export function listMountainTrailTiles({
+    features,
+    elevationGrid,
+}: ReliefSources): TileCoordinates[] {
+    const getElevationM = createElevationSampler(elevationGrid);
+    const tiles = features
+        .findShapes('trail', RELIEF_BOUNDS)
+        .flat(2)
+        .map(toLatLon)
+        .filter((position) => getElevationM(position) >= MOUNTAIN_TRAIL_MIN_ELEVATION_M)
         .flatMap((position) => listTilesInBounds(bufferPosition(position), RELIEF_MAX_ZOOM));
     return [...new Map(tiles.map((tile) => [formatTilePath(tile), tile])).values()];
 }

@@ -1,12 +1,9 @@
 import { range } from 'd3-array';
 
-import { METERS_PER_DEGREE_LON } from '../../src/domain/geo/geometry';
-import type { ElevationGrid } from './elevationGrid';
+import { DECIMETERS_PER_METER, type ElevationGrid } from '../trail-data/sources/elevationModel';
 import { type Metatile, unprojectFromMetatile } from './metatile';
-import type { Raster } from './raster/raster';
-import { computeBSplineWeight, computeCatmullRomWeight, resampleGrid } from './raster/resample';
-
-const MAX_CATMULL_ROM_MAGNIFICATION = 2;
+import { createRaster, type Raster } from './raster/raster';
+import { resampleGrid } from './raster/resample';
 
 /** Returns the elevation in metres at the centre of each pixel of `metatile`. */
 export function warpElevation(grid: ElevationGrid, metatile: Metatile): Raster {
@@ -19,10 +16,6 @@ export function warpElevation(grid: ElevationGrid, metatile: Metatile): Raster {
         const { lat } = unprojectFromMetatile({ x: 0, y: y + 0.5 }, metatile);
         return (lat - grid.origin.lat) / grid.step.lat;
     });
-    const magnification = (grid.step.lon * METERS_PER_DEGREE_LON) / metatile.metersPerPixel;
-    const kernel =
-        magnification > MAX_CATMULL_ROM_MAGNIFICATION
-            ? computeBSplineWeight
-            : computeCatmullRomWeight;
-    return resampleGrid(grid, columns, rows, kernel);
+    const decimeters = resampleGrid(grid, columns, rows);
+    return createRaster(metatile, (index) => decimeters.data[index] / DECIMETERS_PER_METER);
 }

@@ -12,9 +12,9 @@ const INTERVAL_M: ZoomTable = [0, 0, 0, 100, 50, 20, 20];
 const LINES_PER_INDEX_LINE = 5;
 
 const INTERMEDIATE_WIDTH_PX = 0.6;
-const INTERMEDIATE_OPACITY: ZoomTable = [0, 0, 0, 0.26, 0.3, 0.34, 0.38];
+const INTERMEDIATE_OPACITY: ZoomTable = [0, 0, 0, 0.28, 0.33, 0.38, 0.46];
 const INDEX_WIDTH_PX = 0.9;
-const INDEX_OPACITY: ZoomTable = [0, 0, 0, 0.28, 0.38, 0.48, 0.54];
+const INDEX_OPACITY: ZoomTable = [0, 0, 0, 0.32, 0.44, 0.54, 0.64];
 
 const LABEL_MIN_ZOOM = 13;
 

@@ -3,21 +3,13 @@ import { range, sum } from 'd3-array';
 import { clamp } from './interpolation';
 import type { Raster, RasterSize } from './raster';
 
-/** Returns the weight of a sample at `distance`, which is between 0 and `KERNEL_RADIUS`. */
-export type Kernel = (distance: number) => number;
-
 const KERNEL_RADIUS = 2;
 
-/** Interpolates: the result passes through the samples. */
-export function computeCatmullRomWeight(distance: number): number {
+/** Returns the weight of a sample at `distance`, which is between 0 and `KERNEL_RADIUS`. */
+function computeCatmullRomWeight(distance: number): number {
     return distance < 1
         ? 1.5 * distance ** 3 - 2.5 * distance ** 2 + 1
         : -0.5 * distance ** 3 + 2.5 * distance ** 2 - 4 * distance + 2;
-}
-
-/** Smooths: the second derivative is continuous, so a magnified hillshade shows no grid. */
-export function computeBSplineWeight(distance: number): number {
-    return distance < 1 ? 0.5 * distance ** 3 - distance ** 2 + 2 / 3 : (2 - distance) ** 3 / 6;
 }
 
 interface Tap {
@@ -26,13 +18,15 @@ interface Tap {
 }
 
 /** Widens the kernel when `positions` are further apart than the samples, to prevent aliasing. */
-function computeTaps(positions: number[], sampleCount: number, kernel: Kernel): Tap[][] {
+function computeTaps(positions: number[], sampleCount: number): Tap[][] {
     return positions.map((position, positionIndex) => {
         const neighbor = positions[positionIndex + 1] ?? positions[positionIndex - 1];
         const scale = Math.max(1, Math.abs(neighbor - position));
         const radius = KERNEL_RADIUS * scale;
         const indexes = range(Math.ceil(position - radius), Math.floor(position + radius) + 1);
-        const weights = indexes.map((index) => kernel(Math.abs(index - position) / scale));
+        const weights = indexes.map((index) =>
+            computeCatmullRomWeight(Math.abs(index - position) / scale),
+        );
         const totalWeight = sum(weights);
         return indexes.map((index, tapIndex) => ({
             index: clamp(index, 0, sampleCount - 1),
@@ -46,13 +40,12 @@ function computeTaps(positions: number[], sampleCount: number, kernel: Kernel): 
  * Positions outside `source` take the value of its nearest edge.
  */
 export function resampleGrid(
-    source: RasterSize & { data: ArrayLike<number> },
+    source: RasterSize & { samples: ArrayLike<number> },
     columns: number[],
     rows: number[],
-    kernel: Kernel,
 ): Raster {
-    const columnTaps = computeTaps(columns, source.width, kernel);
-    const rowTaps = computeTaps(rows, source.height, kernel);
+    const columnTaps = computeTaps(columns, source.width);
+    const rowTaps = computeTaps(rows, source.height);
     const usedColumns = [...new Set(columnTaps.flat().map((tap) => tap.index))];
     const data = new Float32Array(columns.length * rows.length);
     const interpolatedRow = new Float64Array(source.width);
@@ -61,7 +54,7 @@ export function resampleGrid(
         interpolatedRow.fill(0);
         for (const { index, weight } of taps) {
             for (const column of usedColumns) {
-                interpolatedRow[column] += source.data[index * source.width + column] * weight;
+                interpolatedRow[column] += source.samples[index * source.width + column] * weight;
             }
         }
         for (let column = 0; column < columns.length; column++) {

@@ -3,7 +3,7 @@ import type { Feature, Geometry, Position } from 'geojson';
 
 import { computeBounds, type GeoBounds } from '../../../src/domain/geo/geometry';
 
-/** The OpenStreetMap tags of each class that is drawn. Other features are ignored. */
+/** The OpenStreetMap tags of each class that the builder uses. Other features are ignored. */
 const TAGS_BY_FEATURE_CLASS = {
     meadow: ['landuse=meadow', 'natural=grassland'],
     residentialArea: ['landuse=residential'],
@@ -22,6 +22,7 @@ const TAGS_BY_FEATURE_CLASS = {
     railway: ['railway=rail', 'railway=narrow_gauge', 'railway=funicular'],
     lift: ['aerialway=cable_car', 'aerialway=gondola', 'aerialway=chair_lift'],
     stateBorder: ['admin_level=2'],
+    trail: ['route=hiking'],
 };
 
 export type FeatureClass = keyof typeof TAGS_BY_FEATURE_CLASS;
@@ -47,7 +48,7 @@ function classifyFeature({ properties }: Feature): FeatureClass | undefined {
         .find((featureClass) => featureClass !== undefined);
 }
 
-export function getShape(geometry: Geometry): Shape {
+function getShape(geometry: Geometry): Shape {
     switch (geometry.type) {
         case 'LineString':
             return [geometry.coordinates];
