@@ -1,9 +1,9 @@
 import { getPoint } from '../network/lookup';
 import type { Traversal } from '../network/traversal';
 import type { Point, TrailNetwork } from '../network/types';
-import { runDijkstra, tracePath } from './dijkstra';
-import { getGraph, type Graph } from './graph';
-import { createTraversalFilter, type Restrictions } from './restrictions';
+import { listReachedIndexes, runDijkstra, tracePath } from './dijkstra';
+import { getGraph } from './graph';
+import type { Restrictions } from './restrictions';
 import type { RouteGoal } from './types';
 
 /** `RoutingOptions` is assignable to it. */
@@ -11,40 +11,12 @@ export interface PathOptions extends Restrictions {
     goal: RouteGoal;
 }
 
-function searchGraph(
-    graph: Graph,
-    originIndex: number,
-    isTarget: (nodeIndex: number) => boolean,
-    options: PathOptions,
-): Traversal[] | undefined {
-    let targetIndex: number | undefined;
-    const parentEdges = runDijkstra(graph, {
-        originIndex,
-        goal: options.goal,
-        isAllowed: createTraversalFilter(options),
-        visitNode: (nodeIndex) => {
-            targetIndex = isTarget(nodeIndex) ? nodeIndex : undefined;
-            return targetIndex !== undefined;
-        },
-    });
-    return targetIndex === undefined ? undefined : tracePath(parentEdges, targetIndex).reverse();
-}
-
 /** Takes a fully open path if one exists, and otherwise the best path with closures ignored. */
 function searchWithClosureFallback(
-    graph: Graph,
-    fromPointId: string,
-    isTarget: (nodeIndex: number) => boolean,
-    options: PathOptions,
+    restrictions: Restrictions,
+    searchPath: (restrictions: Restrictions) => Traversal[] | undefined,
 ): Traversal[] | undefined {
-    const originIndex = graph.nodeIndexByPointId.get(fromPointId);
-    if (originIndex === undefined) {
-        return undefined;
-    }
-    return (
-        searchGraph(graph, originIndex, isTarget, options) ??
-        searchGraph(graph, originIndex, isTarget, { ...options, tripDate: undefined })
-    );
+    return searchPath(restrictions) ?? searchPath({ ...restrictions, tripDate: undefined });
 }
 
 /** Returns undefined when no path meets `options`, or either id is not that of a trail point. */
@@ -55,11 +27,19 @@ export function findPath(
     options: PathOptions,
 ): Traversal[] | undefined {
     const graph = getGraph(network);
+    const originIndex = graph.nodeIndexByPointId.get(fromPointId);
     const targetIndex = graph.nodeIndexByPointId.get(toPointId);
-    if (targetIndex === undefined) {
+    if (originIndex === undefined || targetIndex === undefined) {
         return undefined;
     }
-    return searchWithClosureFallback(graph, fromPointId, (index) => index === targetIndex, options);
+    if (originIndex === targetIndex) {
+        return [];
+    }
+    return searchWithClosureFallback(options, (restrictions) => {
+        const query = { originIndex, targetIndex, goal: options.goal, restrictions };
+        const { parentEdges } = runDijkstra(graph, query);
+        return parentEdges[targetIndex] && tracePath(parentEdges, targetIndex).reverse();
+    });
 }
 
 /** Returns the path to the nearest point that `isTarget` accepts: empty if that is the origin. */
@@ -70,7 +50,17 @@ export function findPathToNearest(
     options: PathOptions,
 ): Traversal[] | undefined {
     const graph = getGraph(network);
-    const isTargetNode = (index: number): boolean =>
-        isTarget(getPoint(network, graph.pointIds[index]));
-    return searchWithClosureFallback(graph, fromPointId, isTargetNode, options);
+    const originIndex = graph.nodeIndexByPointId.get(fromPointId);
+    if (originIndex === undefined) {
+        return undefined;
+    }
+    return searchWithClosureFallback(options, (restrictions) => {
+        const tree = runDijkstra(graph, { originIndex, goal: options.goal, restrictions });
+        const targetIndex = listReachedIndexes(tree).find((nodeIndex) =>
+            isTarget(getPoint(network, graph.pointIds[nodeIndex])),
+        );
+        return targetIndex === undefined
+            ? undefined
+            : tracePath(tree.parentEdges, targetIndex).reverse();
+    });
 }

@@ -1,5 +1,5 @@
 import { memoizeByObject } from '../memoizeByObject';
-import { createTraversal, type Traversal } from '../network/traversal';
+import { createTraversal, isTraversalAllowed, type Traversal } from '../network/traversal';
 import type { TrailNetwork } from '../network/types';
 
 export interface GraphEdge {
@@ -9,6 +9,8 @@ export interface GraphEdge {
     targetIndex: number;
     timeMin: number;
     distanceM: number;
+    /** False when neither a one-way rule nor a closure can exclude the edge. */
+    hasParkRule: boolean;
     traversal: Traversal;
 }
 
@@ -44,6 +46,8 @@ function buildGraph(network: TrailNetwork, isTransposed: boolean): Graph {
                 targetIndex: isTransposed ? fromIndex : toIndex,
                 timeMin: traversal.timeMin,
                 distanceM: section.distanceM,
+                hasParkRule:
+                    !isTraversalAllowed(traversal) || section.seasonalClosure !== undefined,
                 traversal,
             });
         }

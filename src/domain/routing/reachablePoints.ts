@@ -2,7 +2,7 @@ import type { Traversal } from '../network/traversal';
 import type { TrailNetwork } from '../network/types';
 import { DEFAULT_PACE_PERCENT } from '../plan/pace';
 import { applyPace } from './applyPace';
-import { runDijkstra, tracePath } from './dijkstra';
+import { listReachedIndexes, runDijkstra, tracePath } from './dijkstra';
 import { getGraph, getTransposedGraph } from './graph';
 import { createTraversalFilter } from './restrictions';
 import type { RoutingOptions } from './types';
@@ -37,28 +37,24 @@ export function findReachablePoints(
         return reachablePoints;
     }
 
-    const maxListedTimeMin = (maxTimeMin * 100) / pacePercent;
-    const visitedIndexes: number[] = [];
-    const parentEdges = runDijkstra(graph, {
+    const maxCost = Math.floor((maxTimeMin * 100) / pacePercent);
+    const tree = runDijkstra(graph, {
         originIndex,
         goal: 'quickest',
-        isAllowed: createTraversalFilter(options),
-        visitNode: (nodeIndex, listedTimeMin) => {
-            visitedIndexes.push(nodeIndex);
-            return listedTimeMin > maxListedTimeMin;
-        },
+        restrictions: options,
+        maxCost,
     });
 
     const timesMin = new Int32Array(graph.pointIds.length);
-    for (const nodeIndex of visitedIndexes) {
-        const edge = parentEdges[nodeIndex];
+    for (const nodeIndex of listReachedIndexes(tree)) {
+        const edge = tree.parentEdges[nodeIndex];
         const timeMin = edge
             ? timesMin[edge.sourceIndex] + applyPace(edge.timeMin, pacePercent)
             : 0;
         timesMin[nodeIndex] = timeMin;
         if (timeMin <= maxTimeMin) {
             const getPath = (): Traversal[] => {
-                const traversals = tracePath(parentEdges, nodeIndex);
+                const traversals = tracePath(tree.parentEdges, nodeIndex);
                 return direction === 'outbound' ? traversals.reverse() : traversals;
             };
             reachablePoints.set(graph.pointIds[nodeIndex], { timeMin, getPath });

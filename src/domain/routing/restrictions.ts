@@ -12,20 +12,22 @@ export interface Restrictions {
     avoidedSectionIds?: readonly string[];
 }
 
+export function hasUserConstraint({
+    maxDifficulty,
+    avoidedSectionIds = [],
+}: Restrictions): boolean {
+    return maxDifficulty !== undefined || avoidedSectionIds.length > 0;
+}
+
 export function createTraversalFilter({
-    isOneWayIgnored,
+    isOneWayIgnored = false,
     tripDate,
     maxDifficulty,
     avoidedSectionIds,
 }: Restrictions): (traversal: Traversal) => boolean {
-    const avoidedIds = avoidedSectionIds?.length ? new Set(avoidedSectionIds) : undefined;
-    return (traversal) => {
-        const { section } = traversal;
-        const isExcluded =
-            (section.isOneWay && !isOneWayIgnored && !isTraversalAllowed(traversal)) ||
-            (section.seasonalClosure && tripDate && isSectionClosed(section, tripDate)) ||
-            (maxDifficulty && section.difficulty > maxDifficulty) ||
-            avoidedIds?.has(section.id);
-        return !isExcluded;
-    };
+    return (traversal) =>
+        (isOneWayIgnored || isTraversalAllowed(traversal)) &&
+        (tripDate === undefined || !isSectionClosed(traversal.section, tripDate)) &&
+        (maxDifficulty === undefined || traversal.section.difficulty <= maxDifficulty) &&
+        !avoidedSectionIds?.includes(traversal.section.id);
 }
