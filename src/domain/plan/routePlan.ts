@@ -21,3 +21,13 @@ export interface RoutePlan {
     goal: RouteGoal;
     options: PlanOptions;
 }
+
+function getPlanKey({ pointIds, goal, options }: RoutePlan): string {
+    const { tripDate, startTime, maxDifficulty, avoidedSectionIds = [] } = options;
+    const sortedSectionIds = [...avoidedSectionIds].sort();
+    return JSON.stringify([pointIds, goal, tripDate, startTime, maxDifficulty, sortedSectionIds]);
+}
+
+export function isSamePlan(firstPlan: RoutePlan, secondPlan: RoutePlan): boolean {
+    return getPlanKey(firstPlan) === getPlanKey(secondPlan);
+}

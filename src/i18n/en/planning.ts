@@ -1,1 +1,130 @@
-export const planning = {};
+export const planning = {
+    enter: 'Plan a route',
+    exit: 'Stop planning',
+    unknownPoint: 'Point no longer on the map',
+    banner: {
+        start: 'Pick a start point',
+        destination: 'Pick a destination',
+        next: 'Pick the next point',
+        full: 'No more points fit',
+        insert: 'Pick a stop before {{name}}',
+        pointCount: '{{number}} of {{limit}} points',
+        undo: 'Undo last point',
+    },
+    error: {
+        noTrail: 'No trail connects these points',
+        tooManyPoints: 'A route can have at most {{limit}} points',
+    },
+    edit: {
+        added: 'Added {{name}}',
+        removed: 'Removed {{name}}',
+        removedSeveral_one: 'Removed {{count}} point',
+        removedSeveral_other: 'Removed {{count}} points',
+        moved: 'Moved {{name}}',
+        reversed: 'Route reversed',
+        returnAdded: 'Way back added',
+        sectionAvoided: 'Section avoided',
+        sectionAllowed: 'Section allowed again',
+        optionsChanged: 'Trip options changed',
+    },
+    discard: {
+        exit: { title: 'Discard this route?', confirm: 'Discard' },
+        replace: { title: 'Replace your route?', confirm: 'Replace' },
+        message: 'The route {{name}} has changes that are not saved.',
+        saveFirst: 'Save it first',
+    },
+    summary: {
+        label: 'Route details. {{figures}}',
+        announcement: 'Route updated. {{figures}}',
+        hint: 'Tap a point on the map, or search for a place.',
+        options: 'Options',
+        start: 'Start',
+        switchGoal: 'Switch route. {{goal}}: {{figures}}',
+        notices: 'Before you go',
+    },
+    activeOption: {
+        label: 'Active options: {{options}}',
+        maxDifficulty: 'Max. difficulty {{level}}',
+        avoided: 'Avoiding {{number}}',
+        pace: 'Time {{percent}}%',
+    },
+    blocked: {
+        title: 'Your options block this route',
+        noTrail: 'There is no marked way for {{leg}}. Change the stops in Trip options.',
+        leg: 'No way found for {{leg}}.',
+        maxDifficulty: 'The route needs difficulty {{required}}, and your limit is {{limit}}.',
+        avoidedSections: 'The route needs what you avoid: {{sections}}.',
+        raiseLimit: 'Allow difficulty {{level}}',
+        allowSections: 'Stop avoiding',
+        liftBoth: 'Allow both',
+    },
+    notice: {
+        moreSections: '{{sections}} and {{number}} more',
+        planForDate: 'Plan for {{date}}',
+        closed: {
+            title: 'Seasonally closed section',
+            message: '{{sections}}: closed {{period}}.',
+        },
+        difficult: {
+            short4: 'Chains',
+            short5: 'Exposed',
+            message: '{{sections}}: steep rock that needs sure feet and a head for heights.',
+            action: 'Find an easier way',
+        },
+        winter: {
+            title: 'Winter conditions',
+            short: 'Winter',
+            message:
+                'The route goes above {{elevation}}. From November to May, expect snow, ice and avalanches, and longer times than listed. Check the TOPR or HZS avalanche bulletin.',
+        },
+    },
+    daylight: {
+        finish: 'With {{percent}}% added for breaks, you finish at {{end}}. Sunset is at {{sunset}}.',
+        enoughDaylight: {
+            title: 'Ends {{duration}} before sunset',
+            message: 'Weather, queues and tiredness can use up that margin.',
+        },
+        startsBeforeSunrise: {
+            title: 'Starts before sunrise',
+            short: 'Dark start',
+            message: 'The sun rises at {{sunrise}}. Take a headlamp.',
+        },
+        endsLate: {
+            afterSunset: 'Ends after sunset',
+            afterSunsetShort: 'After sunset',
+            nearSunset: 'Ends close to sunset',
+            nearSunsetShort: 'Near sunset',
+            message: 'Start by {{time}} to keep an hour of daylight in reserve.',
+            action: 'Start at {{time}}',
+        },
+        exceedsDaylight: {
+            title: 'Too long for daylight',
+            short: 'Day too short',
+            message:
+                'With {{percent}}% added for breaks, the route takes {{duration}}. The day has {{daylight}} of light, which leaves less than an hour in reserve.',
+            huts: 'Huts on the way: {{huts}}.',
+            noHuts: 'There is no hut on the way. Shorten the route.',
+        },
+    },
+    detour: {
+        title: {
+            oneWay: 'One-way detour',
+            closure: 'Closure detour',
+            maxDifficulty: 'Easier detour',
+            avoidedSections: 'Avoided section detour',
+        },
+        short: {
+            oneWay: 'One-way',
+            closure: 'Closure',
+            maxDifficulty: 'Easier',
+            avoidedSections: 'Avoided',
+        },
+        reason: {
+            oneWay: '{{sections}}: may be walked only in the other direction.',
+            maxDifficulty: '{{sections}}: above your difficulty limit.',
+            avoidedSections: '{{sections}}: avoided at your request.',
+        },
+        cost: 'The route goes around: {{time}} h, {{distance}}.',
+        removeLimit: 'Remove the limit',
+    },
+};

@@ -1,1 +1,133 @@
-export const planning = {};
+export const planning = {
+    enter: 'Zaplanuj trasę',
+    exit: 'Zakończ planowanie',
+    unknownPoint: 'Punkt usunięty z mapy',
+    banner: {
+        start: 'Wybierz punkt startowy',
+        destination: 'Wybierz cel',
+        next: 'Wybierz kolejny punkt',
+        full: 'Osiągnięto limit punktów',
+        insert: 'Wybierz punkt przed: {{name}}',
+        pointCount: '{{number}} z {{limit}} punktów',
+        undo: 'Cofnij ostatni punkt',
+    },
+    error: {
+        noTrail: 'Żaden szlak nie łączy tych punktów',
+        tooManyPoints: 'Trasa może mieć najwyżej {{limit}} punktów',
+    },
+    edit: {
+        added: 'Dodano: {{name}}',
+        removed: 'Usunięto: {{name}}',
+        removedSeveral_one: 'Usunięto {{count}} punkt',
+        removedSeveral_few: 'Usunięto {{count}} punkty',
+        removedSeveral_many: 'Usunięto {{count}} punktów',
+        removedSeveral_other: 'Usunięto {{count}} punktu',
+        moved: 'Przesunięto: {{name}}',
+        reversed: 'Odwrócono trasę',
+        returnAdded: 'Dodano powrót',
+        sectionAvoided: 'Odcinek będzie omijany',
+        sectionAllowed: 'Odcinek nie jest już omijany',
+        optionsChanged: 'Zmieniono opcje wycieczki',
+    },
+    discard: {
+        exit: { title: 'Odrzucić tę trasę?', confirm: 'Odrzuć' },
+        replace: { title: 'Zastąpić obecną trasę?', confirm: 'Zastąp' },
+        message: 'Trasa {{name}} ma niezapisane zmiany.',
+        saveFirst: 'Najpierw zapisz',
+    },
+    summary: {
+        label: 'Szczegóły trasy. {{figures}}',
+        announcement: 'Trasa zmieniona. {{figures}}',
+        hint: 'Dotknij punktu na mapie lub wyszukaj miejsce.',
+        options: 'Opcje',
+        start: 'Ruszaj',
+        switchGoal: 'Zmień trasę. {{goal}}: {{figures}}',
+        notices: 'Zanim wyruszysz',
+    },
+    activeOption: {
+        label: 'Włączone opcje: {{options}}',
+        maxDifficulty: 'Trudność do {{level}}',
+        avoided: 'Omijane: {{number}}',
+        pace: 'Czas {{percent}}%',
+    },
+    blocked: {
+        title: 'Twoje opcje blokują tę trasę',
+        noTrail: 'Brak znakowanego przejścia: {{leg}}. Zmień punkty w opcjach wycieczki.',
+        leg: 'Brak przejścia: {{leg}}.',
+        maxDifficulty: 'Trasa wymaga trudności {{required}}, a Twój limit to {{limit}}.',
+        avoidedSections: 'Trasa musi prowadzić przez to, co omijasz: {{sections}}.',
+        raiseLimit: 'Dopuść trudność {{level}}',
+        allowSections: 'Przestań omijać',
+        liftBoth: 'Dopuść jedno i drugie',
+    },
+    notice: {
+        moreSections: '{{sections}} i jeszcze {{number}}',
+        planForDate: 'Zaplanuj na {{date}}',
+        closed: {
+            title: 'Odcinek zamknięty sezonowo',
+            message: '{{sections}}: zamknięcie {{period}}.',
+        },
+        difficult: {
+            short4: 'Łańcuchy',
+            short5: 'Ekspozycja',
+            message:
+                '{{sections}}: stroma skała, która wymaga pewnego kroku i obycia z ekspozycją.',
+            action: 'Znajdź łatwiejszą drogę',
+        },
+        winter: {
+            title: 'Warunki zimowe',
+            short: 'Zima',
+            message:
+                'Trasa prowadzi powyżej {{elevation}}. Od listopada do maja licz się ze śniegiem, lodem, lawinami i dłuższym czasem przejścia. Sprawdź komunikat lawinowy TOPR lub HZS.',
+        },
+    },
+    daylight: {
+        finish: 'Po doliczeniu {{percent}}% na postoje skończysz o {{end}}. Słońce zachodzi o {{sunset}}.',
+        enoughDaylight: {
+            title: 'Koniec {{duration}} przed zachodem',
+            message: 'Pogoda, kolejki i zmęczenie mogą pochłonąć ten zapas.',
+        },
+        startsBeforeSunrise: {
+            title: 'Start przed wschodem',
+            short: 'Start po ciemku',
+            message: 'Słońce wschodzi o {{sunrise}}. Weź czołówkę.',
+        },
+        endsLate: {
+            afterSunset: 'Koniec po zachodzie',
+            afterSunsetShort: 'Po zachodzie',
+            nearSunset: 'Koniec tuż przed zachodem',
+            nearSunsetShort: 'Blisko zachodu',
+            message: 'Wyrusz najpóźniej o {{time}}, aby mieć godzinę dnia w zapasie.',
+            action: 'Wyrusz o {{time}}',
+        },
+        exceedsDaylight: {
+            title: 'Za długa na jeden dzień',
+            short: 'Za krótki dzień',
+            message:
+                'Po doliczeniu {{percent}}% na postoje trasa zajmie {{duration}}. Dzień trwa {{daylight}}, więc nie zostaje nawet godzina zapasu.',
+            huts: 'Schroniska po drodze: {{huts}}.',
+            noHuts: 'Po drodze nie ma schroniska. Skróć trasę.',
+        },
+    },
+    detour: {
+        title: {
+            oneWay: 'Obejście: jeden kierunek',
+            closure: 'Obejście zamknięcia',
+            maxDifficulty: 'Łatwiejsze obejście',
+            avoidedSections: 'Obejście omijanego odcinka',
+        },
+        short: {
+            oneWay: 'Jeden kierunek',
+            closure: 'Zamknięcie',
+            maxDifficulty: 'Łatwiej',
+            avoidedSections: 'Omijanie',
+        },
+        reason: {
+            oneWay: '{{sections}}: wolno iść tylko w przeciwnym kierunku.',
+            maxDifficulty: '{{sections}}: powyżej Twojego limitu trudności.',
+            avoidedSections: '{{sections}}: omijane na Twoje życzenie.',
+        },
+        cost: 'Trasa prowadzi naokoło: {{time}} h, {{distance}}.',
+        removeLimit: 'Usuń limit',
+    },
+};

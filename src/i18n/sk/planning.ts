@@ -1,1 +1,133 @@
-export const planning = {};
+export const planning = {
+    enter: 'Naplánovať trasu',
+    exit: 'Ukončiť plánovanie',
+    unknownPoint: 'Bod odstránený z mapy',
+    banner: {
+        start: 'Vyberte začiatok trasy',
+        destination: 'Vyberte cieľ',
+        next: 'Vyberte ďalší bod',
+        full: 'Dosiahli ste limit bodov',
+        insert: 'Vyberte bod pred: {{name}}',
+        pointCount: '{{number}} z {{limit}} bodov',
+        undo: 'Odobrať posledný bod',
+    },
+    error: {
+        noTrail: 'Tieto body nespája žiadny chodník',
+        tooManyPoints: 'Trasa môže mať najviac {{limit}} bodov',
+    },
+    edit: {
+        added: 'Pridané: {{name}}',
+        removed: 'Odobraté: {{name}}',
+        removedSeveral_one: 'Odobratý {{count}} bod',
+        removedSeveral_few: 'Odobraté {{count}} body',
+        removedSeveral_many: 'Odobratých {{count}} bodu',
+        removedSeveral_other: 'Odobratých {{count}} bodov',
+        moved: 'Presunuté: {{name}}',
+        reversed: 'Trasa je otočená',
+        returnAdded: 'Návrat je pridaný',
+        sectionAvoided: 'Trasa sa úseku vyhne',
+        sectionAllowed: 'Úsek je opäť povolený',
+        optionsChanged: 'Možnosti túry sa zmenili',
+    },
+    discard: {
+        exit: { title: 'Zahodiť túto trasu?', confirm: 'Zahodiť' },
+        replace: { title: 'Nahradiť súčasnú trasu?', confirm: 'Nahradiť' },
+        message: 'Trasa {{name}} má neuložené zmeny.',
+        saveFirst: 'Najprv uložiť',
+    },
+    summary: {
+        label: 'Podrobnosti trasy. {{figures}}',
+        announcement: 'Trasa sa zmenila. {{figures}}',
+        hint: 'Ťuknite na bod na mape alebo vyhľadajte miesto.',
+        options: 'Možnosti',
+        start: 'Vyraziť',
+        switchGoal: 'Zmeniť trasu. {{goal}}: {{figures}}',
+        notices: 'Skôr než vyrazíte',
+    },
+    activeOption: {
+        label: 'Zapnuté možnosti: {{options}}',
+        maxDifficulty: 'Náročnosť do {{level}}',
+        avoided: 'Vynechané: {{number}}',
+        pace: 'Čas {{percent}} %',
+    },
+    blocked: {
+        title: 'Vaše nastavenia blokujú túto trasu',
+        noTrail: 'Chýba značené spojenie: {{leg}}. Zmeňte body v možnostiach túry.',
+        leg: 'Chýba spojenie: {{leg}}.',
+        maxDifficulty: 'Trasa vyžaduje náročnosť {{required}} a váš limit je {{limit}}.',
+        avoidedSections: 'Trasa musí viesť cez to, čo ste vynechali: {{sections}}.',
+        raiseLimit: 'Povoliť náročnosť {{level}}',
+        allowSections: 'Prestať vynechávať',
+        liftBoth: 'Povoliť oboje',
+    },
+    notice: {
+        moreSections: '{{sections}} a ešte {{number}}',
+        planForDate: 'Naplánovať na {{date}}',
+        closed: {
+            title: 'Sezónne uzavretý úsek',
+            message: '{{sections}}: uzávera {{period}}.',
+        },
+        difficult: {
+            short4: 'Reťaze',
+            short5: 'Expozícia',
+            message:
+                '{{sections}}: strmá skala, ktorá vyžaduje istý krok a odolnosť voči závratom.',
+            action: 'Nájsť ľahšiu cestu',
+        },
+        winter: {
+            title: 'Zimné podmienky',
+            short: 'Zima',
+            message:
+                'Trasa vedie nad {{elevation}}. Od novembra do mája rátajte so snehom, ľadom, lavínami a dlhšími časmi. Pozrite si lavínovú správu HZS alebo TOPR.',
+        },
+    },
+    daylight: {
+        finish: 'Po prirátaní {{percent}} % na prestávky skončíte o {{end}}. Slnko zapadá o {{sunset}}.',
+        enoughDaylight: {
+            title: 'Koniec {{duration}} pred západom',
+            message: 'Počasie, rady a únava môžu túto rezervu minúť.',
+        },
+        startsBeforeSunrise: {
+            title: 'Štart pred východom slnka',
+            short: 'Štart za tmy',
+            message: 'Slnko vychádza o {{sunrise}}. Vezmite si čelovku.',
+        },
+        endsLate: {
+            afterSunset: 'Koniec po západe slnka',
+            afterSunsetShort: 'Po západe',
+            nearSunset: 'Koniec tesne pred západom',
+            nearSunsetShort: 'Blízko západu',
+            message: 'Vyrazte najneskôr o {{time}}, aby vám ostala hodina svetla v rezerve.',
+            action: 'Vyraziť o {{time}}',
+        },
+        exceedsDaylight: {
+            title: 'Pridlhá na jeden deň',
+            short: 'Prikrátky deň',
+            message:
+                'Po prirátaní {{percent}} % na prestávky trvá trasa {{duration}}. Deň má {{daylight}} svetla, takže neostáva ani hodina rezervy.',
+            huts: 'Chaty po ceste: {{huts}}.',
+            noHuts: 'Po ceste nie je žiadna chata. Skráťte trasu.',
+        },
+    },
+    detour: {
+        title: {
+            oneWay: 'Obchádzka jednosmerky',
+            closure: 'Obchádzka uzávery',
+            maxDifficulty: 'Ľahšia obchádzka',
+            avoidedSections: 'Obchádzka vynechaného úseku',
+        },
+        short: {
+            oneWay: 'Jednosmerka',
+            closure: 'Uzávera',
+            maxDifficulty: 'Ľahšie',
+            avoidedSections: 'Vynechanie',
+        },
+        reason: {
+            oneWay: '{{sections}}: smie sa ísť len opačným smerom.',
+            maxDifficulty: '{{sections}}: nad vaším limitom náročnosti.',
+            avoidedSections: '{{sections}}: vynechané na vaše želanie.',
+        },
+        cost: 'Trasa vedie okolo: {{time}} h, {{distance}}.',
+        removeLimit: 'Zrušiť limit',
+    },
+};

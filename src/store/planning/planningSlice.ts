@@ -1,51 +1,103 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PlanOptions } from '../../domain/plan/routePlan';
+import type { RouteGoal } from '../../domain/routing/types';
+import type { PlanDraft } from '../../storage/planEntry';
 
-export interface PlanningState {
-    isActive: boolean;
+/** An absent `goal` or `options` keeps the current value. */
+export interface PlanRequest {
     pointIds: string[];
-    options: PlanOptions;
-    /** The saved route that this plan was opened from or last saved as. */
-    savedRouteId: string | null;
+    goal?: RouteGoal;
+    options?: PlanOptions;
+    savedRouteId?: string;
 }
 
-const initialState: PlanningState = {
-    isActive: false,
-    pointIds: [],
-    options: {},
-    savedRouteId: null,
-};
+/** An operation that would discard an unsaved route, and awaits the user's confirmation. */
+export type PendingDiscard = { type: 'exit' } | { type: 'replace'; request: PlanRequest };
+
+interface PlanningState {
+    /** Null outside planning mode. */
+    draft: PlanDraft | null;
+    /** The index at which the next pick is inserted. Null appends it. */
+    insertionIndex: number | null;
+    pendingDiscard: PendingDiscard | null;
+}
+
+const EMPTY_DRAFT: PlanDraft = { pointIds: [], options: {}, savedRouteId: null };
+
+const initialState: PlanningState = { draft: null, insertionIndex: null, pendingDiscard: null };
 
 export const planningSlice = createSlice({
     name: 'planning',
     initialState,
     reducers: {
-        planningStarted: (_state, { payload }: PayloadAction<Partial<PlanningState>>) => ({
+        planningStarted: (_state, { payload }: PayloadAction<Partial<PlanDraft>>) => ({
             ...initialState,
-            ...payload,
-            isActive: true,
+            draft: { ...EMPTY_DRAFT, ...payload },
         }),
         planningExited: () => initialState,
-        waypointsChanged(state, { payload }: PayloadAction<string[]>) {
-            state.pointIds = payload;
+        draftRestored: (_state, { payload: draft }: PayloadAction<PlanDraft | null>) => ({
+            ...initialState,
+            draft,
+        }),
+        waypointsChanged(state, { payload: pointIds }: PayloadAction<string[]>) {
+            if (state.draft) {
+                state.draft.pointIds = pointIds;
+                state.insertionIndex = null;
+            }
         },
         planOptionsChanged(state, { payload }: PayloadAction<PlanOptions>) {
-            Object.assign(state.options, payload);
+            if (state.draft) {
+                Object.assign(state.draft.options, payload);
+            }
         },
         planSaved(state, { payload: savedRouteId }: PayloadAction<string>) {
-            state.savedRouteId = savedRouteId;
+            if (state.draft) {
+                state.draft.savedRouteId = savedRouteId;
+            }
+        },
+        insertionStarted(state, { payload: index }: PayloadAction<number>) {
+            state.insertionIndex = index;
+        },
+        insertionCancelled(state) {
+            state.insertionIndex = null;
+        },
+        discardRequested(state, { payload }: PayloadAction<PendingDiscard>) {
+            state.pendingDiscard = payload;
+        },
+        discardCancelled(state) {
+            state.pendingDiscard = null;
         },
     },
     selectors: {
-        selectIsPlanning: (state) => state.isActive,
-        selectWaypointIds: (state) => state.pointIds,
-        selectPlanOptions: (state) => state.options,
-        selectPlanSavedRouteId: (state) => state.savedRouteId,
+        selectPlanDraft: (state) => state.draft,
+        selectIsPlanning: (state) => state.draft !== null,
+        selectWaypointIds: (state) => (state.draft ?? EMPTY_DRAFT).pointIds,
+        selectPlanOptions: (state) => (state.draft ?? EMPTY_DRAFT).options,
+        selectPlanSavedRouteId: (state) => (state.draft ?? EMPTY_DRAFT).savedRouteId,
+        selectInsertionIndex: (state) => state.insertionIndex,
+        selectPendingDiscard: (state) => state.pendingDiscard,
     },
 });
 
-export const { planningStarted, planningExited, waypointsChanged, planOptionsChanged, planSaved } =
-    planningSlice.actions;
-export const { selectIsPlanning, selectWaypointIds, selectPlanOptions, selectPlanSavedRouteId } =
-    planningSlice.selectors;
+export const {
+    planningStarted,
+    planningExited,
+    draftRestored,
+    waypointsChanged,
+    planOptionsChanged,
+    planSaved,
+    insertionStarted,
+    insertionCancelled,
+    discardRequested,
+    discardCancelled,
+} = planningSlice.actions;
+export const {
+    selectPlanDraft,
+    selectIsPlanning,
+    selectWaypointIds,
+    selectPlanOptions,
+    selectPlanSavedRouteId,
+    selectInsertionIndex,
+    selectPendingDiscard,
+} = planningSlice.selectors;

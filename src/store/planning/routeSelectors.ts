@@ -1,21 +1,41 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { computeDaySchedule } from '../../domain/calendar/daySchedule';
 import { resolveTripDate } from '../../domain/calendar/tripDate';
+import { findGoalAlternative } from '../../domain/plan/goalAlternative';
+import { relaxConstraints } from '../../domain/plan/relaxConstraints';
+import { listRouteNotices } from '../../domain/plan/routeNotices';
+import type { RoutePlan } from '../../domain/plan/routePlan';
 import { computeRoute } from '../../domain/routing/computeRoute';
-import type { ComputedRoute } from '../../domain/routing/types';
+import type { ComputedRoute, RouteFailure, RoutingOptions } from '../../domain/routing/types';
 import { selectToday } from '../environment/environmentSlice';
 import { selectNetwork } from '../selectNetwork';
 import { selectGoal, selectPacePercent } from '../settings/settingsSlice';
 import type { RootState } from '../types';
 import { selectPlanOptions, selectWaypointIds } from './planningSlice';
 
+export const selectCurrentPlan = createSelector(
+    [selectWaypointIds, selectGoal, selectPlanOptions],
+    (pointIds, goal, options): RoutePlan => ({ pointIds, goal, options }),
+);
+
 export function selectTripDate(state: RootState): string {
     return resolveTripDate(selectPlanOptions(state).tripDate, selectToday(state));
 }
 
+export function selectStartTime(state: RootState): string | undefined {
+    return selectPlanOptions(state).startTime;
+}
+
 export const selectRoutingOptions = createSelector(
-    [selectGoal, selectTripDate, selectPacePercent, selectPlanOptions],
-    (goal, tripDate, pacePercent, { maxDifficulty, avoidedSectionIds }) => ({
+    [
+        selectGoal,
+        selectTripDate,
+        selectPacePercent,
+        (state: RootState) => selectPlanOptions(state).maxDifficulty,
+        (state: RootState) => selectPlanOptions(state).avoidedSectionIds,
+    ],
+    (goal, tripDate, pacePercent, maxDifficulty, avoidedSectionIds): RoutingOptions => ({
         goal,
         tripDate,
         pacePercent,
@@ -35,3 +55,33 @@ export function selectPlannedRoute(state: RootState): ComputedRoute | null {
     const result = selectRouteResult(state);
     return result?.status === 'found' ? result.route : null;
 }
+
+export function selectRouteFailure(state: RootState): RouteFailure | null {
+    const result = selectRouteResult(state);
+    return result?.status === 'failed' ? result.failure : null;
+}
+
+/** The options under which a failed route is found. Null when there are none, or no failure. */
+export const selectRelaxedOptions = createSelector(
+    [selectNetwork, selectWaypointIds, selectRoutingOptions, selectRouteFailure],
+    (network, pointIds, options, failure) =>
+        failure && relaxConstraints(network, pointIds, options),
+);
+
+/** Null without a route or a start time. */
+export const selectPlannedSchedule = createSelector(
+    [selectNetwork, selectPlannedRoute, selectTripDate, selectStartTime],
+    (network, route, tripDate, startTime) =>
+        route && startTime ? computeDaySchedule(network, route.steps, tripDate, startTime) : null,
+);
+
+export const selectRouteNotices = createSelector(
+    [selectNetwork, selectPlannedRoute, selectRoutingOptions, selectStartTime],
+    (network, route, options, startTime) =>
+        route ? listRouteNotices(network, route, options, startTime) : [],
+);
+
+export const selectGoalAlternative = createSelector(
+    [selectNetwork, selectPlannedRoute, selectRoutingOptions],
+    (network, route, options) => route && findGoalAlternative(network, route, options),
+);

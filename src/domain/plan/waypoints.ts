@@ -1,0 +1,37 @@
+import { pairs } from 'd3-array';
+
+import { isTrailPoint } from '../network/traversal';
+import type { TrailNetwork } from '../network/types';
+import { findPath } from '../routing/findPath';
+import { MAX_WAYPOINT_COUNT } from '../routing/types';
+
+export type WaypointError = 'tooManyPoints' | 'noTrail';
+
+export function removeConsecutiveDuplicates(pointIds: readonly string[]): string[] {
+    return pointIds.filter((pointId, index) => pointId !== pointIds[index - 1]);
+}
+
+export function isRoundTrip(pointIds: readonly string[]): boolean {
+    return pointIds.length > 1 && pointIds[0] === pointIds.at(-1);
+}
+
+/**
+ * Checks only the points and legs that an edit adds, so that a stored plan with a broken leg can
+ * be repaired. Options are ignored: a leg that only an option blocks is valid.
+ */
+export function findWaypointError(
+    network: TrailNetwork,
+    previousIds: readonly string[],
+    pointIds: readonly string[],
+): WaypointError | null {
+    if (pointIds.length > MAX_WAYPOINT_COUNT) {
+        return 'tooManyPoints';
+    }
+    const previousLegKeys = new Set(pairs(previousIds).map((leg) => leg.join()));
+    const addedLegs = pairs(pointIds).filter((leg) => !previousLegKeys.has(leg.join()));
+    const addedIds = pointIds.filter((pointId) => !previousIds.includes(pointId));
+    const isConnected =
+        addedIds.every((pointId) => isTrailPoint(network, pointId)) &&
+        addedLegs.every(([fromId, toId]) => findPath(network, fromId, toId, { goal: 'quickest' }));
+    return isConnected ? null : 'noTrail';
+}
