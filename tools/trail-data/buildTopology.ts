@@ -3,7 +3,7 @@ import { sort } from 'd3-array';
 import type { TrailNetwork } from '../../src/domain/network/types';
 import { assignPointIds, assignSectionIds } from './assignIds';
 import type { SectionEdges } from './generatedFiles';
-import { closeGaps, removeIslands, removeStubs } from './graph/repairGraph';
+import { closeGaps, removeIslands, removeStubs, removeVariants } from './graph/repairGraph';
 import { buildTrailGraph, type GraphNode } from './graph/trailGraph';
 import { createOffTrailPoints, createTrailPoints } from './points/createPoints';
 import { applyPointSearchRows } from './points/pointNames';
@@ -29,6 +29,7 @@ function buildRepairedGraph(sources: SourceData, tables: PointTables): GraphNode
     const nodes = buildTrailGraph(sources.ways);
     removeStubs(nodes);
     closeGaps(nodes);
+    removeVariants(nodes);
     return removeIslands(nodes, tables.trailPoints);
 }
 

@@ -8,12 +8,14 @@ import {
     followTrail,
     getEndNode,
     type GraphNode,
+    type GraphPath,
 } from './trailGraph';
 
 const MAX_GAP_M = 35;
 /** A node nearer than this along the trails is already connected, so it is not across a gap. */
 const MIN_GAP_DETOUR_M = 300;
 const MAX_STUB_LENGTH_M = 15;
+const MAX_VARIANT_LENGTH_M = 200;
 const ISLAND_MATCH_RADIUS_M = 20;
 
 /** Joins each dead end to a trail that it misses by a few metres. Mutates `nodes`. */
@@ -26,25 +28,54 @@ export function closeGaps(nodes: readonly GraphNode[]): void {
         const connectedNodes = findPathsWithin(node, MIN_GAP_DETOUR_M);
         const target = nodeIndex
             .findWithin(node, MAX_GAP_M)
-            .find((candidate) => candidate.edges.length > 0 && !connectedNodes.has(candidate));
+            .find(
+                (candidate) =>
+                    candidate.edges.some(({ way }) => way.isOnGround) &&
+                    !connectedNodes.has(candidate),
+            );
         if (target) {
             connectNodes(node, target, { ...node.edges[0].way, isOneWay: false });
         }
     }
 }
 
-/** Disconnects dead ends a few metres long, which would make false junctions. Mutates `nodes`. */
+function disconnectPath(path: GraphPath): void {
+    for (const { from, to } of path.edges) {
+        from.edges = from.edges.filter((edge) => edge.to !== to);
+        to.edges = to.edges.filter((edge) => edge.to !== from);
+    }
+}
+
+/** Disconnects dead ends a few metres long and the side passages of caves. Mutates `nodes`. */
 export function removeStubs(nodes: readonly GraphNode[]): void {
     for (const node of nodes) {
-        const stub = node.edges.length === 1 ? followTrail(node.edges[0]) : undefined;
-        if (!stub || stub.lengthM > MAX_STUB_LENGTH_M) {
+        if (node.edges.length !== 1) {
             continue;
         }
-        for (const edge of stub.edges) {
-            edge.from.edges = [];
+        const stub = followTrail(node.edges[0]);
+        if (stub.lengthM <= MAX_STUB_LENGTH_M || stub.edges.every(({ way }) => !way.isOnGround)) {
+            disconnectPath(stub);
         }
-        const fork = getEndNode(stub);
-        fork.edges = fork.edges.filter((edge) => edge.to.edges.length > 0);
+    }
+}
+
+function isVariantOf(variant: GraphPath, path: GraphPath): boolean {
+    return (
+        getEndNode(variant) === getEndNode(path) &&
+        variant.lengthM > path.lengthM &&
+        variant.lengthM <= MAX_VARIANT_LENGTH_M &&
+        variant.edges[0].way.colors.every((color) => path.edges[0].way.colors.includes(color)) &&
+        ![...variant.edges, ...path.edges].some(({ way }) => way.isOneWay)
+    );
+}
+
+/** Where one trail splits and soon rejoins, disconnects the longer branch. Mutates `nodes`. */
+export function removeVariants(nodes: readonly GraphNode[]): void {
+    for (const fork of nodes.filter((node) => node.edges.length > 2)) {
+        const branches = fork.edges.map((edge) => followTrail(edge, (node) => node === fork));
+        branches
+            .filter((variant) => branches.some((branch) => isVariantOf(variant, branch)))
+            .forEach(disconnectPath);
     }
 }
 

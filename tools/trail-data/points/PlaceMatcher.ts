@@ -24,7 +24,7 @@ const NAMING_RADIUS_M_BY_KIND: [PlaceKind, number][] = [
 const SAME_NAME_RADIUS_M = 400;
 const SAME_TYPE_RADIUS_M = 60;
 
-export function hasName(place: Place, name: string): boolean {
+function hasName(place: Place, name: string): boolean {
     return [...place.names, place.namePl, place.nameSk].some(
         (candidate) => candidate?.toLowerCase() === name.toLowerCase(),
     );
@@ -66,6 +66,7 @@ export class PlaceMatcher {
             namesakes.find(hasRowType) ??
             this.findUnused(row, SAME_TYPE_RADIUS_M).find(hasRowType) ??
             namesakes.find((place) => place.kind === 'guidepost') ??
+            namesakes.find((place) => place.kind === 'settlement') ??
             namesakes[0]
         );
     }

@@ -9,26 +9,26 @@ import { SpatialIndex } from '../spatialIndex';
 import { computeImportanceScore } from './importance';
 import { POINT_TYPE_BY_KIND } from './PlaceMatcher';
 import { resolveNames } from './pointNames';
-import { findLandmarks, type Site } from './selectSites';
+import type { Site } from './selectSites';
 
 type PointSources = Pick<SourceData, 'places' | 'border' | 'sampleElevationM'>;
 
-/** The elevation model reads sharp summits low, and errs by 30 m or more without LiDAR. */
-const MAX_RIDGE_ELEVATION_ERROR_M = 45;
-const MAX_OFF_TRAIL_ELEVATION_ERROR_M = 120;
-const MAX_ELEVATION_ERROR_M = 15;
+/**
+ * How far an `ele` tag may differ from the elevation model. The model rounds off ridges, and
+ * misses the top of a rock tower by 100 m where it has no LiDAR.
+ */
+const MAX_ELEVATION_ERROR_M = { gentleGround: 15, ridgeTrail: 45, offTrailRidge: 120 };
 const MAX_TRAILHEAD_ELEVATION_M = 1100;
+const MIN_OFF_TRAIL_DISTANCE_M = 20;
 const MAX_OFF_TRAIL_DISTANCE_M = 4000;
 const SETTLEMENT_RADIUS_M = 600;
 
-/** Prefers the surveyed `taggedM` when the elevation model makes it plausible. */
-export function chooseElevationM(
-    modelM: number,
-    taggedM: number | undefined,
-    maxErrorM: number,
-): number {
-    const isPlausible = taggedM !== undefined && Math.abs(taggedM - modelM) <= maxErrorM;
-    return Math.round(isPlausible ? taggedM : modelM);
+/** Prefers the surveyed `ele` tag when the elevation model makes it plausible. */
+function chooseElevationM(place: Place | undefined, modelM: number, ridgeErrorM: number): number {
+    const isRidge = place?.kind === 'peak' || place?.kind === 'pass';
+    const maxErrorM = isRidge ? ridgeErrorM : MAX_ELEVATION_ERROR_M.gentleGround;
+    const taggedM = place?.elevationM ?? modelM;
+    return Math.round(Math.abs(taggedM - modelM) <= maxErrorM ? taggedM : modelM);
 }
 
 function getSiteType({ node, place, row }: Site, elevationM: number): PointType {
@@ -58,11 +58,9 @@ export function createTrailPoints(sites: readonly Site[], sources: PointSources)
     return sites.map((site) => {
         const { node, place, row } = site;
         const modelM = sources.sampleElevationM(node);
-        const type = getSiteType(site, modelM);
-        const isOnRidge = type === 'peak' || type === 'pass';
-        const maxErrorM = isOnRidge ? MAX_RIDGE_ELEVATION_ERROR_M : MAX_ELEVATION_ERROR_M;
         const elevationM =
-            row?.elevation_m ?? chooseElevationM(modelM, place?.elevationM, maxErrorM);
+            row?.elevation_m ?? chooseElevationM(place, modelM, MAX_ELEVATION_ERROR_M.ridgeTrail);
+        const type = getSiteType(site, elevationM);
         const namedPlace = place ?? {
             names: [row?.name ?? findLocalityName(node, type, placeIndex)],
             altNames: [],
@@ -84,23 +82,21 @@ export function createOffTrailPoints(
     sources: PointSources,
 ): Draft<Point>[] {
     const nodeIndex = new SpatialIndex(nodes);
-    const landmarks = findLandmarks(sources.places, nodeIndex);
-    const onTrailPlaces = new Set([...sites, ...landmarks].map(({ place }) => place));
+    const sitePlaces = new Set(sites.map(({ place }) => place));
+    const isNearTrail = (place: Place, radiusM: number): boolean =>
+        (place.outline ?? [place]).some((position) => nodeIndex.findNearest(position, radiusM));
+    const isOffTrail = (place: Place): boolean =>
+        !sitePlaces.has(place) &&
+        !isNearTrail(place, MIN_OFF_TRAIL_DISTANCE_M) &&
+        isNearTrail(place, MAX_OFF_TRAIL_DISTANCE_M);
+
     return sources.places.flatMap((place) => {
         const type = POINT_TYPE_BY_KIND[place.kind];
-        if (
-            !type ||
-            onTrailPlaces.has(place) ||
-            !nodeIndex.findNearest(place, MAX_OFF_TRAIL_DISTANCE_M)
-        ) {
+        if (!type || !isOffTrail(place)) {
             return [];
         }
         const modelM = sources.sampleElevationM(place);
-        const elevationM = chooseElevationM(
-            modelM,
-            place.elevationM,
-            MAX_OFF_TRAIL_ELEVATION_ERROR_M,
-        );
+        const elevationM = chooseElevationM(place, modelM, MAX_ELEVATION_ERROR_M.offTrailRidge);
         return {
             ...resolveNames(place, place, sources.border),
             ...roundPosition(place),

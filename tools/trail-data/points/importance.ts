@@ -4,9 +4,9 @@ import type { Place } from '../sources/places';
 const BASE_SCORE_BY_TYPE: Record<PointType, { onTrail: number; offTrail: number }> = {
     hut: { onTrail: 70, offTrail: 40 },
     peak: { onTrail: 48, offTrail: 16 },
-    lake: { onTrail: 46, offTrail: 14 },
+    lake: { onTrail: 44, offTrail: 14 },
     sight: { onTrail: 48, offTrail: 18 },
-    trailhead: { onTrail: 46, offTrail: 18 },
+    trailhead: { onTrail: 48, offTrail: 18 },
     pass: { onTrail: 40, offTrail: 6 },
     junction: { onTrail: 28, offTrail: 0 },
 };

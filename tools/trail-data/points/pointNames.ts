@@ -45,7 +45,7 @@ export function resolveNames(
     const nameSk = place.nameSk ?? bilingualNames.nameSk;
     const isOnBorder = border.isOnBorder(position);
     const side = border.getCountry(position);
-    const localName = isOnBorder || side === 'PL' ? bilingualNames.namePl : bilingualNames.nameSk;
+    const localName = isOnBorder || side === 'PL' ? namePl : nameSk;
     const name = chosenName ?? localName ?? place.names[0];
     const isNameSlovak = SLOVAK_SPELLING.test(name) || (namePl !== undefined && namePl !== name);
     const borderCountry = isNameSlovak && !POLISH_SPELLING.test(name) ? 'SK' : 'PL';

@@ -1,6 +1,5 @@
-import { least } from 'd3-array';
+import { sort } from 'd3-array';
 
-import { computeDistanceM } from '../../../src/domain/geo/geometry';
 import { findPathsWithin, type GraphNode } from '../graph/trailGraph';
 import { createRowError } from '../readTable';
 import type { Place, PlaceKind } from '../sources/places';
@@ -17,19 +16,9 @@ export interface Site {
 }
 
 /** Forks within this distance of a site, along the trails, belong to its point. */
-export const MERGE_RADIUS_M = 60;
-/** A landmark nearer than this to another site is too minor to split a section. */
-const MIN_LANDMARK_SPACING_M = 300;
-const ROW_SNAP_RADIUS_M = 30;
-
-/** How far from a trail a place may lie and still be on it, in order of precedence. */
-const SNAP_RADIUS_M_BY_KIND = new Map<PlaceKind, number>([
-    ['hut', 100],
-    ['peak', 30],
-    ['lake', 40],
-    ['waterfall', 50],
-    ['pass', 30],
-]);
+export const MERGE_RADIUS_M = 80;
+const SNAP_RADIUS_M = 30;
+const HUT_SNAP_RADIUS_M = 100;
 
 /** True for a fork, a dead end, and a node where one marking ends and another starts. */
 export function isKeyNode({ edges }: GraphNode): boolean {
@@ -40,36 +29,14 @@ export function isKeyNode({ edges }: GraphNode): boolean {
     return first.length + second.length > 0 && !first.some((color) => second.includes(color));
 }
 
-function findAccessNode(
-    place: Place,
-    radiusM: number,
-    nodeIndex: SpatialIndex<GraphNode>,
-): GraphNode | undefined {
-    const approaches = (place.outline ?? [place]).flatMap((position) => {
-        const node = nodeIndex.findNearest(position, radiusM);
-        return node ? { node, distanceM: computeDistanceM(position, node) } : [];
-    });
-    return least(approaches, (approach) => approach.distanceM)?.node;
+function findMergedNodes(node: GraphNode): GraphNode[] {
+    return [...findPathsWithin(node, MERGE_RADIUS_M).keys()];
 }
 
-/** Returns the places that a trail reaches, each with the node where it does. */
-export function findLandmarks(
-    places: readonly Place[],
-    nodeIndex: SpatialIndex<GraphNode>,
-): { node: GraphNode; place: Place }[] {
-    return [...SNAP_RADIUS_M_BY_KIND].flatMap(([kind, radiusM]) =>
-        places.flatMap((place) => {
-            const node = place.kind === kind && findAccessNode(place, radiusM, nodeIndex);
-            return node ? { node, place } : [];
-        }),
-    );
-}
-
-function findNodesWithin(node: GraphNode, radiusM: number): GraphNode[] {
-    return [...findPathsWithin(node, radiusM).keys()];
-}
-
-/** Precedence: table rows, huts, summits at a fork, other key nodes, then well-spaced landmarks. */
+/**
+ * Takes, in order of precedence: table rows, huts, summits at a key node, and the other key nodes.
+ * Any other summit, pass or lake on a trail needs a row, so that crags do not split sections.
+ */
 export function selectSites(
     nodes: readonly GraphNode[],
     places: readonly Place[],
@@ -78,45 +45,39 @@ export function selectSites(
     const nodeIndex = new SpatialIndex(nodes);
     const matcher = new PlaceMatcher(places);
     const sitesByNode = new Map<GraphNode, Site>();
-    const hasSiteWithin = (node: GraphNode, radiusM: number): boolean =>
-        findNodesWithin(node, radiusM).some((other) => sitesByNode.has(other));
     const addSite = (site: Site): void => {
         sitesByNode.set(site.node, site);
         matcher.markUsed(site.place);
     };
+    const addSiteUnlessMerged = (site: Site): void => {
+        if (!findMergedNodes(site.node).some((node) => sitesByNode.has(node))) {
+            addSite(site);
+        }
+    };
+    const snapUnusedPlaces = (kind: PlaceKind, radiusM: number): Site[] =>
+        places
+            .filter((place) => place.kind === kind && !matcher.isUsed(place))
+            .flatMap((place) => {
+                const node = nodeIndex.findNearest(place, radiusM);
+                return node ? { node, place } : [];
+            });
 
     for (const row of rows) {
-        const node = nodeIndex.findNearest(row, ROW_SNAP_RADIUS_M);
+        const node = nodeIndex.findNearest(row, SNAP_RADIUS_M);
         if (!node) {
-            throw createRowError(row, `no trail within ${ROW_SNAP_RADIUS_M} m of "${row.name}"`);
+            throw createRowError(row, `no trail within ${SNAP_RADIUS_M} m of "${row.name}"`);
         }
         if (sitesByNode.has(node)) {
             throw createRowError(row, `"${row.name}" has the position of an earlier row`);
         }
         addSite({ node, row, place: matcher.findForRow(row) });
     }
-
-    const landmarks = findLandmarks(places, nodeIndex);
-    const addLandmarks = (candidates: typeof landmarks, minSpacingM: number): void => {
-        for (const landmark of candidates) {
-            if (!matcher.isUsed(landmark.place) && !hasSiteWithin(landmark.node, minSpacingM)) {
-                addSite(landmark);
-            }
-        }
-    };
-    const primaryLandmarks = landmarks.filter(
-        ({ node, place }) =>
-            place.kind === 'hut' ||
-            (place.kind === 'peak' && findNodesWithin(node, MERGE_RADIUS_M).some(isKeyNode)),
-    );
-    addLandmarks(primaryLandmarks, MERGE_RADIUS_M);
-
-    const keyNodes = nodes.filter(isKeyNode);
-    for (const node of keyNodes.sort((first, second) => second.edges.length - first.edges.length)) {
-        if (!hasSiteWithin(node, MERGE_RADIUS_M)) {
-            addSite({ node, place: matcher.findForKeyNode(node) });
-        }
+    snapUnusedPlaces('hut', HUT_SNAP_RADIUS_M).forEach(addSiteUnlessMerged);
+    snapUnusedPlaces('peak', SNAP_RADIUS_M)
+        .filter(({ node }) => findMergedNodes(node).some(isKeyNode))
+        .forEach(addSiteUnlessMerged);
+    for (const node of sort(nodes.filter(isKeyNode), ({ edges }) => -edges.length)) {
+        addSiteUnlessMerged({ node, place: matcher.findForKeyNode(node) });
     }
-    addLandmarks(landmarks, MIN_LANDMARK_SPACING_M);
     return [...sitesByNode.values()];
 }

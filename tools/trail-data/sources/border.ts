@@ -7,7 +7,7 @@ import { densifyPolyline } from '../polyline';
 import { SpatialIndex } from '../spatialIndex';
 import { toLatLon, type OsmExtract } from './geoJson';
 
-const BORDER_TOLERANCE_M = 25;
+const BORDER_TOLERANCE_M = 35;
 const BORDER_SAMPLE_SPACING_M = 5;
 
 export interface Border {

@@ -35,7 +35,7 @@ const KIND_BY_TAG: [key: string, value: RegExp, kind: PlaceKind][] = [
 ];
 /** Ice climbs are mapped as waterfalls. */
 const ICE_CLIMB_NAME = /(^| )[lľ]ad(opád)?( |$)/i;
-const DUPLICATE_RADIUS_M = 300;
+const DUPLICATE_RADIUS_M = 500;
 const SHORE_SAMPLE_SPACING_M = 10;
 
 function parsePlace(tags: OsmTags, position: LatLon): Place | undefined {

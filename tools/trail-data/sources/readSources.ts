@@ -5,6 +5,7 @@ import { createElevationSampler, readElevationGrid, type ElevationSampler } from
 import { readOsmExtract } from './geoJson';
 import { parsePlaces, type Place } from './places';
 import { parseTrailWays, type TrailWay, type WayProperties } from './trailWays';
+import { applyWayTagRows, readWayTagRows } from './wayTags';
 
 export interface SourceData {
     /** `YYYY-MM-DD` of the trail extract. */
@@ -25,7 +26,7 @@ export async function readSources(sourceDirectory: string): Promise<SourceData> 
     const links = readOsmExtract<WayProperties>(getOsmPath('unmarked-links'));
     return {
         extractDate: trails.timestamp.split('T')[0],
-        ways: [trails, links].flatMap(parseTrailWays),
+        ways: [applyWayTagRows(trails, readWayTagRows()), links].flatMap(parseTrailWays),
         places: parsePlaces(
             readOsmExtract(getOsmPath('points')),
             readOsmExtract(getOsmPath('basemap')),
