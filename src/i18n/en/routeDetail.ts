@@ -1,1 +1,45 @@
-export const routeDetail = {};
+export const routeDetail = {
+    overline: 'Route · {{date}}',
+    hikeOverline: 'Hike in progress',
+    tab: { listing: 'Sections', profile: 'Profile' },
+    empty: {
+        title: 'No route to show',
+        message: 'Pick a start and a destination on the map to see the route step by step.',
+        action: 'Back to the map',
+    },
+    listing: {
+        fromTo: '{{from}} to {{to}}',
+        waypoint: 'Stop {{number}}',
+        arrival: 'arrival at {{time}}',
+        walked: 'Walked',
+        current: 'You are here',
+        rowHint: 'Opens the profile of this section',
+        scheduleNote: 'Arrival times are in Tatra time and allow {{percent}}% for breaks.',
+        timesNote: 'Walking times exclude breaks and assume summer conditions.',
+        estimateNote: '≈ marks a time estimated from distance and height.',
+        paceNote: 'They are set to your pace: {{percent}}% of the usual time.',
+    },
+    tag: {
+        chains: 'Chains',
+        closure: 'Closed {{period}}',
+        oneWay: 'One-way',
+        forbidden: 'One-way: no entry this way',
+    },
+    profile: {
+        lowest: 'Lowest',
+        highest: 'Highest',
+        gradient: 'Gradient',
+        hint: 'Touch and hold the graph, then slide along it.',
+        legend: { waypoint: 'Stop', hut: 'Hut', chains: 'Section with chains' },
+        summary:
+            'Elevation profile over {{distance}}. Starts at {{start}} and ends at {{end}}. Highest point {{highest}}, after {{highestDistance}}. Ascent {{ascent}}, descent {{descent}}.',
+        chainsSummary: 'Chains between {{from}} and {{to}}.',
+    },
+    section: {
+        overline: 'Trail section',
+        stepOverline: 'Section {{number}} of {{total}}',
+        toward: 'To {{name}}',
+        avoid: 'Avoid this section',
+        report: 'Report wrong info',
+    },
+};

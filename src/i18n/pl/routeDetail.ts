@@ -1,1 +1,45 @@
-export const routeDetail = {};
+export const routeDetail = {
+    overline: 'Trasa · {{date}}',
+    hikeOverline: 'Wędrówka w toku',
+    tab: { listing: 'Odcinki', profile: 'Profil' },
+    empty: {
+        title: 'Brak trasy',
+        message: 'Wybierz na mapie początek i cel, aby zobaczyć trasę krok po kroku.',
+        action: 'Wróć do mapy',
+    },
+    listing: {
+        fromTo: '{{from}} – {{to}}',
+        waypoint: 'Punkt {{number}}',
+        arrival: 'dojście o {{time}}',
+        walked: 'Pokonany',
+        current: 'Tu jesteś',
+        rowHint: 'Otwiera profil tego odcinka',
+        scheduleNote: 'Godziny podano według czasu w Tatrach, z zapasem {{percent}}% na postoje.',
+        timesNote: 'Czasy przejścia nie obejmują postojów i dotyczą warunków letnich.',
+        estimateNote: 'Znak ≈ oznacza czas oszacowany z dystansu i przewyższenia.',
+        paceNote: 'Uwzględniają Twoje tempo: {{percent}}% zwykłego czasu.',
+    },
+    tag: {
+        chains: 'Łańcuchy',
+        closure: 'Zamknięty {{period}}',
+        oneWay: 'Jednokierunkowy',
+        forbidden: 'Jednokierunkowy: zakaz w tę stronę',
+    },
+    profile: {
+        lowest: 'Najniżej',
+        highest: 'Najwyżej',
+        gradient: 'Nachylenie',
+        hint: 'Przytrzymaj palec na wykresie i przesuwaj.',
+        legend: { waypoint: 'Punkt trasy', hut: 'Schronisko', chains: 'Odcinek z łańcuchami' },
+        summary:
+            'Profil wysokości na długości {{distance}}. Początek na wysokości {{start}}, koniec na {{end}}. Najwyższy punkt: {{highest}}, po {{highestDistance}}. Podejścia {{ascent}}, zejścia {{descent}}.',
+        chainsSummary: 'Łańcuchy między {{from}} a {{to}}.',
+    },
+    section: {
+        overline: 'Odcinek szlaku',
+        stepOverline: 'Odcinek {{number}} z {{total}}',
+        toward: 'Kierunek: {{name}}',
+        avoid: 'Omijaj ten odcinek',
+        report: 'Zgłoś błędne dane',
+    },
+};

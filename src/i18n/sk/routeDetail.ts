@@ -1,1 +1,45 @@
-export const routeDetail = {};
+export const routeDetail = {
+    overline: 'Trasa · {{date}}',
+    hikeOverline: 'Túra prebieha',
+    tab: { listing: 'Úseky', profile: 'Profil' },
+    empty: {
+        title: 'Žiadna trasa',
+        message: 'Vyberte na mape štart a cieľ a uvidíte trasu krok za krokom.',
+        action: 'Späť na mapu',
+    },
+    listing: {
+        fromTo: '{{from}} – {{to}}',
+        waypoint: 'Bod {{number}}',
+        arrival: 'príchod o {{time}}',
+        walked: 'Prejdený',
+        current: 'Tu ste',
+        rowHint: 'Otvorí profil tohto úseku',
+        scheduleNote: 'Príchody sú podľa času v Tatrách, s rezervou {{percent}} % na prestávky.',
+        timesNote: 'Časy chôdze nezahŕňajú prestávky a platia pre letné podmienky.',
+        estimateNote: 'Znak ≈ označuje čas odhadnutý z dĺžky a prevýšenia.',
+        paceNote: 'Zohľadňujú vaše tempo: {{percent}} % bežného času.',
+    },
+    tag: {
+        chains: 'Reťaze',
+        closure: 'Uzávera {{period}}',
+        oneWay: 'Jednosmerný',
+        forbidden: 'Jednosmerný: týmto smerom zákaz',
+    },
+    profile: {
+        lowest: 'Najnižšie',
+        highest: 'Najvyššie',
+        gradient: 'Sklon',
+        hint: 'Podržte prst na grafe a posúvajte ho.',
+        legend: { waypoint: 'Bod trasy', hut: 'Chata', chains: 'Úsek s reťazami' },
+        summary:
+            'Výškový profil v dĺžke {{distance}}. Začína sa vo výške {{start}} a končí vo výške {{end}}. Najvyšší bod: {{highest}}, po {{highestDistance}}. Stúpanie {{ascent}}, klesanie {{descent}}.',
+        chainsSummary: 'Reťaze medzi {{from}} a {{to}}.',
+    },
+    section: {
+        overline: 'Úsek chodníka',
+        stepOverline: 'Úsek {{number}} z {{total}}',
+        toward: 'Smer: {{name}}',
+        avoid: 'Vyhnúť sa tomuto úseku',
+        report: 'Nahlásiť nesprávny údaj',
+    },
+};
