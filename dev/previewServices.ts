@@ -7,6 +7,7 @@ import { deviceSystem } from '../src/services/system';
 import { JsonStorage } from '../src/storage/JsonStorage';
 import { createBrowserBackButton } from './browserBackButton';
 import { browserConnectivity } from './browserConnectivity';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { LeafletMapView } from './map/LeafletMapView';
 import { BrowserReliefTileStore } from './relief/BrowserReliefTileStore';
@@ -23,6 +24,7 @@ function createShiftedClock(startTime: string): Clock {
 export function createPreviewServices(urlParameters: URLSearchParams): Services {
     const startTime = urlParameters.get('now');
     return {
+        DateTimePicker: BrowserDateTimePicker,
         MapView: LeafletMapView,
         appLifecycle: deviceAppLifecycle,
         backButton: createBrowserBackButton(),

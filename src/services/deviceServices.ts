@@ -5,6 +5,7 @@ import { deviceAppLifecycle } from './appLifecycle';
 import { deviceBackButton } from './backButton';
 import { deviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
+import { NativeDateTimePicker } from './dateTimePicker/NativeDateTimePicker';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { NativeMapView } from './map/NativeMapView';
@@ -14,6 +15,7 @@ import { deviceSystem } from './system';
 
 export function createDeviceServices(): Services {
     return {
+        DateTimePicker: NativeDateTimePicker,
         MapView: NativeMapView,
         appLifecycle: deviceAppLifecycle,
         backButton: deviceBackButton,

@@ -5,6 +5,7 @@ import type { AppLifecycle } from './appLifecycle';
 import type { BackButton } from './backButton';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { DateTimePickerProps } from './dateTimePicker/dateTimePicker';
 import type { FileService } from './files';
 import type { Haptics } from './haptics';
 import type { MapViewProps } from './map/mapView';
@@ -13,6 +14,7 @@ import type { SystemService } from './system';
 
 /** Every device capability that the app uses. The entry point hands them in. */
 export interface Services {
+    DateTimePicker: ComponentType<DateTimePickerProps>;
     MapView: ComponentType<MapViewProps>;
     appLifecycle: AppLifecycle;
     backButton: BackButton;

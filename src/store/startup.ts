@@ -3,12 +3,13 @@ import { combineSubscriptions, type Unsubscribe } from '../services/subscription
 import { watchEnvironment } from './environment/watchEnvironment';
 import { restoreStoredValues } from './persistence/restoreStoredValues';
 import { watchAutosavedValues } from './persistence/watchAutosavedValues';
+import { watchPlanUndo } from './planning/planUndo';
 import { installReliefTiles } from './relief/installReliefTiles';
 import { watchLanguage } from './settings/language';
 import type { AppStore, AppThunk } from './types';
 import type { Watcher } from './watchState';
 
-const WATCHERS: Watcher[] = [watchEnvironment, watchLanguage, watchAutosavedValues];
+const WATCHERS: Watcher[] = [watchEnvironment, watchLanguage, watchAutosavedValues, watchPlanUndo];
 
 /** Loads the stored values and starts the watchers. The first frame waits for this. */
 export async function initializeStore(store: AppStore, services: Services): Promise<Unsubscribe> {

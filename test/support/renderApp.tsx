@@ -7,10 +7,15 @@ import { AppProviders } from '../../src/providers/AppProviders';
 import { deviceBackButton } from '../../src/services/backButton';
 import { JsonStorage } from '../../src/storage/JsonStorage';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { startStore } from './startStore';
 
-const VIEW_SERVICES = { MapView: FakeMapView, backButton: deviceBackButton };
+const VIEW_SERVICES = {
+    DateTimePicker: FakeDateTimePicker,
+    MapView: FakeMapView,
+    backButton: deviceBackButton,
+};
 
 /** Starts the whole app on the real network, and resolves once the map screen is shown. */
 export async function renderApp(services = createFakeServices()) {

@@ -1,16 +1,13 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { GeoBounds, LatLon } from '../../domain/geo/geometry';
+import type { CameraGoal } from '../../domain/map/cameraGoal';
 import type { MapFeature } from '../../domain/map/mapFeature';
-
-/** The map carries out each new request object once, within the area that panels leave free. */
-export type CameraRequest =
-    { type: 'center'; position: LatLon; minZoom?: number } | { type: 'fit'; bounds: GeoBounds };
 
 interface MapState {
     /** The feature whose sheet is open. */
     selectedFeature: MapFeature | null;
-    cameraRequest: CameraRequest | null;
+    /** The map carries out each new request object, within the area that panels leave free. */
+    cameraRequest: CameraGoal | null;
 }
 
 const initialState: MapState = { selectedFeature: null, cameraRequest: null };
@@ -25,7 +22,7 @@ export const mapSlice = createSlice({
         selectionCleared(state) {
             state.selectedFeature = null;
         },
-        cameraRequested(state, { payload }: PayloadAction<CameraRequest>) {
+        cameraRequested(state, { payload }: PayloadAction<CameraGoal>) {
             state.cameraRequest = payload;
         },
     },

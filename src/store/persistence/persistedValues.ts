@@ -1,4 +1,5 @@
+import { persistedPlan } from '../planning/persistedPlan';
 import { persistedSettings } from '../settings/persistedSettings';
 import type { PersistedValue } from './persistedValue';
 
-export const PERSISTED_VALUES: PersistedValue<unknown>[] = [persistedSettings];
+export const PERSISTED_VALUES: PersistedValue<unknown>[] = [persistedSettings, persistedPlan];
