@@ -23,10 +23,14 @@ const MIN_OFF_TRAIL_DISTANCE_M = 20;
 const MAX_OFF_TRAIL_DISTANCE_M = 4000;
 const SETTLEMENT_RADIUS_M = 600;
 
+function isRidgePlace({ kind }: Place): boolean {
+    return kind === 'peak' || kind === 'pass';
+}
+
 /** Prefers the surveyed `ele` tag when the elevation model makes it plausible. */
 function chooseElevationM(place: Place | undefined, modelM: number, ridgeErrorM: number): number {
-    const isRidge = place?.kind === 'peak' || place?.kind === 'pass';
-    const maxErrorM = isRidge ? ridgeErrorM : MAX_ELEVATION_ERROR_M.gentleGround;
+    const maxErrorM =
+        place && isRidgePlace(place) ? ridgeErrorM : MAX_ELEVATION_ERROR_M.gentleGround;
     const taggedM = place?.elevationM ?? modelM;
     return Math.round(Math.abs(taggedM - modelM) <= maxErrorM ? taggedM : modelM);
 }
@@ -65,8 +69,10 @@ export function createTrailPoints(sites: readonly Site[], sources: PointSources)
             names: [row?.name ?? findLocalityName(node, type, placeIndex)],
             altNames: [],
         };
+        // The border follows the crest, which the trail may miss by a few metres.
+        const borderPosition = place && isRidgePlace(place) ? place : node;
         return {
-            ...resolveNames(namedPlace, node, sources.border, row?.name),
+            ...resolveNames(namedPlace, borderPosition, sources.border, row?.name),
             ...roundPosition(node),
             type,
             elevationM,

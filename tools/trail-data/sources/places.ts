@@ -38,15 +38,25 @@ const ICE_CLIMB_NAME = /(^| )[lľ]ad(opád)?( |$)/i;
 const DUPLICATE_RADIUS_M = 500;
 const SHORE_SAMPLE_SPACING_M = 10;
 
+/** Ignores a spot height that is mapped as a name, and capitalises names like "sedlo Váha". */
+function parseNames(nameTag: string): string[] {
+    return nameTag
+        .split('/')
+        .map((name) => name.trim())
+        .filter((name) => /\p{Letter}/u.test(name))
+        .map((name) => name[0].toUpperCase() + name.slice(1));
+}
+
 function parsePlace(tags: OsmTags, position: LatLon): Place | undefined {
     const kind = KIND_BY_TAG.find(([key, value]) => value.test(tags[key] ?? ''))?.[2];
-    if (!kind || !tags.name || (kind === 'waterfall' && ICE_CLIMB_NAME.test(tags.name))) {
+    const names = parseNames(tags.name ?? '');
+    if (!kind || names.length === 0 || (kind === 'waterfall' && ICE_CLIMB_NAME.test(names[0]))) {
         return undefined;
     }
     return {
         ...position,
         kind,
-        names: tags.name.split('/').map((name) => name.trim()),
+        names,
         namePl: tags['name:pl'],
         nameSk: tags['name:sk'],
         altNames: [tags.alt_name, tags['name:en'], tags['name:de'], tags['name:hu']]
@@ -86,7 +96,7 @@ function removeDuplicates(places: Place[]): Place[] {
 
 function findShore(lake: Place, waterAreas: OsmExtract['features']): LatLon[] | undefined {
     return waterAreas
-        .filter(({ properties }) => properties.name === lake.names[0])
+        .filter(({ properties }) => parseNames(properties.name ?? '')[0] === lake.names[0])
         .flatMap(({ geometry }) => (geometry.type === 'Polygon' ? [geometry.coordinates[0]] : []))
         .map((ring) => densifyPolyline(ring.map(toLatLon), SHORE_SAMPLE_SPACING_M))
         .find((shore) => new SpatialIndex(shore).findNearest(lake, DUPLICATE_RADIUS_M));
