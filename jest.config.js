@@ -5,6 +5,8 @@ const ESM_PACKAGES = [
     'd3-[a-z]+',
     'internmap',
     'quick-lru',
+    'fast-check',
+    'pure-rand',
 ];
 const REACT_NATIVE_PACKAGES = [
     '(jest-)?react-native[^/]*',
@@ -37,6 +39,7 @@ function createPhoneProject(platform) {
             '<rootDir>/test/setup/nativeModules.ts',
         ],
         setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
+        transform: { '\\.mjs$': '@swc/jest' },
         transformIgnorePatterns: excludeFromTransformExcept([
             ...ESM_PACKAGES,
             ...REACT_NATIVE_PACKAGES,

@@ -1,0 +1,26 @@
+import { getLocales } from 'expo-localization';
+import { Linking, Share } from 'react-native';
+
+import { deviceSystem } from './system';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
+it('skips a locale that has no language code', () => {
+    getLocales.mockReturnValue([{ languageCode: null }, { languageCode: 'sk' }]);
+
+    expect(deviceSystem.getLanguageCodes()).toEqual(['sk']);
+});
+
+it('rejects a URL that no installed app handles', async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
+
+    await expect(deviceSystem.openUrl('tel:112')).rejects.toThrow('No Activity found');
+});
+
+it('shares text as the message of the share sheet', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+    await deviceSystem.shareText('Rysy');
+
+    expect(share).toHaveBeenCalledWith({ message: 'Rysy' });
+});
