@@ -1,7 +1,9 @@
 import type { PixelPoint } from '../geo/webMercator';
 import type { Traversal } from '../network/traversal';
 import { sampleElevationProfile } from '../profile/elevationProfile';
+import { getRoutePosition } from '../profile/routePosition';
 import { type ChartScale, type ProfilePoint, projectProfilePoint } from './chartScale';
+import type { DistanceRange } from './profileFeatures';
 
 /** Keeps both ends, and the lowest and the highest sample of each `bucketLengthM` of distance. */
 function decimateSamples(samples: readonly ProfilePoint[], bucketLengthM: number): ProfilePoint[] {
@@ -40,4 +42,21 @@ export interface ChartPaths {
 export function formatChartPaths(line: readonly PixelPoint[], baselineY: number): ChartPaths {
     const linePath = `M${line.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
     return { linePath, areaPath: `${linePath}V${baselineY}H${line[0].x.toFixed(1)}Z` };
+}
+
+export interface PlottedProfile {
+    steps: readonly Traversal[];
+    scale: ChartScale;
+    line: PixelPoint[];
+}
+
+/** Returns the paths of the part of the line within `range`. */
+export function formatRangePaths(
+    { steps, scale, line }: PlottedProfile,
+    range: DistanceRange,
+): ChartPaths {
+    const start = projectProfilePoint(getRoutePosition(steps, range.fromDistanceM), scale);
+    const end = projectProfilePoint(getRoutePosition(steps, range.toDistanceM), scale);
+    const innerPoints = line.filter(({ x }) => x > start.x && x < end.x);
+    return formatChartPaths([start, ...innerPoints, end], scale.plot.bottom);
 }
