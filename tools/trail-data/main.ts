@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import type { TrailNetwork } from '../../src/domain/network/types';
+import { annotateNetwork } from './annotate/annotateNetwork';
 import { applyClosures, readClosureTables } from './applyClosures';
 import { buildTopology } from './buildTopology';
 import { readShippedIds, recordShippedIds, writeSectionFacts } from './generatedFiles';
@@ -23,7 +24,7 @@ async function main(): Promise<void> {
     const { values } = parseArgs({ options: { 'source-directory': { type: 'string' } } });
     const sourceDirectory = values['source-directory'];
     const topology = sourceDirectory ? await rebuildTopology(sourceDirectory) : readNetworkFile();
-    const network = applyClosures(topology, readClosureTables());
+    const network = annotateNetwork(applyClosures(topology, readClosureTables()));
     writeFileSync(NETWORK_FILE, serializeNetwork(network));
     recordShippedIds(network);
     console.log(`Wrote ${network.points.length} points and ${network.sections.length} sections`);
