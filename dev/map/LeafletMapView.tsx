@@ -1,5 +1,3 @@
-import 'leaflet/dist/leaflet.css';
-
 import {
     map as createMap,
     type LatLng,
@@ -39,6 +37,17 @@ const GROUND_COLORS: Record<MapBackground, string> = {
     standard: '#EDEBDD',
     satellite: '#2C3A2E',
 };
+
+/** The rules that Leaflet's layout needs. Metro serves no imported CSS under `--no-dev`. */
+const LEAFLET_CSS = `
+    .leaflet-container { overflow: hidden; touch-action: none; user-select: none; outline: none; cursor: grab; }
+    .leaflet-pane, .leaflet-pane > *, .leaflet-tile-container, .leaflet-tile { position: absolute; left: 0; top: 0; pointer-events: none; }
+    .leaflet-zoom-animated { transform-origin: 0 0; }
+    .leaflet-overlay-pane { z-index: 400; }
+    .leaflet-marker-pane { z-index: 600; }
+    .leaflet-tile-pane { z-index: 200; }
+    .leaflet-tile { overflow: hidden; mix-blend-mode: plus-lighter; }
+`;
 
 function convertToLatLon({ lat, lng }: LatLng): LatLon {
     return { lat, lon: lng };
@@ -85,7 +94,7 @@ function useMapEvents(map: LeafletMap | null, props: MapViewProps): void {
     }, [map]);
 }
 
-/** The browser's stand-in for `NativeMapView`. It draws the same images and label views. */
+/** The browser's stand-in for `NativeMapView`. It draws the same symbols and label views. */
 export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
     const { background, lineLayers, markers, location } = props;
     const [initialCamera] = useState(props.initialCamera);
@@ -104,6 +113,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
                 attributionControl: false,
                 doubleClickZoom: false,
                 fadeAnimation: false,
+                zoomAnimation: false,
                 preferCanvas: true,
             });
             newMap.setView(
@@ -131,6 +141,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
     const symbols = location ? [...markers.symbols, location.symbol] : markers.symbols;
     return (
         <LeafletMapContext value={map}>
+            <style>{LEAFLET_CSS}</style>
             <div
                 ref={attachMap}
                 role="application"

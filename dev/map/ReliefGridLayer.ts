@@ -15,7 +15,6 @@ export class ReliefGridLayer extends GridLayer {
 
     protected override createTile({ x, y, z }: Coords, done: DoneCallback): HTMLElement {
         const cell = document.createElement('div');
-        cell.style.overflow = 'hidden';
         for (let tileZoom = z + 1; tileZoom >= RELIEF_MIN_ZOOM; tileZoom--) {
             const scale = 2 ** (z + 1 - tileZoom);
             const tile = { z: tileZoom, x: Math.floor(x / scale), y: Math.floor(y / scale) };

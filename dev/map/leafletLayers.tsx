@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import {
     circle,
     divIcon,
@@ -23,8 +22,8 @@ import type { LatLon } from '../../src/domain/geo/geometry';
 import type { PixelPoint } from '../../src/domain/geo/webMercator';
 import type { MapCircle, MapLineLayer, MapSymbol } from '../../src/domain/map/mapContent';
 import { SYMBOLS } from '../../src/domain/map/symbols';
-import { SYMBOL_IMAGES } from '../../src/services/map/symbolImages';
 import type { ReliefTileStore } from '../../src/services/reliefTiles/reliefTileStore';
+import { DRAWING_SIZE, DRAWINGS } from '../../tools/symbols/drawings';
 import { ReliefGridLayer } from './ReliefGridLayer';
 
 export const LeafletMapContext = createContext<LeafletMap | null>(null);
@@ -153,19 +152,30 @@ export function LeafletMarker({
     );
 }
 
+/** Metro gives a browser only the 1x image, so this renders the drawing that the image is made from. */
 export function LeafletSymbol({ symbol }: { symbol: MapSymbol }): ReactElement {
     const { size, zIndex } = SYMBOLS[symbol.name];
-    // Metro gives a browser the 1x image, whatever the pixel ratio.
-    const uri = Asset.fromModule(SYMBOL_IMAGES[symbol.name]).uri;
+    const viewBox = [-DRAWING_SIZE / 2, -DRAWING_SIZE / 2, DRAWING_SIZE, DRAWING_SIZE].join(' ');
     return (
         <LeafletMarker position={symbol.position} zIndex={zIndex}>
-            <img
-                alt=""
-                src={uri}
+            <svg
+                viewBox={viewBox}
                 width={size}
                 height={size}
+                strokeLinecap="round"
+                strokeLinejoin="round"
                 style={{ rotate: `${symbol.rotationDeg ?? 0}deg` }}
-            />
+            >
+                {DRAWINGS[symbol.name].map(({ path, fill = 'none', stroke }, index) => (
+                    <path
+                        key={index}
+                        d={path}
+                        fill={fill}
+                        stroke={stroke?.color}
+                        strokeWidth={stroke?.width}
+                    />
+                ))}
+            </svg>
         </LeafletMarker>
     );
 }

@@ -42,7 +42,8 @@ export function getMap(): MountedMap {
     return mountedMap;
 }
 
-type LayerName = 'halo' | 'trails' | 'shared' | 'route' | 'walked' | 'walkedStep' | 'selection';
+type LayerName =
+    'halo' | 'casing' | 'trails' | 'shared' | 'route' | 'walked' | 'walkedStep' | 'selection';
 
 /** Returns the lines of one layer; none when the layer is not drawn. */
 export function getMapLines(layerName: LayerName) {

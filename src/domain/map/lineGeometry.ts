@@ -36,7 +36,7 @@ function computeDirection(from: Vertex, to: Vertex): PlanarVector {
 /** Returns a parallel line, to the right of the walking direction for a positive `offsetM`. */
 export function offsetVertices(vertices: readonly Vertex[], offsetM: number): Vertex[] {
     const directions = vertices.slice(1).map((to, index) => computeDirection(vertices[index], to));
-    return vertices.map(([lat, lon, elevationM], index) => {
+    return vertices.map((vertex, index) => {
         const incoming = directions[index - 1] ?? directions[index];
         const outgoing = directions[index] ?? incoming;
         const x = incoming.x + outgoing.x;
@@ -44,9 +44,9 @@ export function offsetVertices(vertices: readonly Vertex[], offsetM: number): Ve
         const length = Math.hypot(x, y) || 1;
         const scale = (offsetM * Math.min(2 / length, MITER_LIMIT)) / length;
         return [
-            lat - (x * scale) / METERS_PER_DEGREE_LAT,
-            lon + (y * scale) / METERS_PER_DEGREE_LON,
-            elevationM,
+            vertex[0] - (x * scale) / METERS_PER_DEGREE_LAT,
+            vertex[1] + (y * scale) / METERS_PER_DEGREE_LON,
+            vertex[2],
         ];
     });
 }

@@ -92,9 +92,9 @@ export function computeMarkers(network: TrailNetwork, options: MarkerOptions): M
         options.background === 'satellite',
     );
     const { bounds, zoom } = layout.area;
-    const points = findCandidatePoints(network, bounds, zoom, MAX_CANDIDATE_COUNT).filter(
-        ({ id }) => id !== selectedPointId && !waypointIds.includes(id),
-    );
+    const points = findCandidatePoints(network, bounds, zoom)
+        .filter(({ id }) => id !== selectedPointId && !waypointIds.includes(id))
+        .slice(0, MAX_CANDIDATE_COUNT);
     const trailSymbols = createTrailSymbols(network, layout.area);
 
     avoidRoute(layout, routeSteps);

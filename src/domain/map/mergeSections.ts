@@ -42,23 +42,25 @@ function chainSections(sections: readonly Section[], maxRetraceCount: number): E
         return edgesByStart.get(pointId)?.find((edge) => remainingSections.has(edge.section));
     }
 
-    /** Returns the edges that lead from the end of `chain` onto a remaining section. */
-    function findContinuation(chain: Edge[]): Edge[] {
-        const nextEdge = findRemainingEdge(chain[chain.length - 1].toPointId);
-        if (nextEdge) {
-            return [nextEdge];
-        }
-        const retracedEdges: Edge[] = [];
-        while (retracedEdges.length < Math.min(maxRetraceCount, chain.length)) {
-            const { section, isForward, fromPointId } =
-                chain[chain.length - 1 - retracedEdges.length];
-            retracedEdges.push(createEdge(section, !isForward));
-            const branchEdge = findRemainingEdge(fromPointId);
-            if (branchEdge) {
-                return [...retracedEdges, branchEdge];
+    /** A depth-first walk, which ends when `maxRetraceCount` steps back reach no branch. */
+    function traceChain(firstEdge: Edge): Edge[] {
+        const chain: Edge[] = [];
+        const returnEdges: Edge[] = [];
+        let edge: Edge | undefined = firstEdge;
+        let retracedEdges: Edge[] = [];
+        while (edge) {
+            chain.push(...retracedEdges, edge);
+            returnEdges.push(createEdge(edge.section, !edge.isForward));
+            remainingSections.delete(edge.section);
+            edge = findRemainingEdge(edge.toPointId);
+            retracedEdges = [];
+            while (!edge && retracedEdges.length < maxRetraceCount && returnEdges.length > 0) {
+                const [returnEdge] = returnEdges.splice(-1);
+                retracedEdges.push(returnEdge);
+                edge = findRemainingEdge(returnEdge.toPointId);
             }
         }
-        return [];
+        return chain;
     }
 
     // A chain that starts at a dead end or a fork cannot split a longer chain in two.
@@ -68,12 +70,7 @@ function chainSections(sections: readonly Section[], maxRetraceCount: number): E
     const chains: Edge[][] = [];
     for (const firstEdge of [...preferredEdges.flat(), ...edges]) {
         if (remainingSections.has(firstEdge.section)) {
-            const chain: Edge[] = [];
-            for (let next = [firstEdge]; next.length > 0; next = findContinuation(chain)) {
-                chain.push(...next);
-                remainingSections.delete(next[next.length - 1].section);
-            }
-            chains.push(chain);
+            chains.push(traceChain(firstEdge));
         }
     }
     return chains;

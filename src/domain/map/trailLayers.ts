@@ -15,7 +15,7 @@ const YELLOW_CASING_COLOR = '#8A6A00';
 const YELLOW_CASING_WIDTH_RATIO = 1.45;
 const HALO_COLOR = '#FFFFFF';
 const HALO_WIDTH_RATIO = 2.1;
-const HALO_RETRACE_COUNT = 8;
+const MAX_RETRACE_COUNT = 8;
 const UNMARKED_WIDTH_RATIO = 0.65;
 const SELECTION_CASING_COLOR = '#264653';
 
@@ -34,15 +34,21 @@ function createTrailLine({ vertices, markColor, isClosed }: TrailPath, band: Zoo
     };
 }
 
-function createTrailLines(paths: readonly TrailPath[], band: ZoomBand): MapLine[] {
-    const casings = paths
-        .filter((path) => path.markColor === 'yellow')
-        .map((path) => ({
-            ...createTrailLine(path, band),
-            color: YELLOW_CASING_COLOR,
-            width: band.trailWidth * YELLOW_CASING_WIDTH_RATIO,
-        }));
-    return [...casings, ...paths.map((path) => createTrailLine(path, band))];
+function createTrailPaths(
+    sections: readonly Section[],
+    tripDate: string,
+    band: ZoomBand,
+): TrailPath[] {
+    const sectionsByStyle = group(
+        sections,
+        (section) => `${section.markColor}:${isSectionClosed(section, tripDate)}`,
+    );
+    return [...sectionsByStyle.values()].flatMap((styleSections) => {
+        const { markColor } = styleSections[0];
+        const isClosed = isSectionClosed(styleSections[0], tripDate);
+        const lines = mergeSections(styleSections, band, isClosed ? 0 : MAX_RETRACE_COUNT);
+        return lines.map((vertices) => ({ vertices, markColor, isClosed }));
+    });
 }
 
 /** Dates on which the same closures apply have the same key. */
@@ -59,18 +65,28 @@ export function createTrailLayer(
     tripDate: string,
     band: ZoomBand,
 ): MapLineLayer {
-    const sectionsByStyle = group(
-        network.sections,
-        (section) => `${section.markColor}:${isSectionClosed(section, tripDate)}`,
-    );
-    const paths = [...sectionsByStyle.values()].flatMap((sections) => {
-        const { markColor } = sections[0];
-        const isClosed = isSectionClosed(sections[0], tripDate);
-        return mergeSections(sections, band).map((vertices) => ({ vertices, markColor, isClosed }));
-    });
     return {
         id: `trails:${band.name}:${getClosureKey(network, tripDate)}`,
-        lines: createTrailLines(paths, band),
+        lines: createTrailPaths(network.sections, tripDate, band).map((path) =>
+            createTrailLine(path, band),
+        ),
+    };
+}
+
+/** A dark line under the yellow trails, which keeps them legible on a light background. */
+export function createYellowCasingLayer(
+    network: TrailNetwork,
+    tripDate: string,
+    band: ZoomBand,
+): MapLineLayer {
+    const sections = network.sections.filter((section) => section.markColor === 'yellow');
+    return {
+        id: `casing:${band.name}:${getClosureKey(network, tripDate)}`,
+        lines: createTrailPaths(sections, tripDate, band).map((path) => ({
+            ...createTrailLine(path, band),
+            color: YELLOW_CASING_COLOR,
+            width: band.trailWidth * YELLOW_CASING_WIDTH_RATIO,
+        })),
     };
 }
 
@@ -79,7 +95,7 @@ export function createTrailHaloLayer(network: TrailNetwork, band: ZoomBand): Map
     const width = band.trailWidth * HALO_WIDTH_RATIO;
     return {
         id: `halo:${band.name}`,
-        lines: mergeSections(network.sections, band, HALO_RETRACE_COUNT).map((vertices) => ({
+        lines: mergeSections(network.sections, band, MAX_RETRACE_COUNT).map((vertices) => ({
             vertices,
             color: HALO_COLOR,
             width,
@@ -126,7 +142,7 @@ export function createSharedMarkLayer(
     });
     return {
         id: `shared:${zoom}:${getClosureKey(network, tripDate)}`,
-        lines: createTrailLines(paths, CLOSE_BAND),
+        lines: paths.map((path) => createTrailLine(path, CLOSE_BAND)),
     };
 }
 

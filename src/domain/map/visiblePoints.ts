@@ -1,20 +1,33 @@
+import { bisector } from 'd3-array';
+
 import { isWithinBounds, type GeoBounds } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
 import type { Point, TrailNetwork } from '../network/types';
 
-/** The least `importanceScore` that is shown from each zoom on, closest first. */
-const MIN_SCORE_STEPS = [
-    { zoom: 15, minScore: 0 },
-    { zoom: 14, minScore: 15 },
-    { zoom: 13, minScore: 22 },
-    { zoom: 12, minScore: 27 },
-    { zoom: 11.25, minScore: 45 },
-    { zoom: 10.5, minScore: 70 },
-];
-const OVERVIEW_MIN_SCORE = 90;
+/** From `minZoom` on, points with an `importanceScore` of `minScore` or more can be shown. */
+interface DetailLevel {
+    minZoom: number;
+    minScore: number;
+}
 
-const getPointsByImportance = memoizeByObject((network: TrailNetwork) =>
-    [...network.points].sort((first, second) => second.importanceScore - first.importanceScore),
+const OVERVIEW_LEVEL: DetailLevel = { minZoom: 0, minScore: 90 };
+const DETAIL_LEVELS: DetailLevel[] = [
+    { minZoom: 15, minScore: 0 },
+    { minZoom: 14, minScore: 15 },
+    { minZoom: 13, minScore: 22 },
+    { minZoom: 12, minScore: 27 },
+    { minZoom: 11.25, minScore: 45 },
+    { minZoom: 10.5, minScore: 70 },
+];
+
+const lonBisector = bisector((point: Point) => point.lon);
+
+const getPointsFromWestToEast = memoizeByObject((network: TrailNetwork) =>
+    memoizeByObject((level: DetailLevel) =>
+        network.points
+            .filter((point) => point.importanceScore >= level.minScore)
+            .sort((first, second) => first.lon - second.lon),
+    ),
 );
 
 /** Returns the points within `bounds` that are important enough for `zoom`, highest score first. */
@@ -22,18 +35,11 @@ export function findCandidatePoints(
     network: TrailNetwork,
     bounds: GeoBounds,
     zoom: number,
-    maxCount: number,
 ): Point[] {
-    const minScore =
-        MIN_SCORE_STEPS.find((step) => zoom >= step.zoom)?.minScore ?? OVERVIEW_MIN_SCORE;
-    const candidates: Point[] = [];
-    for (const point of getPointsByImportance(network)) {
-        if (point.importanceScore < minScore || candidates.length === maxCount) {
-            break;
-        }
-        if (isWithinBounds(point, bounds)) {
-            candidates.push(point);
-        }
-    }
-    return candidates;
+    const level = DETAIL_LEVELS.find(({ minZoom }) => zoom >= minZoom) ?? OVERVIEW_LEVEL;
+    const points = getPointsFromWestToEast(network)(level);
+    return points
+        .slice(lonBisector.left(points, bounds.west), lonBisector.right(points, bounds.east))
+        .filter((point) => isWithinBounds(point, bounds))
+        .sort((first, second) => second.importanceScore - first.importanceScore);
 }

@@ -12,6 +12,7 @@ import {
     createSharedMarkLayer,
     createTrailHaloLayer,
     createTrailLayer,
+    createYellowCasingLayer,
     getSharedMarkZoom,
 } from '../../../domain/map/trailLayers';
 import { getZoomBand, type ZoomBand } from '../../../domain/map/zoomBands';
@@ -35,8 +36,11 @@ function useTrailLayers(zoom: number, background: MapBackground): OptionalLayers
     const hasHalo = background === 'satellite';
     return [
         useMemo(
-            () => (hasHalo ? createTrailHaloLayer(network, band) : undefined),
-            [network, band, hasHalo],
+            () =>
+                hasHalo
+                    ? createTrailHaloLayer(network, band)
+                    : createYellowCasingLayer(network, tripDate, band),
+            [network, tripDate, band, hasHalo],
         ),
         useMemo(() => createTrailLayer(network, tripDate, band), [network, tripDate, band]),
         useMemo(
