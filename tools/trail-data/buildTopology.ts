@@ -2,7 +2,6 @@ import { sort } from 'd3-array';
 
 import type { TrailNetwork } from '../../src/domain/network/types';
 import { assignPointIds, assignSectionIds } from './assignIds';
-import type { SectionEdges } from './generatedFiles';
 import { closeGaps, removeIslands, removeStubs, removeVariants } from './graph/repairGraph';
 import { buildTrailGraph, type GraphNode } from './graph/trailGraph';
 import { createOffTrailPoints, createTrailPoints } from './points/createPoints';
@@ -11,6 +10,7 @@ import type { IgnoredPlaceRow, PointTables } from './points/pointTables';
 import { selectSites } from './points/selectSites';
 import { createRowError } from './readTable';
 import { createSection, orientSection } from './sections/createSection';
+import { collectSectionFacts, type SectionFacts } from './sections/sectionFacts';
 import { traceSections } from './sections/traceSections';
 import type { Place } from './sources/places';
 import type { SourceData } from './sources/readSources';
@@ -22,7 +22,7 @@ export interface IdHistory {
 
 export interface Topology {
     network: TrailNetwork;
-    sectionEdges: SectionEdges[];
+    facts: SectionFacts;
 }
 
 function buildRepairedGraph(sources: SourceData, tables: PointTables): GraphNode[] {
@@ -76,6 +76,6 @@ export function buildTopology(
             points: sort(applyPointSearchRows(points, tables.pointSearch), ({ id }) => id),
             sections: sort(sections, ({ id }) => id),
         },
-        sectionEdges: sort(sectionEdges, ({ sectionId }) => sectionId),
+        facts: collectSectionFacts(sort(sectionEdges, ({ sectionId }) => sectionId)),
     };
 }

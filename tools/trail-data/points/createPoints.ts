@@ -1,5 +1,6 @@
-import type { LatLon } from '../../../src/domain/geo/geometry';
+import { isWithinBounds, type LatLon } from '../../../src/domain/geo/geometry';
 import type { Point, PointType } from '../../../src/domain/network/types';
+import { RELIEF_BOUNDS } from '../../../src/domain/relief/coverage';
 import type { Draft } from '../assignIds';
 import type { GraphNode } from '../graph/trailGraph';
 import { roundPosition } from '../polyline';
@@ -70,7 +71,8 @@ export function createTrailPoints(sites: readonly Site[], sources: PointSources)
             altNames: [],
         };
         // The border follows the crest, which the trail may miss by a few metres.
-        const borderPosition = place && isRidgePlace(place) ? place : node;
+        const borderPosition =
+            place && isRidgePlace(place) && sources.border.isOnBorder(place) ? place : node;
         return {
             ...resolveNames(namedPlace, borderPosition, sources.border, row?.name),
             ...roundPosition(node),
@@ -93,6 +95,7 @@ export function createOffTrailPoints(
         (place.outline ?? [place]).some((position) => nodeIndex.findNearest(position, radiusM));
     const isOffTrail = (place: Place): boolean =>
         !sitePlaces.has(place) &&
+        isWithinBounds(place, RELIEF_BOUNDS) &&
         !isNearTrail(place, MIN_OFF_TRAIL_DISTANCE_M) &&
         isNearTrail(place, MAX_OFF_TRAIL_DISTANCE_M);
 

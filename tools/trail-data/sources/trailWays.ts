@@ -25,7 +25,7 @@ export interface TrailWay extends WayAttributes {
     positions: LatLon[];
 }
 
-export const SAC_SCALES = [
+const SAC_SCALES = [
     'hiking',
     'mountain_hiking',
     'demanding_mountain_hiking',
@@ -55,7 +55,7 @@ function parseClosure(tags: OsmTags): SeasonalClosure | undefined {
     }
     const match = CLOSURE_CONDITION.exec(condition);
     if (!match) {
-        throw new Error(`Conditional access "${condition}" is not like "no @ (Nov 01-May 31)"`);
+        throw new Error(`conditional access "${condition}" is not like "no @ (Nov 01-May 31)"`);
     }
     return { from: formatMonthDay(match[1], match[2]), to: formatMonthDay(match[3], match[4]) };
 }
@@ -63,7 +63,10 @@ function parseClosure(tags: OsmTags): SeasonalClosure | undefined {
 export function parseWayAttributes(tags: WayProperties): WayAttributes {
     const symbols = (tags['@relations'] ?? []).map(({ reltags }) => reltags['osmc:symbol']);
     const isForVehicles = tags.highway !== undefined && !FOOTPATH_HIGHWAYS.includes(tags.highway);
-    const footOneWayTag = tags['oneway:foot'] ?? (isForVehicles ? 'no' : tags.oneway);
+    const footOneWayTag = tags['oneway:foot'] ?? (isForVehicles ? 'no' : tags.oneway) ?? 'no';
+    if (footOneWayTag !== 'yes' && footOneWayTag !== 'no') {
+        throw new Error(`oneway value "${footOneWayTag}" is neither "yes" nor "no"`);
+    }
     return {
         colors: MARK_COLORS.filter((color) => symbols.some((symbol) => symbol?.startsWith(color))),
         isOneWay: footOneWayTag === 'yes',
@@ -77,10 +80,16 @@ export function parseWayAttributes(tags: WayProperties): WayAttributes {
 
 /** Leaves out ways that are permanently closed to walkers. */
 export function parseTrailWays({ features }: OsmExtract<WayProperties>): TrailWay[] {
-    return features.flatMap(({ geometry, properties }) => {
+    return features.flatMap(({ id, geometry, properties }) => {
         if (geometry.type !== 'LineString' || (properties.foot ?? properties.access) === 'no') {
             return [];
         }
-        return { ...parseWayAttributes(properties), positions: geometry.coordinates.map(toLatLon) };
+        const positions = geometry.coordinates.map(toLatLon);
+        try {
+            return { ...parseWayAttributes(properties), positions };
+        } catch (error) {
+            const wayName = id ?? `Way from ${positions[0].lat},${positions[0].lon}`;
+            throw new Error(`${wayName}: ${(error as Error).message}`, { cause: error });
+        }
     });
 }
