@@ -8,7 +8,7 @@ import { createContext } from './vector/drawing';
 import { getZoomValue, type ZoomTable } from './zoomTable';
 
 /** The low zoom levels have few tiles, so a higher quality there costs little. */
-const JPEG_QUALITY: ZoomTable = [94, 94, 92, 90, 85, 80, 80];
+const JPEG_QUALITY: ZoomTable = [95, 95, 94, 92, 88, 84, 83];
 
 const TILE_SIZE = { width: TILE_SIZE_PX, height: TILE_SIZE_PX };
 

@@ -1,32 +1,6 @@
 import { Directory, File, FileMode } from 'expo-file-system';
-import { Unzip } from 'fflate';
 
-/** Bounds both the memory in use and the time that parsing holds the JavaScript thread. */
-export const CHUNK_BYTE_COUNT = 64 * 1024;
-
-interface ArchiveEntry {
-    path: string;
-    bytes: Uint8Array;
-}
-
-/** Returns a streaming parser of uncompressed ZIP that appends each complete entry to `entries`. */
-function createParser(entries: ArchiveEntry[]): Unzip {
-    return new Unzip((entry) => {
-        const bytes = new Uint8Array(entry.size ?? 0);
-        let offset = 0;
-        entry.ondata = (error, chunk, isFinal) => {
-            if (error) {
-                throw error;
-            }
-            bytes.set(chunk, offset);
-            offset += chunk.length;
-            if (isFinal) {
-                entries.push({ path: entry.name, bytes });
-            }
-        };
-        entry.start();
-    });
-}
+import { type ArchiveEntry, CHUNK_BYTE_COUNT, createArchiveParser } from './archiveParser';
 
 interface ExtractionOptions {
     archive: File;
@@ -39,8 +13,7 @@ interface ExtractionOptions {
 /** Extracts an uncompressed ZIP archive. Every read and write runs off the JavaScript thread. */
 export async function extractArchive(options: ExtractionOptions): Promise<void> {
     const { archive, destination, entryCount, onProgress } = options;
-    const pendingEntries: ArchiveEntry[] = [];
-    const parser = createParser(pendingEntries);
+    const parseChunk = createArchiveParser();
     const createdDirectoryPaths = new Set<string>();
 
     async function writeEntry({ path, bytes }: ArchiveEntry): Promise<void> {
@@ -65,8 +38,7 @@ export async function extractArchive(options: ExtractionOptions): Promise<void> 
                     `${archive.uri} ends after ${extractedCount} of ${entryCount} entries.`,
                 );
             }
-            parser.push(chunk);
-            for (const entry of pendingEntries.splice(0)) {
+            for (const entry of parseChunk(chunk)) {
                 await writeEntry(entry);
                 extractedCount++;
             }
