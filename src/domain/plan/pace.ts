@@ -2,3 +2,8 @@
 export const MIN_PACE_PERCENT = 70;
 export const DEFAULT_PACE_PERCENT = 100;
 export const MAX_PACE_PERCENT = 150;
+export const PACE_STEP_PERCENT = 10;
+
+export function clampPacePercent(pacePercent: number): number {
+    return Math.min(MAX_PACE_PERCENT, Math.max(MIN_PACE_PERCENT, pacePercent));
+}

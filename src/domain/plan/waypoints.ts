@@ -15,6 +15,11 @@ export function isRoundTrip(pointIds: readonly string[]): boolean {
     return pointIds.length > 1 && pointIds[0] === pointIds.at(-1);
 }
 
+/** False when the waypoints read the same in both directions. */
+export function isReversible(pointIds: readonly string[]): boolean {
+    return pointIds.some((pointId, index) => pointId !== pointIds.at(-1 - index));
+}
+
 /**
  * Checks only the points and legs that an edit adds, so that a stored plan with a broken leg can
  * be repaired. Options are ignored: a leg that only an option blocks is valid.

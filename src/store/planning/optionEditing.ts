@@ -5,7 +5,10 @@ import { planOptionsChanged, selectPlanDraft, selectPlanOptions } from './planni
 import { offerUndo } from './planUndo';
 
 /** For a change whose control disappears once used, so that only the snackbar can revert it. */
-export function changeOptionsWithUndo(options: PlanOptions, undoMessage: string): AppThunk {
+export function changeOptionsWithUndo(
+    options: PlanOptions,
+    undoMessage: string = i18n.t('planning.edit.optionsChanged'),
+): AppThunk {
     return (dispatch, getState) => {
         const draft = selectPlanDraft(getState());
         if (draft) {

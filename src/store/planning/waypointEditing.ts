@@ -1,9 +1,16 @@
-import { findWaypointError, removeConsecutiveDuplicates } from '../../domain/plan/waypoints';
+import { findPoint } from '../../domain/network/lookup';
+import { isTrailPoint } from '../../domain/network/traversal';
+import {
+    findWaypointError,
+    removeConsecutiveDuplicates,
+    type WaypointError,
+} from '../../domain/plan/waypoints';
 import { MAX_WAYPOINT_COUNT } from '../../domain/routing/types';
 import { i18n } from '../../i18n/i18n';
+import { featureSelected } from '../map/mapSlice';
 import { selectNetwork } from '../selectNetwork';
 import { selectLanguage } from '../settings/language';
-import { snackbarDismissed, snackbarShown } from '../snackbar/snackbarSlice';
+import { type SnackbarContent, snackbarDismissed, snackbarShown } from '../snackbar/snackbarSlice';
 import type { AppThunk, RootState } from '../types';
 import {
     planningExited,
@@ -19,6 +26,23 @@ function selectPointName(state: RootState, pointId: string): string {
     return getWaypointName(selectNetwork(state), pointId, selectLanguage(state));
 }
 
+/** For an off-trail point, links to its sheet, which offers the nearest trail point. */
+function refuseEdit(error: WaypointError, pointIds: readonly string[]): AppThunk {
+    return (dispatch, getState, { haptics }) => {
+        const network = selectNetwork(getState());
+        const content: SnackbarContent = {
+            message: i18n.t(`planning.error.${error}`, { limit: MAX_WAYPOINT_COUNT }),
+        };
+        const pointId = pointIds.find((id) => findPoint(network, id) && !isTrailPoint(network, id));
+        if (error === 'noTrail' && pointId) {
+            const action = featureSelected({ type: 'point', pointId });
+            content.button = { label: i18n.t('planning.error.showPoint'), action };
+        }
+        haptics.playWarning();
+        dispatch(snackbarShown(content));
+    };
+}
+
 /** Applies `editedIds`, or shows why they are refused. An `undoMessage` adds the undo snackbar. */
 function editWaypoints(editedIds: readonly string[], undoMessage?: string): AppThunk {
     return (dispatch, getState, { haptics }) => {
@@ -29,9 +53,7 @@ function editWaypoints(editedIds: readonly string[], undoMessage?: string): AppT
         }
         const error = findWaypointError(selectNetwork(getState()), draft.pointIds, pointIds);
         if (error) {
-            haptics.playWarning();
-            const message = i18n.t(`planning.error.${error}`, { limit: MAX_WAYPOINT_COUNT });
-            dispatch(snackbarShown({ message }));
+            dispatch(refuseEdit(error, pointIds));
             return;
         }
         haptics.playSelection();

@@ -1,0 +1,46 @@
+import { WINTER_MORNING } from '../../test/fakes/FakeClock';
+import { tapMapPoint } from '../support/map';
+import { createStoredPlan, getNoticeChips } from '../support/planning';
+import { expect, test } from '../support/test';
+
+const FIVE_LAKES_HUT_ID = 'schronisko-w-dolinie-pieciu-stawow';
+
+test('picking points', async ({ app, page }) => {
+    await app.open({ stored: { plan: createStoredPlan([]) } });
+    await app.captureScreenshot('planning-empty');
+
+    await tapMapPoint(page, 'palenica-bialczanska', { zoom: 12 });
+    await tapMapPoint(page, 'gerlachovsky-stit', { zoom: 13 });
+    await expect(page.getByText(app.t('planning.error.noTrail'))).toBeVisible();
+    await app.captureScreenshot('planning-no-trail');
+
+    await tapMapPoint(page, 'rysy', { zoom: 12 });
+    await app.captureScreenshot('planning-route');
+
+    await app.pressDeviceBack();
+    await app.captureScreenshot('planning-undo');
+});
+
+test('winter warnings', async ({ app }) => {
+    const plan = createStoredPlan(['strbske-pleso', 'rysy'], { startTime: '11:00' });
+    await app.open({ now: WINTER_MORNING, stored: { plan } });
+    await app.captureScreenshot('planning-warnings');
+
+    await getNoticeChips(app).click();
+    await expect(app.getButton(app.t('common.action.close'))).toBeVisible();
+    await app.captureScreenshot('planning-notices');
+});
+
+test('active options, a detour and a blocked route', async ({ app, page }) => {
+    const plan = createStoredPlan(['kuznice', FIVE_LAKES_HUT_ID], {
+        tripDate: '2027-07-15',
+        startTime: '14:00',
+        maxDifficulty: 3,
+    });
+    await app.open({ now: WINTER_MORNING, stored: { plan } });
+    await app.captureScreenshot('planning-detour');
+
+    await tapMapPoint(page, 'rysy', { zoom: 12 });
+    await expect(page.getByText(app.t('planning.blocked.title'))).toBeVisible();
+    await app.captureScreenshot('planning-blocked');
+});

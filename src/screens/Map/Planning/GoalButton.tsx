@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useIsCompact } from '../../../components/useIsCompact';
+import { formatDistance, formatDuration } from '../../../domain/format/quantities';
+import type { GoalAlternative } from '../../../domain/plan/goalAlternative';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectLanguage } from '../../../store/settings/language';
+import { settingsChanged } from '../../../store/settings/settingsSlice';
+import { useStyles } from '../../../theme/theme';
+import { createStyles } from './styles';
+
+/** Shows the time and distance of the other goal's route, and switches to it. */
+export function GoalButton({ goal, totals }: GoalAlternative): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const dispatch = useAppDispatch();
+    const language = useAppSelector(selectLanguage);
+    const isCompact = useIsCompact();
+    const goalLabel = t(`common.goal.${goal}`);
+    const time = formatDuration(totals.timeMin, totals.isTimeEstimated);
+    const figures = `${time} · ${formatDistance(totals.distanceM, language)}`;
+    return (
+        <Touchable
+            aria-label={t('planning.summary.switchGoal', { goal: goalLabel, figures })}
+            style={styles.goalButton}
+            onPress={() => dispatch(settingsChanged({ goal }))}
+        >
+            {!isCompact && <Icon name="swap-horizontal" size={20} color="highlight" />}
+            <View style={styles.shrink}>
+                <AppText variant="caption" color="highlight">
+                    {goalLabel}
+                </AppText>
+                <AppText variant="caption" color="onPrimary">
+                    {figures}
+                </AppText>
+            </View>
+        </Touchable>
+    );
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { Icon } from '../../../components/Icon';
+import type { NoticeContent } from '../../../components/RouteNotices/noticeContent';
+import { RouteNotices } from '../../../components/RouteNotices/RouteNotices';
+import { Touchable } from '../../../components/Touchable';
+import { useIsCompact } from '../../../components/useIsCompact';
+import { useStyles } from '../../../theme/theme';
+import { createStyles } from './styles';
+
+/** The chips wrap, so that none is ever off-screen, and together form one touch target. */
+export function NoticeChips({ notices }: { notices: readonly NoticeContent[] }): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const isCompact = useIsCompact();
+    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    const closeDialog = (): void => setIsDialogOpen(false);
+    const titles = notices.map((notice) => notice.title).join(', ');
+
+    return (
+        <>
+            <Touchable
+                aria-label={`${t('planning.summary.notices')}: ${titles}`}
+                style={styles.chips}
+                onPress={() => setIsDialogOpen(true)}
+            >
+                {notices.map(({ icon, tone, title, shortTitle = title }) => {
+                    const color = tone === 'neutral' ? 'onPrimary' : 'onHighlight';
+                    return (
+                        <View key={title} style={[styles.chip, styles[`${tone}Chip`]]}>
+                            <Icon name={icon} size={14} color={color} />
+                            <AppText variant="caption" color={color} style={styles.shrink}>
+                                {isCompact ? shortTitle : title}
+                            </AppText>
+                        </View>
+                    );
+                })}
+            </Touchable>
+            {isDialogOpen && (
+                <Dialog
+                    title={t('planning.summary.notices')}
+                    onDismiss={closeDialog}
+                    actions={
+                        <Button
+                            label={t('common.action.close')}
+                            variant="tonal"
+                            onPress={closeDialog}
+                        />
+                    }
+                >
+                    <RouteNotices onActionApplied={closeDialog} />
+                </Dialog>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsCompact } from '../../../components/useIsCompact';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectCurrentPlan, selectGoalAlternative } from '../../../store/planning/routeSelectors';
+import { useStyles } from '../../../theme/theme';
+import { GoalButton } from './GoalButton';
+import { createStyles } from './styles';
+import { OptionsButton, SummaryButton } from './SummaryButton';
+
+export function SummaryActions(): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const dispatch = useAppDispatch();
+    const isCompact = useIsCompact();
+    const plan = useAppSelector(selectCurrentPlan);
+    const alternative = useAppSelector(selectGoalAlternative);
+    const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
+    const hasAlternative = alternative !== null;
+
+    return (
+        <View style={styles.row}>
+            {alternative && <GoalButton {...alternative} />}
+            <OptionsButton isIconOnly={isCompact || hasAlternative} />
+            <SummaryButton
+                icon="bookmark-outline"
+                label={t('common.action.save')}
+                isIconOnly={isCompact || hasAlternative}
+                onPress={() => setIsSaveDialogOpen(true)}
+            />
+            <SummaryButton
+                icon="navigation-variant"
+                label={t('planning.summary.start')}
+                isIconOnly={isCompact && hasAlternative}
+                isPrimary
+                onPress={() => undefined}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { DifficultyDots } from '../../../components/DifficultyDots';
+import { ProfileSparkline } from '../../../components/ElevationProfile/ProfileSparkline';
+import { Icon, type IconName } from '../../../components/Icon';
+import { StatRow } from '../../../components/StatRow';
+import { Touchable } from '../../../components/Touchable';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useIsCompact } from '../../../components/useIsCompact';
+import { type RouteStats, useRouteStats } from '../../../components/useRouteStats';
+import type { ComputedRoute } from '../../../domain/routing/types';
+import { useAppNavigation } from '../../../navigation/types';
+import { useStyles } from '../../../theme/theme';
+import { createStyles } from './styles';
+
+interface SummaryFiguresProps {
+    route: ComputedRoute;
+    /** Announced after the figures, in one message, so that neither interrupts the other. */
+    noticeTitles: readonly string[];
+}
+
+const SECONDARY_FIGURES: { name: keyof RouteStats; icon: IconName }[] = [
+    { name: 'distance', icon: 'arrow-left-right' },
+    { name: 'ascent', icon: 'arrow-top-right' },
+    { name: 'descent', icon: 'arrow-bottom-right' },
+    { name: 'altitudeDifference', icon: 'arrow-expand-vertical' },
+];
+
+export function SummaryFigures({ route, noticeTitles }: SummaryFiguresProps): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const navigation = useAppNavigation();
+    const isCompact = useIsCompact();
+    const stats = useRouteStats(route.totals);
+    const secondaryStats = SECONDARY_FIGURES.map(({ name }) => stats[name]);
+    const { difficulty } = route.totals;
+    const difficultyLabel = t(`common.difficulty.level${difficulty}`);
+    const figures = [
+        ...[stats.time, ...secondaryStats].map(({ caption, value }) => `${caption}: ${value}`),
+        t('common.difficultyRating', { level: difficulty, label: difficultyLabel }),
+    ].join(', ');
+    useAnnouncement([t('planning.summary.announcement', { figures }), ...noticeTitles].join('. '));
+
+    return (
+        <Touchable
+            aria-label={t('planning.summary.label', { figures })}
+            style={isCompact ? styles.compactFigures : styles.figures}
+            onPress={() => navigation.navigate('RouteDetail')}
+        >
+            <View style={styles.headline}>
+                <AppText variant={isCompact ? 'title' : 'display'} color="onPrimary">
+                    {stats.time.value}
+                    <AppText variant="bodyMedium" color="onPrimaryMuted">
+                        {'\u00a0h'}
+                    </AppText>
+                </AppText>
+                <View style={styles.difficulty}>
+                    <DifficultyDots difficulty={difficulty} isOnPrimary />
+                    {!isCompact && (
+                        <AppText variant="caption" color="onPrimaryMuted" numberOfLines={1}>
+                            {difficultyLabel}
+                        </AppText>
+                    )}
+                </View>
+                <ProfileSparkline
+                    steps={route.steps}
+                    height={isCompact ? 26 : 36}
+                    isOnPrimary
+                    style={styles.sparkline}
+                />
+                <View style={styles.chevron}>
+                    <Icon name="chevron-right" color="onPrimaryMuted" />
+                </View>
+            </View>
+            {isCompact ? (
+                <View style={styles.iconFigures}>
+                    {SECONDARY_FIGURES.map(({ name, icon }) => (
+                        <View key={icon} style={styles.iconFigure}>
+                            <Icon name={icon} size={14} color="highlight" />
+                            <AppText variant="caption" color="onPrimary">
+                                {stats[name].value}
+                            </AppText>
+                        </View>
+                    ))}
+                </View>
+            ) : (
+                <StatRow stats={secondaryStats} isOnPrimary />
+            )}
+        </Touchable>
+    );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { useTextContext } from '../../components/RouteNotices/textContext';
+import { useAppNavigation } from '../../navigation/types';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+    insertionCancelled,
+    insertionStarted,
+    selectWaypointIds,
+} from '../../store/planning/planningSlice';
+import { insertWaypoint } from '../../store/planning/waypointEditing';
+import { getWaypointName } from '../../store/planning/waypointName';
+import { WaypointSearch } from './WaypointSearch';
+
+interface AddWaypointDialogProps {
+    /** The index that the new waypoint gets. */
+    index: number;
+    onDismiss(): void;
+}
+
+export function AddWaypointDialog({ index, onDismiss }: AddWaypointDialogProps): ReactElement {
+    const { t, network, language } = useTextContext();
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const nextPointId = useAppSelector(selectWaypointIds).at(index);
+    const nextName = nextPointId && getWaypointName(network, nextPointId, language);
+
+    function addPoint(pointId: string): void {
+        onDismiss();
+        dispatch(insertWaypoint(pointId, index));
+    }
+
+    function startMapPick(): void {
+        onDismiss();
+        dispatch(nextPointId ? insertionStarted(index) : insertionCancelled());
+        navigation.popTo('Home');
+    }
+
+    return (
+        <Dialog
+            title={t('tripOptions.stops.add')}
+            message={nextName && t('tripOptions.addStop.before', { name: nextName })}
+            onDismiss={onDismiss}
+            actions={
+                <>
+                    <Button
+                        icon="map-marker-plus-outline"
+                        label={t('tripOptions.addStop.pickOnMap')}
+                        onPress={startMapPick}
+                    />
+                    <Button label={t('common.action.cancel')} variant="tonal" onPress={onDismiss} />
+                </>
+            }
+        >
+            <WaypointSearch onSelect={addPoint} />
+        </Dialog>
+    );
+}

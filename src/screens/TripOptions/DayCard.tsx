@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '../../components/Card';
+import { describeDaylight } from '../../components/RouteNotices/describeDaylight';
+import { PlanNotice } from '../../components/RouteNotices/PlanNotice';
+import { useTextContext } from '../../components/RouteNotices/textContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectPlannedSchedule, selectRouteNotices } from '../../store/planning/routeSelectors';
+import { DaylightBar } from './DaylightBar';
+import { StartTimeField } from './StartTimeField';
+import { TripDateField } from './TripDateField';
+
+export function DayCard(): ReactElement {
+    const context = useTextContext();
+    const schedule = useAppSelector(selectPlannedSchedule);
+    const warning = useAppSelector(selectRouteNotices).find((notice) => notice.kind === 'daylight');
+    const assessedSchedule = schedule ?? warning?.schedule;
+    return (
+        <Card title={context.t('tripOptions.day.title')}>
+            <TripDateField />
+            <StartTimeField />
+            <DaylightBar schedule={schedule} />
+            {assessedSchedule && (
+                <PlanNotice content={describeDaylight(assessedSchedule, context)} />
+            )}
+        </Card>
+    );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { useTextContext } from '../../components/RouteNotices/textContext';
+import { Touchable } from '../../components/Touchable';
+import { WaypointBadge } from '../../components/WaypointBadge';
+import { formatClockTime } from '../../domain/format/dates';
+import { formatElevation } from '../../domain/format/quantities';
+import { findPoint } from '../../domain/network/lookup';
+import { useAppSelector } from '../../store/hooks';
+import {
+    selectPlannedRoute,
+    selectPlannedSchedule,
+    selectTripDate,
+} from '../../store/planning/routeSelectors';
+import { getWaypointName } from '../../store/planning/waypointName';
+import type { RootState } from '../../store/types';
+import { useStyles } from '../../theme/theme';
+import { createStyles, WAYPOINT_BADGE_SIZE } from './styles';
+
+interface WaypointRowProps {
+    pointId: string;
+    index: number;
+    isExpanded: boolean;
+    onPress(): void;
+}
+
+function selectArrivalTime(state: RootState, waypointIndex: number): string | undefined {
+    const route = selectPlannedRoute(state);
+    const schedule = selectPlannedSchedule(state);
+    if (!route || !schedule) {
+        return undefined;
+    }
+    const stepIndex = route.steps.findLastIndex((step) => step.legIndex < waypointIndex);
+    const arrivalMs = stepIndex < 0 ? schedule.startMs : schedule.arrivalTimesMs[stepIndex];
+    return formatClockTime(arrivalMs, selectTripDate(state));
+}
+
+export function WaypointRow({
+    pointId,
+    index,
+    isExpanded,
+    onPress,
+}: WaypointRowProps): ReactElement {
+    const { t, network, language } = useTextContext();
+    const styles = useStyles(createStyles);
+    const arrivalTime = useAppSelector((state) => selectArrivalTime(state, index));
+    const point = findPoint(network, pointId);
+    const name = getWaypointName(network, pointId, language);
+    const pointDetails = point
+        ? [t(`common.pointType.${point.type}`), formatElevation(point.elevationM)]
+        : [];
+    const details = arrivalTime ? [arrivalTime, ...pointDetails] : pointDetails;
+    return (
+        <Touchable
+            aria-label={[
+                t('tripOptions.stops.label', { number: index + 1, name }),
+                ...details,
+            ].join(', ')}
+            aria-expanded={isExpanded}
+            style={styles.waypoint}
+            onPress={onPress}
+        >
+            <WaypointBadge waypointNumber={index + 1} size={WAYPOINT_BADGE_SIZE} />
+            <View style={styles.fill}>
+                <AppText variant="bodyMedium">{name}</AppText>
+                <AppText variant="caption" color="textMuted">
+                    {details.join(' · ')}
+                </AppText>
+            </View>
+            <Icon name={isExpanded ? 'chevron-up' : 'pencil-outline'} size={20} color="textMuted" />
+        </Touchable>
+    );
+}
