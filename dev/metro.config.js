@@ -4,7 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-config.watchFolders = ['assets', 'node_modules', 'src'].map((name) =>
+config.watchFolders = ['assets', 'node_modules', 'src', 'tools/symbols'].map((name) =>
     path.join(__dirname, '..', name),
 );
 
