@@ -53,6 +53,8 @@ module.exports = {
     projects: [
         {
             displayName: 'node',
+            // Looking up a global through Jest's sandbox makes numeric code many times slower.
+            sandboxInjectedGlobals: ['Math'],
             roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/tools', '<rootDir>/dev'],
             testMatch: ['**/*.test.ts'],
             testPathIgnorePatterns: ['<rootDir>/src/services/'],
