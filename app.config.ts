@@ -63,6 +63,7 @@ const config: ExpoConfig = {
             { image: './assets/icons/splash.png', imageWidth: 200, backgroundColor: PETROL },
         ],
         '@react-native-community/datetimepicker',
+        './tools/relief/withTileBackupExclusion.ts',
     ],
     extra: { apiUrl },
 };
