@@ -13,7 +13,7 @@ type SectionEnd = Pick<Point, 'elevationM' | 'type'>;
 const SMOOTHING_RADIUS_M = 15;
 /** The difference between a point's elevation and the model fades out over this distance. */
 const END_BLEND_DISTANCE_M = 200;
-const HORIZONTAL_TOLERANCE_M = 2;
+const HORIZONTAL_TOLERANCE_M = 1.7;
 const VERTICAL_TOLERANCE_M = 2;
 
 /** Replaces the ground above a cave or below a bridge with a straight line between its ends. */
@@ -78,6 +78,17 @@ function findSignificantIndexes(line: { x: number; y: number }[], toleranceM: nu
     return [...line.keys()].filter((index) => keptVertices.has(line[index]));
 }
 
+/** Rounding can give neighbours one position. Keeps the first and last vertex. */
+function removeRepeatedPositions(vertices: Vertex[]): Vertex[] {
+    const isRepeat = (first: Vertex, second: Vertex): boolean =>
+        first[0] === second[0] && first[1] === second[1];
+    const [start, end] = [vertices[0], vertices[vertices.length - 1]];
+    const innerVertices = vertices
+        .slice(1, -1)
+        .filter((vertex, index) => !isRepeat(vertex, vertices[index]) && !isRepeat(vertex, end));
+    return [start, ...innerVertices, end];
+}
+
 /** Keeps the vertices that shape either the map line or the elevation profile. */
 export function createSectionGeometry(
     edges: readonly GraphEdge[],
@@ -93,8 +104,9 @@ export function createSectionGeometry(
         ...findSignificantIndexes(nodes.map(projectToMeters), HORIZONTAL_TOLERANCE_M),
         ...findSignificantIndexes(profile, VERTICAL_TOLERANCE_M),
     ]);
-    return nodes
+    const vertices = nodes
         .map(roundPosition)
         .map(({ lat, lon }, index): Vertex => [lat, lon, Math.round(elevationsM[index])])
         .filter((_, index) => keptIndexes.has(index));
+    return removeRepeatedPositions(vertices);
 }
