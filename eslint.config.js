@@ -89,6 +89,19 @@ module.exports = defineConfig([
         ignores: TEST_FILES,
         rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
     },
+    {
+        files: TEST_FILES,
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: "ExpressionStatement > CallExpression[callee.object.name='fc']",
+                    message:
+                        'fast-check returns a promise. Without await, the test checks nothing.',
+                },
+            ],
+        },
+    },
     restrictImports(['index.ts', 'src/**'], [DEVELOPMENT_IMPORTS]),
     restrictImports(
         ['src/{components,providers,services,theme,i18n}/**'],
