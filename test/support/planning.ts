@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressMapPoint } from '../fakes/FakeMapView';
+import { getMap, pressMapPoint } from '../fakes/FakeMapView';
 import { parseSummaryLabel } from './summaryLabel';
 import { pressButton } from './userActions';
 
@@ -25,4 +25,20 @@ export async function openRouteDetail() {
 export function getSummaryFigures() {
     const { props } = screen.getByRole('button', { name: SUMMARY_LABEL });
     return parseSummaryLabel(props.accessibilityLabel);
+}
+
+/** The ids under the numbered badges on the map, in route order. A revisited point appears once. */
+export function getMapWaypointIds() {
+    return getMap().markers.badges.map((badge) => badge.pointId);
+}
+
+export async function openTripOptions() {
+    await pressButton('Trip options');
+}
+
+/** Opens Trip options, runs `editOptions` and returns to the map. */
+export async function editTripOptions(editOptions: () => Promise<void>) {
+    await openTripOptions();
+    await editOptions();
+    await pressButton('Back');
 }

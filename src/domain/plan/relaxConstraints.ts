@@ -1,6 +1,8 @@
+import { pairs } from 'd3-array';
+
 import type { TrailNetwork } from '../network/types';
-import { computeRoute } from '../routing/computeRoute';
 import { findPath } from '../routing/findPath';
+import { diagnoseLegFailure } from '../routing/routeFailure';
 import type { RouteFailure, RoutingOptions } from '../routing/types';
 
 /** Returns the avoided sections, oldest first, that the failed leg can still do without. */
@@ -28,18 +30,22 @@ export function relaxConstraints(
     pointIds: readonly string[],
     options: RoutingOptions,
 ): RoutingOptions | null {
-    const result = computeRoute(network, pointIds, options);
-    if (result.status === 'found') {
-        return options;
+    const relaxedOptions = { ...options };
+    for (const [fromPointId, toPointId] of pairs(pointIds)) {
+        // Closures never block a leg, so they are ignored.
+        if (findPath(network, fromPointId, toPointId, { ...relaxedOptions, tripDate: undefined })) {
+            continue;
+        }
+        const failure = diagnoseLegFailure(network, fromPointId, toPointId, relaxedOptions);
+        if (failure.blockingConstraints.length === 0) {
+            return null;
+        }
+        relaxedOptions.maxDifficulty = failure.requiredDifficulty ?? relaxedOptions.maxDifficulty;
+        relaxedOptions.avoidedSectionIds = listAvoidableSectionIds(
+            network,
+            failure,
+            relaxedOptions,
+        );
     }
-    const { failure } = result;
-    if (failure.blockingConstraints.length === 0) {
-        return null;
-    }
-    const maxDifficulty = failure.requiredDifficulty ?? options.maxDifficulty;
-    const avoidedSectionIds = listAvoidableSectionIds(network, failure, {
-        ...options,
-        maxDifficulty,
-    });
-    return relaxConstraints(network, pointIds, { ...options, maxDifficulty, avoidedSectionIds });
+    return relaxedOptions;
 }

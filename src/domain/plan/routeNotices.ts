@@ -23,7 +23,7 @@ function listWarnings(
     route: ComputedRoute,
     options: RoutingOptions,
 ): RouteNotice[] {
-    const easierOptions = { ...options, maxDifficulty: EASIER_ROUTE_DIFFICULTY };
+    const easierOptions = { goal: options.goal, maxDifficulty: EASIER_ROUTE_DIFFICULTY };
     return getRouteWarnings(route, options.tripDate).map((warning) => {
         if (warning.kind !== 'difficult') {
             return warning;

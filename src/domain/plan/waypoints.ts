@@ -32,11 +32,16 @@ export function findWaypointError(
     if (pointIds.length > MAX_WAYPOINT_COUNT) {
         return 'tooManyPoints';
     }
+    const offTrailIds = pointIds.filter((pointId) => !isTrailPoint(network, pointId));
+    if (offTrailIds.some((pointId) => !previousIds.includes(pointId))) {
+        return 'noTrail';
+    }
     const previousLegKeys = new Set(pairs(previousIds).map((leg) => leg.join()));
-    const addedLegs = pairs(pointIds).filter((leg) => !previousLegKeys.has(leg.join()));
-    const addedIds = pointIds.filter((pointId) => !previousIds.includes(pointId));
-    const isConnected =
-        addedIds.every((pointId) => isTrailPoint(network, pointId)) &&
-        addedLegs.every(([fromId, toId]) => findPath(network, fromId, toId, { goal: 'quickest' }));
+    const isConnected = pairs(pointIds)
+        .filter(
+            (leg) =>
+                !previousLegKeys.has(leg.join()) && !leg.some((id) => offTrailIds.includes(id)),
+        )
+        .every(([fromId, toId]) => findPath(network, fromId, toId, { goal: 'quickest' }));
     return isConnected ? null : 'noTrail';
 }

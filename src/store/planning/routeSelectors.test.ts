@@ -1,0 +1,45 @@
+import { startStore } from '../../../test/support/startStore';
+import { planningStarted, planOptionsChanged } from './planningSlice';
+import { selectPlannedRoute, selectRouteNotices } from './routeSelectors';
+
+async function planFiveLakesRoute() {
+    const { store } = await startStore();
+    store.dispatch(
+        planningStarted({ pointIds: ['kuznice', 'schronisko-w-dolinie-pieciu-stawow'] }),
+    );
+    return store;
+}
+
+function selectVisitedPointIds(state) {
+    return selectPlannedRoute(state).steps.map((step) => step.toPointId);
+}
+
+describe('Kuźnice to Dolina Pięciu Stawów', () => {
+    it('crosses Zawrat without a limit, and not with limit 3', async () => {
+        const { dispatch, getState } = await planFiveLakesRoute();
+        expect(selectVisitedPointIds(getState())).toContain('zawrat');
+
+        dispatch(planOptionsChanged({ maxDifficulty: 3 }));
+
+        expect(selectVisitedPointIds(getState())).not.toContain('zawrat');
+    });
+
+    it('has a detour notice and no difficulty warning with limit 3', async () => {
+        const { dispatch, getState } = await planFiveLakesRoute();
+
+        dispatch(planOptionsChanged({ maxDifficulty: 3 }));
+
+        expect(selectRouteNotices(getState())).toMatchObject([
+            { detour: { cause: 'maxDifficulty' } },
+        ]);
+    });
+
+    it('is not routed again when only the start time changes', async () => {
+        const { dispatch, getState } = await planFiveLakesRoute();
+        const route = selectPlannedRoute(getState());
+
+        dispatch(planOptionsChanged({ startTime: '06:00' }));
+
+        expect(selectPlannedRoute(getState())).toBe(route);
+    });
+});
