@@ -27,7 +27,7 @@ export function createArchive(tiles: EncodedTile[]): TileArchive {
     if (bytes.length > MAX_ARCHIVE_BYTE_COUNT) {
         throw new Error(
             `The archive has ${bytes.length} bytes; the limit is ${MAX_ARCHIVE_BYTE_COUNT}. ` +
-                'Lower JPEG_QUALITY or TRAIL_BUFFER_M.',
+                'Lower JPEG_QUALITY or raise MOUNTAIN_TRAIL_MIN_ELEVATION_M.',
         );
     }
     const version = createHash('sha256').update(bytes).digest('hex').slice(0, 12);

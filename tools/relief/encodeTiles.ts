@@ -8,7 +8,7 @@ import { createContext } from './vector/drawing';
 import { getZoomValue, type ZoomTable } from './zoomTable';
 
 /** The low zoom levels have few tiles, so a higher quality there costs little. */
-const JPEG_QUALITY: ZoomTable = [95, 95, 94, 92, 88, 84, 83];
+const JPEG_QUALITY: ZoomTable = [95, 95, 94, 91, 86, 80, 79];
 
 const TILE_SIZE = { width: TILE_SIZE_PX, height: TILE_SIZE_PX };
 

@@ -1,15 +1,14 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { setImmediate } from 'node:timers/promises';
 
-import { group, sum } from 'd3-array';
+import { groups, sort, sum } from 'd3-array';
 
 import { createArchive } from './archive';
-import { encodeBlankTiles, type EncodedTile, encodeTiles } from './encodeTiles';
-import { groupIntoMetatiles, type Metatile } from './metatile';
-import { parseOptions } from './options';
-import { type Crop, renderCrop } from './renderCrop';
-import { renderMetatile } from './renderMetatile';
+import { encodeBlankTiles, type EncodedTile } from './encodeTiles';
+import { groupIntoMetatiles } from './metatile';
+import { type BuildOptions, parseOptions } from './options';
+import { renderCrop } from './renderCrop';
+import { renderInParallel } from './renderInParallel';
 import { readReliefSources, type ReliefSources } from './sources';
 import { listBlankTiles, listFullCoverageTiles, listMountainTrailTiles } from './tileSelection';
 
@@ -17,30 +16,26 @@ function formatSummary(tileCount: number, byteCount: number): string {
     return `${tileCount} tiles, ${(byteCount / 1e6).toFixed(2)} MB`;
 }
 
-async function renderTiles(sources: ReliefSources, metatiles: Metatile[]): Promise<EncodedTile[]> {
-    const tiles: EncodedTile[] = [];
-    for (const metatile of metatiles) {
-        tiles.push(...encodeTiles(renderMetatile(sources, metatile), metatile));
-        // Native canvas memory is freed by finalizers, which run only between event loop turns.
-        await setImmediate();
+function printZoomSummaries(tiles: EncodedTile[]): void {
+    const zoomGroups = groups(tiles, (tile) => tile.z);
+    for (const [zoom, zoomTiles] of sort(zoomGroups, ([zoom]) => zoom)) {
+        const byteCount = sum(zoomTiles, (tile) => tile.jpeg.length);
+        console.log(`Zoom ${zoom}: ${formatSummary(zoomTiles.length, byteCount)}`);
     }
-    return tiles;
 }
 
-async function writeArchive(sources: ReliefSources, outputDirectory: string): Promise<void> {
+async function writeArchive(sources: ReliefSources, options: BuildOptions): Promise<void> {
+    const { sourceDirectory, outputDirectory } = options;
     const metatiles = groupIntoMetatiles([
         ...listFullCoverageTiles(),
         ...listMountainTrailTiles(sources),
     ]);
-    const allTiles = encodeBlankTiles(listBlankTiles());
-    for (const [zoom, zoomMetatiles] of group(metatiles, (metatile) => metatile.zoom)) {
-        const tiles = await renderTiles(sources, zoomMetatiles);
-        const byteCount = sum(tiles, (tile) => tile.jpeg.length);
-        console.log(`Zoom ${zoom}: ${formatSummary(tiles.length, byteCount)}`);
-        allTiles.push(...tiles);
-    }
+    console.log(`Rendering ${metatiles.length} metatiles. This takes several minutes.`);
+    const renderedTiles = await renderInParallel({ sourceDirectory, metatiles });
+    const tiles = [...renderedTiles, ...encodeBlankTiles(listBlankTiles())];
+    printZoomSummaries(tiles);
 
-    const { bytes, manifest } = createArchive(allTiles);
+    const { bytes, manifest } = createArchive(tiles);
     const archivePath = path.join(outputDirectory, 'relief-tiles.zip');
     const manifestPath = path.join(outputDirectory, 'relief-manifest.json');
     await writeFile(archivePath, bytes);
@@ -48,11 +43,8 @@ async function writeArchive(sources: ReliefSources, outputDirectory: string): Pr
     console.log(`Wrote ${archivePath}: ${formatSummary(manifest.tileCount, manifest.byteCount)}`);
 }
 
-async function writeCrops(
-    sources: ReliefSources,
-    outputDirectory: string,
-    crops: Crop[],
-): Promise<void> {
+async function writeCrops(sources: ReliefSources, options: BuildOptions): Promise<void> {
+    const { crops, outputDirectory } = options;
     for (const crop of crops) {
         const filePath = path.join(outputDirectory, `z${crop.zoom}-${crop.lat}-${crop.lon}.png`);
         await writeFile(filePath, await renderCrop(sources, crop));
@@ -61,17 +53,18 @@ async function writeCrops(
 }
 
 async function main(): Promise<void> {
-    const { sourceDirectory, outputDirectory, crops } = parseOptions(process.argv.slice(2));
-    const sources = await readReliefSources(sourceDirectory);
-    await mkdir(outputDirectory, { recursive: true });
-    if (crops.length > 0) {
-        await writeCrops(sources, outputDirectory, crops);
+    const options = parseOptions(process.argv.slice(2));
+    const sources = await readReliefSources(options.sourceDirectory);
+    await mkdir(options.outputDirectory, { recursive: true });
+    if (options.crops.length > 0) {
+        await writeCrops(sources, options);
     } else {
-        await writeArchive(sources, outputDirectory);
+        await writeArchive(sources, options);
     }
 }
 
 main().catch((error: Error) => {
     console.error(error.message);
-    process.exitCode = 1;
+    // Exiting closes the IPC channels, which stops the remaining workers.
+    process.exit(1);
 });

@@ -2,7 +2,7 @@ import { max } from 'd3-array';
 
 import type { LatLon } from '../../src/domain/geo/geometry';
 import { RELIEF_BACKGROUND_COLOR, RELIEF_BOUNDS } from '../../src/domain/relief/coverage';
-import { listTilesInBounds, type TileCoordinates } from '../../src/domain/relief/tiles';
+import { findTile, type TileCoordinates } from '../../src/domain/relief/tiles';
 import {
     createAreaFeature,
     createLineFeature,
@@ -27,10 +27,6 @@ const sources = createReliefSources(
     ],
     ({ lat, lon }) => 1500 + 150 * Math.sin(lat * 400) * Math.cos(lon * 300),
 );
-
-function findTile({ lat, lon }: LatLon, zoom: number) {
-    return listTilesInBounds({ south: lat, west: lon, north: lat, east: lon }, zoom)[0];
-}
 
 function renderPixel(position: LatLon) {
     const metatile = createMetatile([findTile(position, 12)]);

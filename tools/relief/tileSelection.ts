@@ -1,18 +1,12 @@
 import { cross, extent, range } from 'd3-array';
 
 import {
-    type GeoBounds,
-    type LatLon,
-    METERS_PER_DEGREE_LAT,
-    METERS_PER_DEGREE_LON,
-} from '../../src/domain/geo/geometry';
-import {
     RELIEF_BOUNDS,
     RELIEF_FULL_COVERAGE_ZOOM,
-    RELIEF_MAX_ZOOM,
     RELIEF_MIN_ZOOM,
 } from '../../src/domain/relief/coverage';
 import {
+    findTile,
     formatTilePath,
     listTilesInBounds,
     type TileCoordinates,
@@ -22,11 +16,10 @@ import { toLatLon } from '../trail-data/sources/geoJson';
 import type { ReliefSources } from './sources';
 
 const MOUNTAIN_TRAIL_MIN_ELEVATION_M = 1000;
-const TRAIL_BUFFER_M = 150;
 
 /**
  * The map view enlarges a lower zoom level where a tile is missing, so margins at two levels
- * fill the screen around `RELIEF_BOUNDS` at every zoom.
+ * fill the screen around `RELIEF_BOUNDS` up to zoom 14.
  */
 const BLANK_MARGINS = [
     { zoom: 9, tileCount: 3 },
@@ -39,30 +32,28 @@ export function listFullCoverageTiles(): TileCoordinates[] {
     );
 }
 
-function bufferPosition({ lat, lon }: LatLon): GeoBounds {
-    const latBuffer = TRAIL_BUFFER_M / METERS_PER_DEGREE_LAT;
-    const lonBuffer = TRAIL_BUFFER_M / METERS_PER_DEGREE_LON;
-    return {
-        south: lat - latBuffer,
-        west: lon - lonBuffer,
-        north: lat + latBuffer,
-        east: lon + lonBuffer,
-    };
+function listChildTiles({ z, x, y }: TileCoordinates): TileCoordinates[] {
+    return cross([0, 1], [0, 1], (column, row) => ({
+        z: z + 1,
+        x: 2 * x + column,
+        y: 2 * y + row,
+    }));
 }
 
-/** Returns the tiles of `RELIEF_MAX_ZOOM` that lie near a trail in the mountains. */
-export function listMountainTrailTiles({
-    features,
-    elevationGrid,
-}: ReliefSources): TileCoordinates[] {
-    const getElevationM = createElevationSampler(elevationGrid);
-    const tiles = features
+/**
+ * Subdivides each tile of `RELIEF_FULL_COVERAGE_ZOOM` that a mountain trail crosses. Android's
+ * `doubleTileSize` uses the next zoom level only where all four children of a tile exist.
+ */
+export function listMountainTrailTiles(sources: ReliefSources): TileCoordinates[] {
+    const getElevationM = createElevationSampler(sources.elevationGrid);
+    const tiles = sources.features
         .findShapes('trail', RELIEF_BOUNDS)
         .flat(2)
         .map(toLatLon)
         .filter((position) => getElevationM(position) >= MOUNTAIN_TRAIL_MIN_ELEVATION_M)
-        .flatMap((position) => listTilesInBounds(bufferPosition(position), RELIEF_MAX_ZOOM));
-    return [...new Map(tiles.map((tile) => [formatTilePath(tile), tile])).values()];
+        .map((position) => findTile(position, RELIEF_FULL_COVERAGE_ZOOM));
+    const tileByPath = new Map(tiles.map((tile) => [formatTilePath(tile), tile]));
+    return [...tileByPath.values()].flatMap(listChildTiles);
 }
 
 /** Returns the tiles around `RELIEF_BOUNDS` that hold only the background colour. */

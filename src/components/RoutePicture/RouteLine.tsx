@@ -6,8 +6,8 @@ import { ROUTE_COLORS } from '../../domain/map/mapColors';
 import type { RoutePictureLayout } from '../../domain/relief/routePictureLayout';
 import { MARK_OUTLINE_COLOR, styles } from './styles';
 
-const LINE_WIDTH = 3;
-const CASING_WIDTH = 6;
+const LINE_WIDTH = 2.75;
+const CASING_WIDTH = 5.25;
 
 /** In a picture with a shorter side, the line and the marks are drawn at `COMPACT_SCALE`. */
 const COMPACT_BELOW_SIZE = 150;

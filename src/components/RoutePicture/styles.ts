@@ -49,7 +49,7 @@ export const styles = StyleSheet.create({
         backgroundColor: `${MARK_OUTLINE_COLOR}B3`,
         color: ROUTE_COLORS.casing,
         fontFamily: fontFamily.regular,
-        fontSize: 9,
-        lineHeight: 13,
+        fontSize: 8,
+        lineHeight: 12,
     },
 });

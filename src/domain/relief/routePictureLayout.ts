@@ -16,7 +16,7 @@ export const ROUTE_MARGIN = 24;
 /** The margin of a thumbnail is at most this fraction of its shorter side. */
 const MAX_MARGIN_FRACTION = 0.18;
 
-const SIMPLIFICATION_TOLERANCE = 0.6;
+const SIMPLIFICATION_TOLERANCE = 0.3;
 
 export interface RoutePictureLayout {
     viewport: Viewport;

@@ -1,6 +1,6 @@
 import { cross, range } from 'd3-array';
 
-import type { GeoBounds } from '../geo/geometry';
+import type { GeoBounds, LatLon } from '../geo/geometry';
 import { projectToPixels, TILE_SIZE_PX } from '../geo/webMercator';
 
 /** An XYZ tile address in Web Mercator. */
@@ -15,17 +15,19 @@ export function formatTilePath({ z, x, y }: TileCoordinates): string {
     return `${z}/${x}/${y}`;
 }
 
-/** Returns the tiles of zoom level `z` that intersect `bounds`, ordered by `x` and then `y`. */
-export function listTilesInBounds(bounds: GeoBounds, z: number): TileCoordinates[] {
-    const northWest = projectToPixels({ lat: bounds.north, lon: bounds.west }, z);
-    const southEast = projectToPixels({ lat: bounds.south, lon: bounds.east }, z);
-    return cross(
-        listTileIndexes(northWest.x, southEast.x),
-        listTileIndexes(northWest.y, southEast.y),
-        (x, y) => ({ z, x, y }),
-    );
+/** Returns the tile of zoom level `z` that contains `position`. */
+export function findTile(position: LatLon, z: number): TileCoordinates {
+    const { x, y } = projectToPixels(position, z);
+    return { z, x: Math.floor(x / TILE_SIZE_PX), y: Math.floor(y / TILE_SIZE_PX) };
 }
 
-function listTileIndexes(startPx: number, endPx: number): number[] {
-    return range(Math.floor(startPx / TILE_SIZE_PX), Math.floor(endPx / TILE_SIZE_PX) + 1);
+/** Returns the tiles of zoom level `z` that intersect `bounds`, ordered by `x` and then `y`. */
+export function listTilesInBounds(bounds: GeoBounds, z: number): TileCoordinates[] {
+    const northWest = findTile({ lat: bounds.north, lon: bounds.west }, z);
+    const southEast = findTile({ lat: bounds.south, lon: bounds.east }, z);
+    return cross(
+        range(northWest.x, southEast.x + 1),
+        range(northWest.y, southEast.y + 1),
+        (x, y) => ({ z, x, y }),
+    );
 }
