@@ -19,12 +19,19 @@ interface SectionTag {
     tone: Tone;
 }
 
+interface SectionTagsProps {
+    traversal: Traversal;
+    /** Omits a closure that does not apply on the trip date. */
+    isForTripDateOnly?: boolean;
+}
+
 /** A closure has the danger tone only when it applies on the trip date. */
-export function useSectionTags(traversal: Traversal): SectionTag[] {
+export function useSectionTags(traversal: Traversal, isForTripDateOnly = false): SectionTag[] {
     const { t } = useTranslation();
     const language = useAppSelector(selectLanguage);
     const tripDate = useAppSelector(selectTripDate);
     const { section } = traversal;
+    const isClosed = isSectionClosed(section, tripDate);
 
     const tags: SectionTag[] = [];
     if (section.hasChains) {
@@ -35,19 +42,22 @@ export function useSectionTags(traversal: Traversal): SectionTag[] {
     } else if (section.isOneWay) {
         tags.push({ label: t('routeDetail.tag.oneWay'), icon: 'arrow-right', tone: 'neutral' });
     }
-    if (section.seasonalClosure) {
+    if (section.seasonalClosure && (isClosed || !isForTripDateOnly)) {
         const period = formatClosurePeriod(section.seasonalClosure, language);
         tags.push({
             label: t('routeDetail.tag.closure', { period }),
             icon: 'calendar-remove',
-            tone: isSectionClosed(section, tripDate) ? 'danger' : 'neutral',
+            tone: isClosed ? 'danger' : 'neutral',
         });
     }
     return tags;
 }
 
-export function SectionTags({ traversal }: { traversal: Traversal }): ReactElement | null {
-    const tags = useSectionTags(traversal);
+export function SectionTags({
+    traversal,
+    isForTripDateOnly,
+}: SectionTagsProps): ReactElement | null {
+    const tags = useSectionTags(traversal, isForTripDateOnly);
     if (tags.length === 0) {
         return null;
     }
@@ -61,5 +71,5 @@ export function SectionTags({ traversal }: { traversal: Traversal }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', gap: spacing.xs },
 });

@@ -1,14 +1,25 @@
-import { memo, type ReactElement } from 'react';
-import Svg, { Line } from 'react-native-svg';
+import { Fragment, memo, type ReactElement } from 'react';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 
 import type { ChartLayout } from '../../domain/chart/chartLayout';
-import { formatChartPaths, formatRangePaths } from '../../domain/chart/chartLine';
-import { findChainedRanges } from '../../domain/chart/profileFeatures';
+import { formatRangePaths } from '../../domain/chart/chartLine';
+import { splitByChains } from '../../domain/chart/profileFeatures';
 import { useColors, useStyles } from '../../theme/theme';
 import { ProfileArea } from './ProfileArea';
 import { createStyles } from './styles';
 
-/** The grid, the profile and its chained parts. */
+const TICK_LENGTH = 4;
+const CHAINED_STROKE_WIDTH = 3.5;
+
+function formatGridPath({ scale: { plot }, elevationTicks, distanceTicks }: ChartLayout): string {
+    const lineYs = [...elevationTicks.map((tick) => tick.position), plot.bottom];
+    return [
+        ...lineYs.map((y) => `M${plot.left} ${y}H${plot.right}`),
+        ...distanceTicks.map((tick) => `M${tick.position} ${plot.bottom}v${TICK_LENGTH}`),
+    ].join('');
+}
+
+/** The grid, the leaders of the labels, and the profile with its chained sections in red. */
 export const ChartPlot = memo(function ChartPlot({
     layout,
 }: {
@@ -16,43 +27,37 @@ export const ChartPlot = memo(function ChartPlot({
 }): ReactElement {
     const colors = useColors();
     const styles = useStyles(createStyles);
-    const { plot } = layout.scale;
+    const { width, height } = layout.size;
     return (
-        <Svg width={layout.size.width} height={layout.size.height} style={styles.layer}>
-            {layout.elevationTicks.map(({ value, position }) => (
-                <Line
-                    key={value}
-                    x1={plot.left}
-                    x2={plot.right}
-                    y1={position}
-                    y2={position}
-                    stroke={colors.border}
-                    strokeOpacity={0.7}
-                />
-            ))}
+        <Svg width={width} height={height} style={styles.layer}>
+            <Path d={formatGridPath(layout)} stroke={colors.border} strokeOpacity={0.8} />
             {layout.labels.map(({ anchor, box }) => (
-                <Line
-                    key={anchor.x}
-                    x1={anchor.x}
-                    x2={anchor.x}
-                    y1={anchor.y}
-                    y2={box.bottom}
-                    stroke={colors.textMuted}
-                    strokeOpacity={0.6}
-                />
+                <Fragment key={anchor.x}>
+                    <Rect
+                        x={box.left}
+                        y={box.top}
+                        width={box.right - box.left}
+                        height={box.bottom - box.top}
+                        fill={colors.surface}
+                    />
+                    <Line
+                        x1={anchor.x}
+                        x2={anchor.x}
+                        y1={anchor.y}
+                        y2={box.bottom}
+                        stroke={colors.textMuted}
+                        strokeOpacity={0.6}
+                    />
+                </Fragment>
             ))}
-            <ProfileArea
-                testID="profile-line"
-                paths={formatChartPaths(layout.line, plot.bottom)}
-                color={colors.selected}
-            />
-            {findChainedRanges(layout.steps).map((range) => (
+            {splitByChains(layout.steps).map((range) => (
                 <ProfileArea
                     key={range.fromDistanceM}
-                    testID="profile-chains"
+                    testID="profile-line"
                     paths={formatRangePaths(layout, range)}
-                    color={colors.difficultyHigh}
-                    strokeWidth={3.5}
+                    height={height}
+                    color={range.hasChains ? colors.difficultyHigh : colors.selected}
+                    strokeWidth={range.hasChains ? CHAINED_STROKE_WIDTH : undefined}
                 />
             ))}
         </Svg>

@@ -50,6 +50,7 @@ export const ElevationChart = memo(function ElevationChart({
                     accessible
                     role="img"
                     aria-label={summary}
+                    testID="profile-chart"
                     style={{ height }}
                     onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
                 >

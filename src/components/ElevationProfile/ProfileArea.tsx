@@ -6,6 +6,8 @@ import type { ChartPaths } from '../../domain/chart/chartLine';
 interface ProfileAreaProps {
     paths: ChartPaths;
     color: string;
+    /** The height of the view. Adjoining areas share one fade, from its top to its bottom. */
+    height: number;
     strokeWidth?: number;
     testID?: string;
 }
@@ -14,6 +16,7 @@ interface ProfileAreaProps {
 export function ProfileArea({
     paths,
     color,
+    height,
     strokeWidth = 2,
     testID,
 }: ProfileAreaProps): ReactElement {
@@ -21,9 +24,16 @@ export function ProfileArea({
     return (
         <>
             <Defs>
-                <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                    <Stop offset="0" stopColor={color} stopOpacity={0.35} />
-                    <Stop offset="1" stopColor={color} stopOpacity={0.05} />
+                <LinearGradient
+                    id={gradientId}
+                    gradientUnits="userSpaceOnUse"
+                    x1={0}
+                    y1={0}
+                    x2={0}
+                    y2={height}
+                >
+                    <Stop offset="0" stopColor={color} stopOpacity={0.4} />
+                    <Stop offset="1" stopColor={color} stopOpacity={0.04} />
                 </LinearGradient>
             </Defs>
             <Path d={paths.areaPath} fill={`url(#${gradientId})`} />

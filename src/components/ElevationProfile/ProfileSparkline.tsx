@@ -37,6 +37,7 @@ export const ProfileSparkline = memo(function ProfileSparkline({
                 <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
                     <ProfileArea
                         paths={paths}
+                        height={height}
                         color={isOnPrimary ? colors.highlight : colors.selected}
                     />
                 </Svg>

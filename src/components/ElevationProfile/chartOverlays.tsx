@@ -65,7 +65,12 @@ export const WalkedOverlay = memo(function WalkedOverlay({
     return (
         <Svg width={layout.size.width} height={layout.size.height} style={styles.layer}>
             <Path d={paths.areaPath} fill={colors.surface} fillOpacity={0.7} />
-            <ProfileArea paths={paths} color={colors.textMuted} strokeWidth={2.5} />
+            <ProfileArea
+                paths={paths}
+                height={layout.size.height}
+                color={colors.textMuted}
+                strokeWidth={2.5}
+            />
         </Svg>
     );
 });

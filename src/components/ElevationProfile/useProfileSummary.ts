@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findChainedRanges, findHighestVertex } from '../../domain/chart/profileFeatures';
+import { findHighestVertex, splitByChains } from '../../domain/chart/profileFeatures';
 import { formatDistance, formatElevation } from '../../domain/format/quantities';
 import type { Traversal } from '../../domain/network/traversal';
 import { getRouteGeometry } from '../../domain/profile/routeGeometry';
@@ -25,7 +25,8 @@ export function useProfileSummary(steps: readonly Traversal[], totals: RouteTota
             ascent: formatElevation(totals.ascentM),
             descent: formatElevation(totals.descentM),
         });
-        const chainsSummaries = findChainedRanges(steps).map((range) =>
+        const chainedRanges = splitByChains(steps).filter((range) => range.hasChains);
+        const chainsSummaries = chainedRanges.map((range) =>
             t('routeDetail.profile.chainsSummary', {
                 from: formatDistance(range.fromDistanceM, language),
                 to: formatDistance(range.toDistanceM, language),

@@ -11,9 +11,13 @@ import { type ChartText, measureChartText } from './chartText';
 /** Keeps a level section from looking like a climb. */
 const MIN_ELEVATION_SPAN_M = 100;
 
+/** The share of the elevation span that is added under the lowest point. */
+const BOTTOM_PADDING_RATIO = 0.12;
+
 /** Distances are shown with one decimal of a kilometre. */
 const MIN_DISTANCE_STEP_M = 100;
 
+const MIN_ELEVATION_TICK_COUNT = 3;
 const ELEVATION_TICK_SPACING_EM = 3;
 const DISTANCE_TICK_SPACING_EM = 4.5;
 const TICK_LABEL_GAP = 8;
@@ -40,7 +44,8 @@ export interface ChartAxes {
 }
 
 function createElevationTicks(scale: ChartScale, stepM: number, fontSize: number): ChartTick[] {
-    return range(scale.bottomElevationM, scale.topElevationM + 1, stepM).map((value) => {
+    const firstTickM = Math.ceil(scale.bottomElevationM / stepM) * stepM;
+    return range(firstTickM, scale.topElevationM + 1, stepM).map((value) => {
         const position = projectElevation(value, scale);
         const text = String(value);
         const { width, height } = measureChartText(text, fontSize);
@@ -72,7 +77,7 @@ function createDistanceTicks(scale: ChartScale, options: ChartOptions): ChartTic
     return [...roundTicks, lastTick];
 }
 
-/** The plot spans from a round elevation to the highest point, under one row for its label. */
+/** The plot ends at the highest point, under one row that is kept for its label. */
 export function layOutChartAxes(totals: RouteTotals, options: ChartOptions): ChartAxes {
     const { size, fontSize, markerSize } = options;
     const labelSize = measureChartText('2000', fontSize);
@@ -87,11 +92,11 @@ export function layOutChartAxes(totals: RouteTotals, options: ChartOptions): Cha
     const spanM = Math.max(totals.altitudeDifferenceM, MIN_ELEVATION_SPAN_M);
     const paddingM = (spanM - totals.altitudeDifferenceM) / 2;
     const tickCount = (plot.bottom - plot.top) / (ELEVATION_TICK_SPACING_EM * fontSize);
-    const stepM = tickStep(0, spanM, Math.max(tickCount, 2));
+    const stepM = tickStep(0, spanM, Math.max(tickCount, MIN_ELEVATION_TICK_COUNT));
     const scale = {
         plot,
         totalDistanceM: totals.distanceM,
-        bottomElevationM: Math.floor((totals.minElevationM - paddingM) / stepM) * stepM,
+        bottomElevationM: totals.minElevationM - paddingM - BOTTOM_PADDING_RATIO * spanM,
         topElevationM: Math.ceil(totals.maxElevationM + paddingM),
     };
     return {

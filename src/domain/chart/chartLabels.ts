@@ -82,6 +82,7 @@ function rankPoints(points: readonly PlottedPoint[]): PlottedPoint[] {
     return sort(
         firstVisits.filter(({ point }) => LABELED_POINT_TYPES.includes(point.type)),
         ({ point }) => LABELED_POINT_TYPES.indexOf(point.type),
+        ({ waypointNumber }) => (waypointNumber === undefined ? 1 : 0),
         ({ point }) => -point.importanceScore,
     ).slice(0, MAX_CANDIDATE_COUNT);
 }

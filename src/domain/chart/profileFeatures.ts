@@ -6,6 +6,10 @@ export interface DistanceRange {
     toDistanceM: number;
 }
 
+export interface TerrainRange extends DistanceRange {
+    hasChains: boolean;
+}
+
 /** Of several equally high vertices, prefers the first at the end of a step, which has a name. */
 export function findHighestVertex(steps: readonly Traversal[]): RouteVertex {
     const vertices = getRouteGeometry(steps);
@@ -23,19 +27,18 @@ export function findHighestVertex(steps: readonly Traversal[]): RouteVertex {
     return highest;
 }
 
-/** Consecutive sections with chains form one range. */
-export function findChainedRanges(steps: readonly Traversal[]): DistanceRange[] {
-    const ranges: DistanceRange[] = [];
-    let fromDistanceM = 0;
+/** Divides the route into alternating ranges of sections with and without chains. */
+export function splitByChains(steps: readonly Traversal[]): TerrainRange[] {
+    const ranges: TerrainRange[] = [];
     for (const { section } of steps) {
-        const toDistanceM = fromDistanceM + section.distanceM;
         const lastRange = ranges.at(-1);
-        if (section.hasChains && lastRange?.toDistanceM === fromDistanceM) {
+        const fromDistanceM = lastRange?.toDistanceM ?? 0;
+        const toDistanceM = fromDistanceM + section.distanceM;
+        if (lastRange?.hasChains === section.hasChains) {
             lastRange.toDistanceM = toDistanceM;
-        } else if (section.hasChains) {
-            ranges.push({ fromDistanceM, toDistanceM });
+        } else {
+            ranges.push({ fromDistanceM, toDistanceM, hasChains: section.hasChains });
         }
-        fromDistanceM = toDistanceM;
     }
     return ranges;
 }

@@ -4,12 +4,13 @@ export const routeDetail = {
     tab: { listing: 'Sections', profile: 'Profile' },
     empty: {
         title: 'No route to show',
-        message: 'Pick a start and a destination on the map to see the route step by step.',
+        message: 'Change the stops or the trip options to get a route.',
         action: 'Back to the map',
     },
     listing: {
         fromTo: '{{from}} to {{to}}',
         waypoint: 'Stop {{number}}',
+        elapsed: '{{duration}} h',
         arrival: 'arrival at {{time}}',
         walked: 'Walked',
         current: 'You are here',

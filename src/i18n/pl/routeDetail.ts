@@ -4,12 +4,13 @@ export const routeDetail = {
     tab: { listing: 'Odcinki', profile: 'Profil' },
     empty: {
         title: 'Brak trasy',
-        message: 'Wybierz na mapie początek i cel, aby zobaczyć trasę krok po kroku.',
+        message: 'Zmień punkty lub opcje wycieczki, aby wyznaczyć trasę.',
         action: 'Wróć do mapy',
     },
     listing: {
         fromTo: '{{from}} – {{to}}',
         waypoint: 'Punkt {{number}}',
+        elapsed: '{{duration}} h',
         arrival: 'dojście o {{time}}',
         walked: 'Pokonany',
         current: 'Tu jesteś',

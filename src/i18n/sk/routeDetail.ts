@@ -4,12 +4,13 @@ export const routeDetail = {
     tab: { listing: 'Úseky', profile: 'Profil' },
     empty: {
         title: 'Žiadna trasa',
-        message: 'Vyberte na mape štart a cieľ a uvidíte trasu krok za krokom.',
+        message: 'Zmeňte body alebo možnosti túry, aby sa trasa našla.',
         action: 'Späť na mapu',
     },
     listing: {
         fromTo: '{{from}} – {{to}}',
         waypoint: 'Bod {{number}}',
+        elapsed: '{{duration}} h',
         arrival: 'príchod o {{time}}',
         walked: 'Prejdený',
         current: 'Tu ste',

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { formatDistance, formatDuration, formatElevation } from '../../../domain/format/quantities';
+import type { RoutePoint } from '../../../domain/itinerary/routePoints';
+import { getPointName } from '../../../domain/network/pointName';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLanguage } from '../../../store/settings/language';
+import { useStyles } from '../../../theme/theme';
+import { createStyles } from './styles';
+
+interface PointHeadingProps {
+    routePoint: RoutePoint;
+    arrivalTime: string | null;
+    isPassed: boolean;
+}
+
+/** A point with its distance from the start, and its arrival time or else the time walked. */
+export function PointHeading({
+    routePoint,
+    arrivalTime,
+    isPassed,
+}: PointHeadingProps): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const language = useAppSelector(selectLanguage);
+    const { point, distanceM, timeMin } = routePoint;
+    return (
+        <View style={styles.point}>
+            <View style={styles.content}>
+                <AppText variant="bodyStrong" color={isPassed ? 'textMuted' : 'text'}>
+                    {getPointName(point, language)}
+                </AppText>
+                <AppText variant="caption" color="textMuted">
+                    {t(`common.pointType.${point.type}`)} · {formatElevation(point.elevationM)}
+                </AppText>
+            </View>
+            <View style={styles.pointProgress}>
+                {arrivalTime ? (
+                    <AppText variant="bodyStrong" color="selectedText">
+                        {arrivalTime}
+                    </AppText>
+                ) : (
+                    <AppText variant="label" color="textMuted" style={styles.elapsedTime}>
+                        {t('routeDetail.listing.elapsed', { duration: formatDuration(timeMin) })}
+                    </AppText>
+                )}
+                <AppText variant="caption" color="textMuted">
+                    {formatDistance(distanceM, language)}
+                </AppText>
+            </View>
+        </View>
+    );
+}

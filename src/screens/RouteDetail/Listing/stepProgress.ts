@@ -1,0 +1,25 @@
+import { selectDisplayedRoute, selectWalkedDistanceM } from '../../../store/displayedRoute';
+import type { RootState } from '../../../store/types';
+
+export type StepProgress = 'walked' | 'current' | 'ahead';
+
+/**
+ * Returns the index of the step that the hiker is on, the step count at the finish, and null
+ * outside a hike. It changes only at a point, so a location fix does not re-render the listing.
+ */
+export function selectCurrentStepIndex(state: RootState): number | null {
+    const walkedDistanceM = selectWalkedDistanceM(state);
+    const steps = selectDisplayedRoute(state)?.steps;
+    if (walkedDistanceM === null || !steps) {
+        return null;
+    }
+    return steps.filter((step) => step.startDistanceM + step.section.distanceM <= walkedDistanceM)
+        .length;
+}
+
+export function getStepProgress(stepIndex: number, currentStepIndex: number | null): StepProgress {
+    if (currentStepIndex === null || stepIndex > currentStepIndex) {
+        return 'ahead';
+    }
+    return stepIndex === currentStepIndex ? 'current' : 'walked';
+}

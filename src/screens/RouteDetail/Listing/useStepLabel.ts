@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSectionTags } from '../../../components/SectionTags';
+import { useRouteStats } from '../../../components/useRouteStats';
+import { getPointName } from '../../../domain/network/pointName';
+import { getSectionColors } from '../../../domain/network/traversal';
+import { computeRouteTotals } from '../../../domain/routing/routeTotals';
+import { useAppSelector } from '../../../store/hooks';
+import { formatArrivalTime } from '../../../store/itinerary/itineraryText';
+import type { Itinerary } from '../../../store/itinerary/selectItinerary';
+import { selectLanguage } from '../../../store/settings/language';
+import type { StepProgress } from './stepProgress';
+
+/** Returns everything that a row shows, as its accessibility label. */
+export function useStepLabel(
+    itinerary: Itinerary,
+    stepIndex: number,
+    progress: StepProgress,
+): string {
+    const { t } = useTranslation();
+    const language = useAppSelector(selectLanguage);
+    const step = itinerary.steps[stepIndex];
+    const [start, end] = itinerary.points.slice(stepIndex, stepIndex + 2);
+    const { time, distance, ascent, descent } = useRouteStats(computeRouteTotals([step]));
+    const tags = useSectionTags(step, true);
+    const arrivalTime = formatArrivalTime(itinerary, end);
+    const level = step.section.difficulty;
+
+    return [
+        t('routeDetail.listing.fromTo', {
+            from: getPointName(start.point, language),
+            to: getPointName(end.point, language),
+        }),
+        end.waypointNumber && t('routeDetail.listing.waypoint', { number: end.waypointNumber }),
+        progress !== 'ahead' && t(`routeDetail.listing.${progress}`),
+        ...getSectionColors(step.section).map((markColor) => t(`common.trailMark.${markColor}`)),
+        ...[time, distance, ascent, descent].map(({ caption, value }) => `${caption}: ${value}`),
+        t('common.difficultyRating', { level, label: t(`common.difficulty.level${level}`) }),
+        ...tags.map(({ label }) => label),
+        arrivalTime && t('routeDetail.listing.arrival', { time: arrivalTime }),
+    ]
+        .filter(Boolean)
+        .join(', ');
+}

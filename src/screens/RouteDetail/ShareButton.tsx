@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import type { IconName } from '../../components/Icon';
+import { SquareButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { useAppDispatch } from '../../store/hooks';
+import { type ShareFormat, shareRoute } from '../../store/share/shareRoute';
+
+const SHARE_CHOICES: { format: ShareFormat; icon: IconName }[] = [
+    { format: 'text', icon: 'message-text-outline' },
+    { format: 'gpx', icon: 'map-marker-path' },
+];
+
+export function ShareButton(): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    const closeDialog = (): void => setIsDialogOpen(false);
+
+    return (
+        <>
+            <SquareButton
+                icon="share-variant"
+                label={t('share.title')}
+                color="action"
+                background="surface"
+                onPress={() => setIsDialogOpen(true)}
+            />
+            {isDialogOpen && (
+                <Dialog
+                    title={t('share.title')}
+                    onDismiss={closeDialog}
+                    actions={
+                        <Button
+                            variant="tonal"
+                            label={t('common.action.cancel')}
+                            onPress={closeDialog}
+                        />
+                    }
+                >
+                    {SHARE_CHOICES.map(({ format, icon }) => (
+                        <ListRow
+                            key={format}
+                            icon={icon}
+                            label={t(`share.${format}.label`)}
+                            detail={t(`share.${format}.detail`)}
+                            onPress={() => {
+                                closeDialog();
+                                void dispatch(shareRoute(format));
+                            }}
+                        />
+                    ))}
+                </Dialog>
+            )}
+        </>
+    );
+}
