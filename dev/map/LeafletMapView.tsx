@@ -46,7 +46,7 @@ const LEAFLET_CSS = `
     .leaflet-overlay-pane { z-index: 400; }
     .leaflet-marker-pane { z-index: 600; }
     .leaflet-tile-pane { z-index: 200; }
-    .leaflet-tile { overflow: hidden; mix-blend-mode: plus-lighter; }
+    .leaflet-tile { overflow: hidden; padding: 0 1px 1px 0; }
 `;
 
 function convertToLatLon({ lat, lng }: LatLng): LatLon {

@@ -20,7 +20,9 @@ export class ReliefGridLayer extends GridLayer {
             const tile = { z: tileZoom, x: Math.floor(x / scale), y: Math.floor(y / scale) };
             const uri = this.reliefTiles.getTileUri(tile);
             if (uri) {
-                const image = cell.appendChild(new Image(CELL_SIZE * scale, CELL_SIZE * scale));
+                // The extra pixel closes the seams between tiles at a fractional zoom.
+                const imageSize = CELL_SIZE * scale + 1;
+                const image = cell.appendChild(new Image(imageSize, imageSize));
                 image.style.translate = `${-(x % scale) * CELL_SIZE}px ${-(y % scale) * CELL_SIZE}px`;
                 image.alt = '';
                 image.onload = () => done(undefined, cell);

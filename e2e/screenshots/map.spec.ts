@@ -1,19 +1,27 @@
+import { settingsEntry } from '../../src/storage/settingsEntry';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
-import { panMap, tapMap, tapMapPoint } from '../support/map';
+import { panMap, tapMap, tapMapPoint, waitForRelief } from '../support/map';
 import { expect, test } from '../support/test';
 
 const AREAS = {
     'morskie-oko': { lat: 49.195, lon: 20.073 },
-    'orla-perc': { lat: 49.221, lon: 20.026 },
+    'orla-perc': { lat: 49.221, lon: 20.025 },
     rohace: { lat: 49.205, lon: 19.75 },
     'strbske-pleso': { lat: 49.127, lon: 20.062 },
 };
 const ZOOMS = [11.5, 13, 14.5];
+const BELOW_ZAWRAT = { lat: 49.2227, lon: 20.019 };
+
+function createPlan(pointIds: string[]) {
+    return { pointIds, options: {}, savedRouteId: null };
+}
 
 test('whole range and four areas at three zoom levels', async ({ app, page }) => {
     await app.open();
-    await page.locator('.leaflet-tile img').first().waitFor();
+    await waitForRelief(page);
     await app.captureScreenshot('map-opening');
+    await panMap(page, { lat: 49.21, lon: 19.99 }, 9.4);
+    await app.captureScreenshot('map-whole-range');
 
     for (const [areaName, center] of Object.entries(AREAS)) {
         for (const zoom of ZOOMS) {
@@ -22,3 +30,34 @@ test('whole range and four areas at three zoom levels', async ({ app, page }) =>
         }
     }
 });
+
+test('route over closed trails in January', async ({ app, page }) => {
+    const plan = createPlan(['palenica-bialczanska', 'rysy', 'strbske-pleso']);
+    await app.open({ now: WINTER_MORNING, stored: { plan } });
+    await waitForRelief(page);
+    await app.captureScreenshot('map-route-january');
+
+    await panMap(page, { lat: 49.178, lon: 20.08 }, 14);
+    await app.captureScreenshot('map-route-january-close');
+});
+
+test('selected point and section', async ({ app, page }) => {
+    await app.open();
+    await waitForRelief(page);
+    await tapMapPoint(page, 'murowaniec', { zoom: 13.5 });
+    await app.captureScreenshot('map-selected-point');
+
+    await tapMap(page, BELOW_ZAWRAT, { zoom: 14.5 });
+    await app.captureScreenshot('map-selected-section');
+});
+
+for (const mapMode of ['trail', 'satellite']) {
+    test(`${mapMode} mode offline`, async ({ app, page, context }) => {
+        await app.open({ stored: { settings: { ...settingsEntry.defaultValue, mapMode } } });
+        await panMap(page, AREAS['orla-perc'], 13.3);
+        await context.setOffline(true);
+
+        await expect(page.getByText(app.t('map.offline'))).toBeVisible();
+        await app.captureScreenshot(`map-${mapMode}-offline`);
+    });
+}

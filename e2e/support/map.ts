@@ -55,3 +55,7 @@ export function tapMapPoint(page: Page, pointId: string, options?: TapOptions) {
 export function tapMapSection(page: Page, sectionId: string, options?: TapOptions) {
     return tapMap(page, getSectionMiddle(loadBundledNetwork(), sectionId), options);
 }
+
+export async function waitForRelief(page: Page) {
+    await page.locator('.leaflet-tile-loaded img').first().waitFor();
+}

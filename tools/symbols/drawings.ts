@@ -46,18 +46,15 @@ const HOUSE = 'M0-7 7.4 0H5.2v6.2H1.6V1.8h-3.2v4.4h-3.6V0h-2.2z';
 const SIGNPOST = 'M-1.9-7h2.2v1.8H4L6.9-2.3 4 .6H.3V7h-2.2V.6H-6v-5.8h4.1z';
 const STAR = 'M0-6.9 1.9-2.4 6.7-2 3 1.2 4.1 5.9 0 3.4-4.1 5.9-3 1.2-6.7-2-1.9-2.4z';
 const WAVES = 'M-5.4-2.3q2.7-2.8 5.4 0t5.4 0M-5.4 2.5q2.7-2.8 5.4 0t5.4 0';
-const SADDLE = 'M-5.6-5Q0 .4 5.6-5M-5.6 5Q0-.4 5.6 5';
+const SADDLE = 'M-8.4-7.6Q0 1 8.4-7.6M-8.4 7.6Q0-1 8.4 7.6';
+const ARROWHEAD = 'M0-9 7.4 7.6 0 3.8-7.4 7.6z';
 const CHAIN_LINKS =
     'M-.9-3.6.6-5.1a3.2 3.2 0 0 1 4.5 4.5L3.6.9M.9 3.6-.6 5.1A3.2 3.2 0 0 1-5.1.6L-3.6-.9M-2 2 2-2';
 
 /** Arrows point north; the map rotates them. */
 export const DRAWINGS: Record<SymbolName, Shape[]> = {
     peak: fillWithHalo('M0-9.6 9.4 6.8H-9.4z', POINT_COLORS.peak, 2.1),
-    pass: [
-        fillPath(createCirclePath(10.6), WHITE),
-        strokePath(createCirclePath(10.6), POINT_COLORS.pass, 1.5),
-        strokePath(SADDLE, POINT_COLORS.pass, 2.3),
-    ],
+    pass: [strokePath(SADDLE, WHITE, 7), strokePath(SADDLE, POINT_COLORS.pass, 3)],
     junction: [
         fillPath(createCirclePath(10.8), POINT_COLORS.junction),
         fillPath(createCirclePath(7.2), WHITE),
@@ -72,9 +69,13 @@ export const DRAWINGS: Record<SymbolName, Shape[]> = {
         ...fillWithHalo(ROUNDED_SQUARE, POINT_COLORS.trailhead, 1.8),
         fillPath(SIGNPOST, WHITE),
     ],
-    chains: [...fillWithHalo(createCirclePath(9), INK, 1.6), strokePath(CHAIN_LINKS, WHITE, 1.6)],
-    oneWay: fillWithHalo('M0-9 7.4 7.6 0 3.8-7.4 7.6z', INK, 2),
-    routeArrow: [strokePath('M-4.6 2.8 0-2.8 4.6 2.8', ROUTE_COLORS.casing, 3.2)],
+    chains: [
+        fillPath(createCirclePath(10), WHITE),
+        strokePath(createCirclePath(10), INK, 1.1),
+        strokePath(CHAIN_LINKS, INK, 1.8),
+    ],
+    oneWay: fillWithHalo('M0-10 7.2-.4H2.2V9.8h-4.4V-.4h-5z', INK, 1.9),
+    routeArrow: [strokePath(ARROWHEAD, ROUTE_COLORS.casing, 4.4), fillPath(ARROWHEAD, WHITE)],
     selection: [
         fillPath(createCirclePath(10.4), `${ROUTE_COLORS.line}B3`),
         strokePath(createCirclePath(10.4), WHITE, 2.8),

@@ -1,10 +1,11 @@
-import type { LatLon } from '../geo/geometry';
+import type { LatLon, Vertex } from '../geo/geometry';
 import { projectToPixels } from '../geo/webMercator';
 import type { Language } from '../language';
 import type { Point } from '../network/types';
 import { createBox, expandBox, type Box } from './box';
 import { getViewportBox, unprojectBox, type Size, type Viewport } from './camera';
 import { CollisionGrid } from './CollisionGrid';
+import { CostRaster } from './CostRaster';
 import { findLabelPlacement, type LayoutSpace } from './labelPlacement';
 import { getLabelText } from './labelText';
 import type { MarkerArea } from './lineSymbols';
@@ -40,13 +41,17 @@ export class MarkerLayout {
         this.space = {
             screenBox,
             placed: new CollisionGrid(layoutBox),
-            avoided: new CollisionGrid(layoutBox),
+            costs: new CostRaster(layoutBox, this.area.bounds),
         };
     }
 
-    /** Labels keep off a square of side `size` at `position` when they have the choice. */
-    avoidPosition(position: LatLon, size: number): void {
-        this.space.avoided.insertBox(this.createBoxAt(position, size));
+    /** Labels keep off the line when they have the choice. `cost` replaces an earlier one. */
+    avoidLine(vertices: readonly Vertex[], cost: number): void {
+        this.space.costs.drawLine(vertices, cost);
+    }
+
+    avoidSymbol({ name, position }: MapSymbol, cost: number): void {
+        this.space.costs.fillBox(this.createBoxAt(position, SYMBOLS[name].size), cost);
     }
 
     hasRoomFor({ name, position }: MapSymbol, clearance: number): boolean {

@@ -11,8 +11,8 @@ import {
     type Viewport,
 } from './camera';
 
-/** The opening view: from Dolina Chochołowska to Tatranská Lomnica. */
-export const OPENING_BOUNDS: GeoBounds = { south: 49.11, west: 19.8, north: 49.31, east: 20.27 };
+/** From Giewont to Lomnický štít. The full length would be a thin strip on an upright phone. */
+export const OPENING_BOUNDS: GeoBounds = { south: 49.12, west: 19.915, north: 49.3, east: 20.235 };
 
 const MAX_FIT_ZOOM = 15;
 /** Keeps badges and symbols at the edge of a fitted area whole. */

@@ -2,14 +2,19 @@ import type { PixelPoint } from '../geo/webMercator';
 import { areBoxesOverlapping, createBox, isBoxInBox, isPixelInBox, type Box } from './box';
 import type { Size } from './camera';
 import type { CollisionGrid } from './CollisionGrid';
+import type { CostRaster } from './CostRaster';
 import type { MapLabel } from './mapContent';
 
-/** The sides of a symbol on which a label can stand, best first: right, left, below, above. */
-const SIDES = [
-    { x: 1, y: 0, textAnchor: 'start' },
-    { x: -1, y: 0, textAnchor: 'end' },
-    { x: 0, y: 1, textAnchor: 'middle' },
-    { x: 0, y: -1, textAnchor: 'middle' },
+/** Directions from a symbol to its label. `cost` is in the units of the `CostRaster`. */
+const DIRECTIONS = [
+    { x: 1, y: 0, textAnchor: 'start', cost: 0 },
+    { x: -1, y: 0, textAnchor: 'end', cost: 0 },
+    { x: 0, y: 1, textAnchor: 'middle', cost: 1 },
+    { x: 0, y: -1, textAnchor: 'middle', cost: 1 },
+    { x: 1, y: -0.6, textAnchor: 'start', cost: 2 },
+    { x: -1, y: -0.6, textAnchor: 'end', cost: 2 },
+    { x: 1, y: 0.6, textAnchor: 'start', cost: 2 },
+    { x: -1, y: 0.6, textAnchor: 'end', cost: 2 },
 ] as const;
 
 const SYMBOL_GAP = 0.5;
@@ -17,19 +22,19 @@ const SYMBOL_GAP = 0.5;
 /** The state of one marker layout, in world pixels. */
 export interface LayoutSpace {
     screenBox: Box;
-    /** Symbols, badges and labels that are placed. Nothing may overlap them. */
+    /** Symbols, badges and labels that are placed. No label may overlap them. */
     placed: CollisionGrid;
-    /** The route and the symbols still to be placed. A label covers as few of them as it can. */
-    avoided: CollisionGrid;
+    /** Trails, the route and symbols still to be placed. A label hides as little as it can. */
+    costs: CostRaster;
 }
 
 export interface LabelPlacement extends Pick<MapLabel, 'offset' | 'textAnchor'> {
     box: Box;
 }
 
-/** Returns null when every side is taken or, for a point on screen, cut by the screen's edge. */
+/** Returns null when every direction is taken or cut by the screen's edge. */
 export function findLabelPlacement(
-    { screenBox, placed, avoided }: LayoutSpace,
+    { screenBox, placed, costs }: LayoutSpace,
     pixel: PixelPoint,
     symbolSize: Size,
     { width, height }: Size,
@@ -37,22 +42,22 @@ export function findLabelPlacement(
     const isOnScreen = isPixelInBox(pixel, screenBox);
     let bestPlacement: LabelPlacement | null = null;
     let bestCost = Infinity;
-    for (const side of SIDES) {
+    for (const direction of DIRECTIONS) {
+        if (direction.cost >= bestCost) {
+            break;
+        }
         const offset = {
-            x: side.x * ((symbolSize.width + width) / 2 + SYMBOL_GAP),
-            y: side.y * ((symbolSize.height + height) / 2 + SYMBOL_GAP),
+            x: direction.x * ((symbolSize.width + width) / 2 + SYMBOL_GAP),
+            y: direction.y * ((symbolSize.height + height) / 2 + SYMBOL_GAP),
         };
         const box = createBox({ x: pixel.x + offset.x, y: pixel.y + offset.y }, width, height);
         const isCut = isOnScreen
             ? !isBoxInBox(box, screenBox)
             : areBoxesOverlapping(box, screenBox);
-        const cost = !isCut && placed.isFree(box) ? avoided.countOverlaps(box) : Infinity;
+        const cost = !isCut && placed.isFree(box) ? direction.cost + costs.sumCosts(box) : Infinity;
         if (cost < bestCost) {
-            bestPlacement = { textAnchor: side.textAnchor, offset, box };
+            bestPlacement = { textAnchor: direction.textAnchor, offset, box };
             bestCost = cost;
-        }
-        if (cost === 0) {
-            break;
         }
     }
     return bestPlacement;

@@ -4,9 +4,10 @@ import GLYPH_WIDTHS from '../../../assets/symbols/glyph-widths.json';
 import type { Language } from '../language';
 import { memoizeByObject } from '../memoizeByObject';
 import { getPointName } from '../network/pointName';
-import type { Point } from '../network/types';
+import type { Point, PointType } from '../network/types';
 import type { Size } from './camera';
 import type { LabelLine, LabelWeight } from './mapContent';
+import { isLandmark } from './visiblePoints';
 
 /** Space around the text for its halo. */
 export const LABEL_PADDING = 2;
@@ -16,7 +17,7 @@ const LINE_HEIGHT_RATIO = 1.12;
 const BASELINE_RATIO = 0.9;
 const MAX_LINE_WIDTH_EM = 8;
 const ELEVATION_FONT_SIZE = 10;
-const LANDMARK_MIN_SCORE = 80;
+const BOLD_TYPES: PointType[] = ['peak', 'hut', 'trailhead'];
 
 export interface LabelText extends Size {
     lines: LabelLine[];
@@ -48,10 +49,11 @@ function wrapName(name: string, weight: LabelWeight): string[] {
     return least(splits, getWidth) ?? [name];
 }
 
-function getNameFont({ type, importanceScore }: Point): Font {
-    const isLandmark = importanceScore >= LANDMARK_MIN_SCORE;
-    const isBold = isLandmark || type === 'peak' || type === 'hut' || type === 'trailhead';
-    return { fontSize: isLandmark ? 12 : 11, weight: isBold ? 'bold' : 'medium' };
+function getNameFont(point: Point): Font {
+    if (isLandmark(point)) {
+        return { fontSize: 12, weight: 'bold' };
+    }
+    return { fontSize: 11, weight: BOLD_TYPES.includes(point.type) ? 'bold' : 'medium' };
 }
 
 function createLabelText(point: Point, language: Language): LabelText {

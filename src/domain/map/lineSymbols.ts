@@ -1,24 +1,19 @@
 import { range } from 'd3-array';
 
-import {
-    computeBearingDeg,
-    computeBounds,
-    isWithinBounds,
-    type GeoBounds,
-    type LatLon,
-} from '../geo/geometry';
+import { computeBearingDeg, isWithinBounds, type GeoBounds, type LatLon } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
 import { createTraversal, type Traversal } from '../network/traversal';
-import type { Section, TrailNetwork } from '../network/types';
+import type { Section } from '../network/types';
 import { getRoutePosition } from '../profile/routePosition';
 import { getMetersPerPoint } from './camera';
 import type { MapSymbol } from './mapContent';
 import type { SymbolName } from './symbols';
-import { CLOSE_BAND, VALLEY_BAND } from './zoomBands';
 
-const ARROW_SPACING = 72;
+const ARROW_SPACING = 96;
 /** An arrow follows the line over this length on either side of it. */
-const ARROW_HALF_LENGTH = 3;
+const ARROW_HALF_LENGTH = 8;
+/** Where a trail symbol may stand along its section, best first. */
+const CANDIDATE_FRACTIONS = [0.5, 0.3, 0.7];
 
 /** The area for which markers are laid out. */
 export interface MarkerArea {
@@ -26,85 +21,89 @@ export interface MarkerArea {
     zoom: number;
 }
 
-const getSectionBounds = memoizeByObject((section: Section) => computeBounds(section.geometry));
+/** Alternative positions of one symbol, best first. */
+export type SymbolCandidates = MapSymbol[];
 
 /** `getRoutePosition` caches its geometry for each array of steps. */
 const getSectionSteps = memoizeByObject((section: Section) => [createTraversal(section, true)]);
 
-const getSectionsWithSymbols = memoizeByObject((network: TrailNetwork) =>
-    network.sections.filter((section) => section.hasChains || section.isOneWay),
-);
-
-function isSectionInArea(section: Section, { bounds }: MarkerArea): boolean {
-    const { south, west, north, east } = getSectionBounds(section);
-    return (
-        south <= bounds.north && north >= bounds.south && west <= bounds.east && east >= bounds.west
-    );
-}
-
-function getSectionPosition(section: Section, distanceM: number): LatLon {
-    const { lat, lon } = getRoutePosition(getSectionSteps(section), distanceM);
+function getSectionPosition(section: Section, fraction: number): LatLon {
+    const { lat, lon } = getRoutePosition(getSectionSteps(section), fraction * section.distanceM);
     return { lat, lon };
 }
 
-/**
- * Divides the section into equal intervals of about `ARROW_SPACING`, and puts an arrow at
- * `phase` (0 to 1) of each.
- */
+function getScreenLength(section: Section, zoom: number): number {
+    return section.distanceM / getMetersPerPoint(section.geometry[0][0], zoom);
+}
+
+/** Returns an arrow for each of `fractions` whose position along the section lies in `area`. */
 function createArrows(
-    section: Section,
+    name: SymbolName,
+    { section, isForward }: Pick<Traversal, 'section' | 'isForward'>,
+    fractions: readonly number[],
     { bounds, zoom }: MarkerArea,
-    { name, phase, isForward }: { name: SymbolName; phase: number; isForward: boolean },
 ): MapSymbol[] {
-    const metersPerPoint = getMetersPerPoint(section.geometry[0][0], zoom);
-    const count = Math.max(1, Math.round(section.distanceM / metersPerPoint / ARROW_SPACING));
-    return range(count).flatMap((index) => {
-        const distanceM = (section.distanceM * (index + phase)) / count;
-        const position = getSectionPosition(section, distanceM);
+    const tipFraction = (ARROW_HALF_LENGTH / getScreenLength(section, zoom)) * (isForward ? 1 : -1);
+    return fractions.flatMap((fraction) => {
+        const position = getSectionPosition(section, fraction);
         if (!isWithinBounds(position, bounds)) {
             return [];
         }
-        const aheadM = ARROW_HALF_LENGTH * metersPerPoint * (isForward ? 1 : -1);
-        const tail = getSectionPosition(section, distanceM - aheadM);
-        const tip = getSectionPosition(section, distanceM + aheadM);
+        const tail = getSectionPosition(section, fraction - tipFraction);
+        const tip = getSectionPosition(section, fraction + tipFraction);
         const rotationDeg = Math.round(computeBearingDeg(tail, tip));
-        const id = [name, position.lat, position.lon, rotationDeg].join(':');
-        return [{ id, name, position, rotationDeg }];
+        return {
+            id: [name, position.lat, position.lon, rotationDeg].join(':'),
+            name,
+            position,
+            rotationDeg,
+        };
     });
 }
 
-/** Returns the one-way arrows, then the chain symbols, of the trails in the area. */
-export function createTrailSymbols(network: TrailNetwork, area: MarkerArea): MapSymbol[] {
-    if (area.zoom < CLOSE_BAND.minZoom) {
-        return [];
-    }
-    const sections = getSectionsWithSymbols(network).filter((section) =>
-        isSectionInArea(section, area),
-    );
+function createChainSymbols(section: Section, { bounds }: MarkerArea): SymbolCandidates {
+    return CANDIDATE_FRACTIONS.map((fraction): MapSymbol => ({
+        id: `chains:${section.id}:${fraction}`,
+        name: 'chains',
+        position: getSectionPosition(section, fraction),
+    })).filter(({ position }) => isWithinBounds(position, bounds));
+}
+
+/** Divides the section into equal intervals of about `ARROW_SPACING`; returns `phases` of each. */
+function getIntervalFractions(
+    section: Section,
+    zoom: number,
+    phases: readonly number[],
+): number[][] {
+    const count = Math.max(1, Math.round(getScreenLength(section, zoom) / ARROW_SPACING));
+    return range(count).map((index) => phases.map((phase) => (index + phase) / count));
+}
+
+/** Returns the one-way arrows of `sections`, then their chain symbols. */
+export function createTrailSymbols(
+    sections: readonly Section[],
+    area: MarkerArea,
+): SymbolCandidates[] {
     const arrows = sections
         .filter((section) => section.isOneWay)
-        .flatMap((section) => {
-            const phase = section.hasChains ? 0.3 : 0.5;
-            return createArrows(section, area, { name: 'oneWay', phase, isForward: true });
-        });
+        .flatMap((section) =>
+            getIntervalFractions(section, area.zoom, CANDIDATE_FRACTIONS).map((fractions) =>
+                createArrows('oneWay', { section, isForward: true }, fractions, area),
+            ),
+        );
     const chains = sections
         .filter((section) => section.hasChains)
-        .flatMap((section) => {
-            const phase = section.isOneWay ? 0.7 : 0.5;
-            const position = getSectionPosition(section, section.distanceM * phase);
-            const symbol: MapSymbol = { id: `chains:${section.id}`, name: 'chains', position };
-            return isWithinBounds(position, area.bounds) ? [symbol] : [];
-        });
+        .map((section) => createChainSymbols(section, area));
     return [...arrows, ...chains];
 }
 
-export function createRouteArrows(steps: readonly Traversal[], area: MarkerArea): MapSymbol[] {
-    if (area.zoom < VALLEY_BAND.minZoom) {
-        return [];
-    }
-    return steps
-        .filter((step) => isSectionInArea(step.section, area))
-        .flatMap(({ section, isForward }) =>
-            createArrows(section, area, { name: 'routeArrow', phase: 0.5, isForward }),
-        );
+export function createRouteArrows(
+    steps: readonly Traversal[],
+    area: MarkerArea,
+): SymbolCandidates[] {
+    return steps.flatMap((step) =>
+        getIntervalFractions(step.section, area.zoom, [0.5]).map((fractions) =>
+            createArrows('routeArrow', step, fractions, area),
+        ),
+    );
 }

@@ -1,26 +1,31 @@
-import { getVertexPosition, isWithinBounds } from '../geo/geometry';
+import { isWithinBounds } from '../geo/geometry';
 import type { Language } from '../language';
-import { findPoint, getPoint } from '../network/lookup';
+import { getPoint } from '../network/lookup';
+import { findSectionsInBounds } from '../network/nearestSection';
 import { isTrailPoint } from '../network/traversal';
-import type { Point, TrailNetwork } from '../network/types';
+import type { Point, Section, TrailNetwork } from '../network/types';
 import type { RouteStep } from '../routing/types';
 import type { MapBackground } from './background';
 import { createBadges } from './badges';
 import { MAX_ZOOM, type Size, type Viewport } from './camera';
-import { createRouteArrows, createTrailSymbols } from './lineSymbols';
+import { createRouteArrows, createTrailSymbols, type SymbolCandidates } from './lineSymbols';
 import type { MapMarkers, MapSymbol } from './mapContent';
 import { MarkerLayout } from './MarkerLayout';
 import { getSectionSimplifier } from './mergeSections';
 import { splitStepsByProgress } from './routeLayers';
 import { SYMBOLS, type SymbolName } from './symbols';
-import { findCandidatePoints } from './visiblePoints';
-import { getZoomBand, VALLEY_BAND } from './zoomBands';
+import { findCandidatePoints, isLandmark } from './visiblePoints';
+import { CLOSE_BAND, OVERVIEW_BAND, VALLEY_BAND } from './zoomBands';
 
-const MAX_CANDIDATE_COUNT = 160;
-const POINT_CLEARANCE = 2;
-const ARROW_CLEARANCE = 5;
+const MAX_CANDIDATE_COUNT = 110;
+const POINT_CLEARANCE = 1;
+const ARROW_CLEARANCE = 3;
+/** From this zoom, a point that a route can use is shown even when its name has no room. */
+const UNLABELLED_POINT_MIN_ZOOM = 12;
 /** From this zoom, symbols may overlap, so that every point can be seen and pressed. */
-const OVERLAP_ZOOM = MAX_ZOOM - 0.5;
+const OVERLAP_MIN_ZOOM = MAX_ZOOM - 0.5;
+/** How bad it is for a label to hide each of these. */
+const HIDING_COSTS = { trail: 1, route: 4, symbol: 12 };
 
 export interface MarkerOptions {
     viewport: Viewport;
@@ -41,83 +46,121 @@ function getSymbolSize(name: SymbolName): Size {
     return { width: SYMBOLS[name].size, height: SYMBOLS[name].size };
 }
 
-function avoidRoute(layout: MarkerLayout, steps: readonly RouteStep[]): void {
-    const band = getZoomBand(layout.area.zoom);
+function avoidSections(layout: MarkerLayout, sections: readonly Section[], cost: number): void {
+    // The geometry of the next band out is precise enough, and has far fewer vertices.
+    const band = layout.area.zoom >= CLOSE_BAND.minZoom ? VALLEY_BAND : OVERVIEW_BAND;
     const simplifySection = getSectionSimplifier(band);
-    for (const section of new Set(steps.map((step) => step.section))) {
-        for (const position of simplifySection(section).map(getVertexPosition)) {
-            if (isWithinBounds(position, layout.area.bounds)) {
-                layout.avoidPosition(position, band.routeWidth);
-            }
+    sections.forEach((section) => layout.avoidLine(simplifySection(section), cost));
+}
+
+/** The stops and the selected point are always shown. */
+function addUserPoints(
+    layout: MarkerLayout,
+    network: TrailNetwork,
+    { waypointIds = [], selectedPointId }: MarkerOptions,
+): void {
+    createBadges(network, waypointIds).forEach((badge) => layout.addBadge(badge));
+    if (selectedPointId) {
+        const point = getPoint(network, selectedPointId);
+        layout.addSymbol(createPointSymbol(point, 'selection'));
+        layout.addSymbol(createPointSymbol(point));
+        layout.tryAddLabel(point, getSymbolSize('selection'));
+    }
+    for (const badge of layout.badges) {
+        if (
+            badge.pointId !== selectedPointId &&
+            isWithinBounds(badge.position, layout.area.bounds)
+        ) {
+            layout.tryAddLabel(getPoint(network, badge.pointId), badge);
         }
     }
 }
 
-function addSelectedPoint(layout: MarkerLayout, point: Point, hasBadge: boolean): void {
-    layout.addSymbol(createPointSymbol(point, 'selection'));
-    if (!hasBadge) {
-        layout.addSymbol(createPointSymbol(point));
-    }
-    layout.tryAddLabel(point, getSymbolSize('selection'));
-}
-
-/** A symbol without its name is shown only for a point that a route can use. */
-function addPointIfRoom(layout: MarkerLayout, network: TrailNetwork, point: Point): void {
-    const { zoom } = layout.area;
+function addPointIfRoom(layout: MarkerLayout, point: Point, isLabelRequired: boolean): void {
     const symbol = createPointSymbol(point);
-    const isAlwaysShown = zoom >= OVERLAP_ZOOM;
+    const isAlwaysShown = layout.area.zoom >= OVERLAP_MIN_ZOOM;
     if (isAlwaysShown || layout.hasRoomFor(symbol, POINT_CLEARANCE)) {
         const hasLabel = layout.tryAddLabel(point, getSymbolSize(point.type));
-        const isPickable = zoom >= VALLEY_BAND.minZoom && isTrailPoint(network, point.id);
-        if (hasLabel || isPickable || isAlwaysShown) {
+        if (hasLabel || !isLabelRequired || isAlwaysShown) {
             layout.addSymbol(symbol);
         }
     }
 }
 
-function addSymbolsIfRoom(layout: MarkerLayout, symbols: MapSymbol[], clearance: number): void {
-    for (const symbol of symbols) {
-        if (layout.hasRoomFor(symbol, clearance)) {
+function addSymbolsIfRoom(
+    layout: MarkerLayout,
+    symbols: SymbolCandidates[],
+    clearance: number,
+): void {
+    for (const candidates of symbols) {
+        const symbol = candidates.find((candidate) => layout.hasRoomFor(candidate, clearance));
+        if (symbol) {
             layout.addSymbol(symbol);
         }
     }
+}
+
+/** Each point's name takes its room before the symbols of less important points. */
+function addPointsByImportance(layout: MarkerLayout, network: TrailNetwork, points: Point[]): void {
+    const isZoomedOut = layout.area.zoom < UNLABELLED_POINT_MIN_ZOOM;
+    for (const point of points) {
+        addPointIfRoom(layout, point, isZoomedOut || !isTrailPoint(network, point.id));
+    }
+}
+
+/** A hiker navigates at close zoom, so only a landmark's name may hide a junction or an arrow. */
+function addCloseZoomDetails(
+    layout: MarkerLayout,
+    network: TrailNetwork,
+    points: Point[],
+    sections: Section[],
+): void {
+    addPointsByImportance(layout, network, points.filter(isLandmark));
+
+    const lesserPoints = points.filter((point) => !isLandmark(point));
+    const shownTrailPoints: Point[] = [];
+    for (const point of lesserPoints.filter(({ id }) => isTrailPoint(network, id))) {
+        const symbol = createPointSymbol(point);
+        if (layout.area.zoom >= OVERLAP_MIN_ZOOM || layout.hasRoomFor(symbol, 0)) {
+            layout.addSymbol(symbol);
+            shownTrailPoints.push(point);
+        }
+    }
+    addSymbolsIfRoom(layout, createTrailSymbols(sections, layout.area), 0);
+    shownTrailPoints.forEach((point) => layout.tryAddLabel(point, getSymbolSize(point.type)));
+    const offTrailPoints = lesserPoints.filter(({ id }) => !isTrailPoint(network, id));
+    addPointsByImportance(layout, network, offTrailPoints);
 }
 
 /** Chooses the symbols, labels and stop badges of a viewport. Earlier ones win a collision. */
 export function computeMarkers(network: TrailNetwork, options: MarkerOptions): MapMarkers {
     const { waypointIds = [], routeSteps = [], currentStepIndex = 0, selectedPointId } = options;
-    const layout = new MarkerLayout(
-        options.viewport,
-        options.language,
-        options.background === 'satellite',
-    );
+    const isDarkBackground = options.background === 'satellite';
+    const layout = new MarkerLayout(options.viewport, options.language, isDarkBackground);
     const { bounds, zoom } = layout.area;
     const points = findCandidatePoints(network, bounds, zoom)
-        .filter(({ id }) => id !== selectedPointId && !waypointIds.includes(id))
-        .slice(0, MAX_CANDIDATE_COUNT);
-    const trailSymbols = createTrailSymbols(network, layout.area);
+        .slice(0, MAX_CANDIDATE_COUNT)
+        .filter(({ id }) => id !== selectedPointId && !waypointIds.includes(id));
+    // The overview has trails everywhere, and a route too thin for arrows.
+    const sections = zoom >= VALLEY_BAND.minZoom ? findSectionsInBounds(network, bounds) : [];
+    const routeSections = routeSteps.map((step) => step.section);
 
-    avoidRoute(layout, routeSteps);
-    points.forEach((point) => layout.avoidPosition(point, SYMBOLS[point.type].size));
-    trailSymbols.forEach(({ name, position }) =>
-        layout.avoidPosition(position, SYMBOLS[name].size),
-    );
-
-    createBadges(network, waypointIds).forEach((badge) => layout.addBadge(badge));
-    const selectedPoint = selectedPointId && findPoint(network, selectedPointId);
-    if (selectedPoint) {
-        addSelectedPoint(layout, selectedPoint, waypointIds.includes(selectedPoint.id));
+    avoidSections(layout, sections, HIDING_COSTS.trail);
+    avoidSections(layout, routeSections, HIDING_COSTS.route);
+    points
+        .filter((point) => isLandmark(point) || isTrailPoint(network, point.id))
+        .forEach((point) => layout.avoidSymbol(createPointSymbol(point), HIDING_COSTS.symbol));
+    addUserPoints(layout, network, options);
+    if (zoom >= CLOSE_BAND.minZoom) {
+        addCloseZoomDetails(layout, network, points, sections);
+    } else {
+        addPointsByImportance(layout, network, points);
     }
-    layout.badges
-        .filter(
-            (badge) => badge.pointId !== selectedPointId && isWithinBounds(badge.position, bounds),
-        )
-        .forEach((badge) => layout.tryAddLabel(getPoint(network, badge.pointId), badge));
 
-    points.forEach((point) => addPointIfRoom(layout, network, point));
-    addSymbolsIfRoom(layout, trailSymbols, 0);
+    const sectionIds = new Set(sections.map((section) => section.id));
     const { upcomingSteps } = splitStepsByProgress(routeSteps, currentStepIndex);
-    addSymbolsIfRoom(layout, createRouteArrows(upcomingSteps, layout.area), ARROW_CLEARANCE);
+    const visibleSteps = upcomingSteps.filter((step) => sectionIds.has(step.section.id));
+    addSymbolsIfRoom(layout, createRouteArrows(visibleSteps, layout.area), ARROW_CLEARANCE);
 
     return { symbols: layout.symbols, labels: layout.labels, badges: layout.badges };
 }

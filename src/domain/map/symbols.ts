@@ -2,7 +2,7 @@
 export const SYMBOLS = {
     oneWay: { size: 16, zIndex: 1 },
     chains: { size: 18, zIndex: 1 },
-    routeArrow: { size: 14, zIndex: 1 },
+    routeArrow: { size: 16, zIndex: 1 },
     selection: { size: 38, zIndex: 2 },
     junction: { size: 10, zIndex: 3 },
     pass: { size: 14, zIndex: 3 },

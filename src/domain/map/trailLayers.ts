@@ -11,8 +11,8 @@ import type { MapLine, MapLineLayer } from './mapContent';
 import { mergeSections } from './mergeSections';
 import { CLOSE_BAND, type ZoomBand } from './zoomBands';
 
-const YELLOW_CASING_COLOR = '#8A6A00';
-const YELLOW_CASING_WIDTH_RATIO = 1.45;
+const YELLOW_CASING_COLOR = '#7A5C00';
+const YELLOW_CASING_WIDTH_RATIO = 1.35;
 const HALO_COLOR = '#FFFFFF';
 const HALO_WIDTH_RATIO = 2.1;
 const MAX_RETRACE_COUNT = 8;

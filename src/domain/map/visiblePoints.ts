@@ -16,9 +16,12 @@ const DETAIL_LEVELS: DetailLevel[] = [
     { minZoom: 14, minScore: 15 },
     { minZoom: 13, minScore: 22 },
     { minZoom: 12, minScore: 27 },
-    { minZoom: 11.25, minScore: 45 },
-    { minZoom: 10.5, minScore: 70 },
+    { minZoom: 11.25, minScore: 55 },
+    { minZoom: 10.75, minScore: 70 },
+    { minZoom: 10, minScore: 88 },
 ];
+
+const LANDMARK_MIN_SCORE = 80;
 
 const lonBisector = bisector((point: Point) => point.lon);
 
@@ -42,4 +45,8 @@ export function findCandidatePoints(
         .slice(lonBisector.left(points, bounds.west), lonBisector.right(points, bounds.east))
         .filter((point) => isWithinBounds(point, bounds))
         .sort((first, second) => second.importanceScore - first.importanceScore);
+}
+
+export function isLandmark(point: Point): boolean {
+    return point.importanceScore >= LANDMARK_MIN_SCORE;
 }

@@ -7,6 +7,7 @@ import {
     getVertexPosition,
     METERS_PER_DEGREE_LAT,
     METERS_PER_DEGREE_LON,
+    type GeoBounds,
     type LatLon,
 } from '../geo/geometry';
 import { projectOntoSegment } from '../geo/segmentProjection';
@@ -21,21 +22,36 @@ export interface NearestSection {
     offsetM: number;
 }
 
-/** Bounding boxes in metres, so that the index measures true distances. */
+/** The index is in metres, so that it measures true distances. */
+function convertBoundsToMeters({
+    south,
+    west,
+    north,
+    east,
+}: GeoBounds): [number, number, number, number] {
+    return [
+        west * METERS_PER_DEGREE_LON,
+        south * METERS_PER_DEGREE_LAT,
+        east * METERS_PER_DEGREE_LON,
+        north * METERS_PER_DEGREE_LAT,
+    ];
+}
+
 const getSectionIndex = memoizeByObject((network: TrailNetwork) => {
     const index = new Flatbush(network.sections.length);
     for (const section of network.sections) {
-        const { south, west, north, east } = computeBounds(section.geometry);
-        index.add(
-            west * METERS_PER_DEGREE_LON,
-            south * METERS_PER_DEGREE_LAT,
-            east * METERS_PER_DEGREE_LON,
-            north * METERS_PER_DEGREE_LAT,
-        );
+        index.add(...convertBoundsToMeters(computeBounds(section.geometry)));
     }
     index.finish();
     return index;
 });
+
+/** Returns the sections whose bounding boxes intersect `bounds`. */
+export function findSectionsInBounds(network: TrailNetwork, bounds: GeoBounds): Section[] {
+    return getSectionIndex(network)
+        .search(...convertBoundsToMeters(bounds))
+        .map((sectionIndex) => network.sections[sectionIndex]);
+}
 
 function projectOntoSection(position: LatLon, section: Section): NearestSection {
     const { geometry } = section;

@@ -8,6 +8,8 @@ import { computeScaleBar } from '../../../domain/map/scaleBar';
 import { MAP_MARGIN } from '../../../theme/tokens';
 import { styles } from './styles';
 
+export const LEGEND_HEIGHT = 31;
+
 const MAX_SCALE_BAR_WIDTH = 96;
 const MAX_FONT_SCALE = 1.15;
 

@@ -18,7 +18,7 @@ import { selectIsReliefInstalled } from '../../../store/relief/reliefSlice';
 import { selectNetwork } from '../../../store/selectNetwork';
 import { selectMapMode } from '../../../store/settings/settingsSlice';
 import { MAP_MARGIN, SQUARE_BUTTON_SIZE } from '../../../theme/tokens';
-import { MapLegend } from './MapLegend';
+import { LEGEND_HEIGHT, MapLegend } from './MapLegend';
 import { MapNotes } from './MapNotes';
 import { useCameraGoals } from './useCameraGoals';
 import { useLineLayers } from './useLineLayers';
@@ -52,11 +52,10 @@ export function TrailMap({ insets }: { insets: MapInsets }): ReactElement {
 
     const mapRef = useRef<MapViewHandle>(null);
     const [size, handleLayout] = useMapSize();
-    const { initialCamera, camera, handleCameraChange, setGoal } = useMapCamera(
-        mapRef,
-        size,
-        insets,
-    );
+    const { initialCamera, camera, handleCameraChange, setGoal } = useMapCamera(mapRef, size, {
+        top: insets.top,
+        bottom: insets.bottom + LEGEND_HEIGHT,
+    });
     const recordPress = useCameraGoals(setGoal);
 
     const background = chooseBackground(mapMode, isReliefInstalled, camera.center);

@@ -1,0 +1,78 @@
+import type { GeoBounds, Vertex } from '../geo/geometry';
+import type { Box } from './box';
+
+const CELL_SIZE = 8;
+
+/** Records what a label would hide in each cell of `area`, which spans `bounds`. */
+export class CostRaster {
+    private readonly costs: Uint8Array;
+    private readonly columnCount: number;
+    private readonly rowCount: number;
+
+    constructor(
+        private readonly area: Box,
+        private readonly bounds: GeoBounds,
+    ) {
+        this.columnCount = Math.ceil((area.right - area.left) / CELL_SIZE);
+        this.rowCount = Math.ceil((area.bottom - area.top) / CELL_SIZE);
+        this.costs = new Uint8Array(this.columnCount * this.rowCount);
+    }
+
+    /** Within one screen, the projection is close enough to linear for this purpose. */
+    drawLine(vertices: readonly Vertex[], cost: number): void {
+        const { area, bounds, costs, columnCount, rowCount } = this;
+        const columnsPerDegree = (area.right - area.left) / CELL_SIZE / (bounds.east - bounds.west);
+        const rowsPerDegree = (area.bottom - area.top) / CELL_SIZE / (bounds.north - bounds.south);
+        for (let index = 1; index < vertices.length; index++) {
+            const from = vertices[index - 1];
+            const x = (from[1] - bounds.west) * columnsPerDegree;
+            const y = (bounds.north - from[0]) * rowsPerDegree;
+            const deltaX = (vertices[index][1] - from[1]) * columnsPerDegree;
+            const deltaY = (from[0] - vertices[index][0]) * rowsPerDegree;
+            const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+            const isNearArea =
+                x > -length && y > -length && x < columnCount + length && y < rowCount + length;
+            for (let step = 0; isNearArea && step < length; step++) {
+                const column = Math.floor(x + (deltaX * step) / length);
+                const row = Math.floor(y + (deltaY * step) / length);
+                if (column >= 0 && column < columnCount && row >= 0 && row < rowCount) {
+                    costs[row * columnCount + column] = cost;
+                }
+            }
+        }
+    }
+
+    fillBox(box: Box, cost: number): void {
+        const { left, top, right, bottom } = this.getCellRange(box);
+        for (let row = top; row < bottom; row++) {
+            this.costs.fill(cost, row * this.columnCount + left, row * this.columnCount + right);
+        }
+    }
+
+    sumCosts(box: Box): number {
+        const { costs, columnCount } = this;
+        const { left, top, right, bottom } = this.getCellRange(box);
+        let sum = 0;
+        for (let row = top; row < bottom; row++) {
+            for (let column = left; column < right; column++) {
+                sum += costs[row * columnCount + column];
+            }
+        }
+        return sum;
+    }
+
+    /** Returns the cells whose centres lie in `box`; `right` and `bottom` are exclusive. */
+    private getCellRange(box: Box): Box {
+        const { area, columnCount, rowCount } = this;
+        return {
+            left: roundToCell(box.left - area.left, columnCount),
+            top: roundToCell(box.top - area.top, rowCount),
+            right: roundToCell(box.right - area.left, columnCount),
+            bottom: roundToCell(box.bottom - area.top, rowCount),
+        };
+    }
+}
+
+function roundToCell(offset: number, cellCount: number): number {
+    return Math.max(0, Math.min(cellCount, Math.round(offset / CELL_SIZE)));
+}
