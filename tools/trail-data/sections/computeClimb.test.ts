@@ -21,13 +21,13 @@ describe('computeClimb', () => {
         });
     });
 
-    it('makes ascent minus descent equal the change in elevation', () => {
+    it('makes ascent minus descent equal the change in elevation', async () => {
         const profiles = fc.array(fc.integer({ min: 990, max: 1020 }), { minLength: 2 });
         const property = fc.property(profiles, (elevationsM) => {
             const { ascentM, descentM } = computeClimb(elevationsM);
 
             expect(ascentM - descentM).toBe(elevationsM.at(-1) - elevationsM[0]);
         });
-        fc.assert(property, { seed: 1 });
+        await fc.assert(property, { seed: 1 });
     });
 });
