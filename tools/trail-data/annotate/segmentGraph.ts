@@ -1,4 +1,4 @@
-import { group, pairs, sort } from 'd3-array';
+import { group, pairs, sort, sum } from 'd3-array';
 import createGraph from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 
@@ -42,6 +42,10 @@ export interface SegmentGraph {
 
 export function getSegmentLengthM({ start, end }: Segment): number {
     return end.offsetM - start.offsetM;
+}
+
+export function measurePathLengthM(path: readonly DirectedSegment[]): number {
+    return sum(path, ({ segment }) => getSegmentLengthM(segment));
 }
 
 export function getDirectedKey(id: string, isForward: boolean): string {

@@ -1,16 +1,18 @@
-import { sum } from 'd3-array';
+import { getSegmentKey, measurePathLengthM } from '../segmentGraph';
+import type { MatchedTimes } from '../times/matchPublishedTimes';
 
-import { createTraversal, isTraversalAllowed } from '../../../../src/domain/network/traversal';
-import type { Section } from '../../../../src/domain/network/types';
-
-/** Returns the published share of the directed length of sections that pass `minElevationM`. */
-export function computePublishedFraction(sections: readonly Section[], minElevationM = 0): number {
-    const traversals = sections
-        .filter(({ geometry }) => geometry.some((vertex) => vertex[2] > minElevationM))
-        .flatMap((section) => [createTraversal(section, true), createTraversal(section, false)])
-        .filter(isTraversalAllowed);
-    const publishedM = sum(traversals, ({ section, isTimeEstimated }) =>
-        isTimeEstimated ? 0 : section.distanceM,
-    );
-    return publishedM / sum(traversals, ({ section }) => section.distanceM);
+/**
+ * Returns the fraction of the directed length that a source covers in that same direction, over the
+ * sections that rise above `minElevationM`.
+ */
+export function computePublishedFraction(
+    { segments, observations }: MatchedTimes,
+    minElevationM: number,
+): number {
+    const coveredKeys = new Set(observations.flatMap(({ path }) => path.map(getSegmentKey)));
+    const directedSegments = segments
+        .filter(({ section }) => section.geometry.some((vertex) => vertex[2] > minElevationM))
+        .flatMap((segment) => [true, false].map((isForward) => ({ segment, isForward })));
+    const covered = directedSegments.filter((segment) => coveredKeys.has(getSegmentKey(segment)));
+    return measurePathLengthM(covered) / measurePathLengthM(directedSegments);
 }

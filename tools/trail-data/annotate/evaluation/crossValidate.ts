@@ -3,7 +3,7 @@ import { groups, mean, median, sum } from 'd3-array';
 import {
     type DirectedSegment,
     getSegmentKey,
-    getSegmentLengthM,
+    measurePathLengthM,
     reversePath,
 } from '../segmentGraph';
 import { fitPaceModel } from '../times/fitPaceModel';
@@ -41,15 +41,13 @@ export interface ErrorSummary {
 function classifyCoverage(path: readonly DirectedSegment[], coveredKeys: Set<string>): Coverage {
     const isCovered = (segment: DirectedSegment): boolean =>
         coveredKeys.has(getSegmentKey(segment));
-    const measureLengthM = (segments: readonly DirectedSegment[]): number =>
-        sum(segments, ({ segment }) => getSegmentLengthM(segment));
-    const toleranceM = (1 - MIN_COVERED_FRACTION) * measureLengthM(path);
+    const toleranceM = (1 - MIN_COVERED_FRACTION) * measurePathLengthM(path);
     const uncovered = path.filter((segment) => !isCovered(segment));
-    if (measureLengthM(uncovered) <= toleranceM) {
+    if (measurePathLengthM(uncovered) <= toleranceM) {
         return 'same direction';
     }
     const remainder = reversePath(uncovered).filter((segment) => !isCovered(segment));
-    return measureLengthM(remainder) <= toleranceM ? 'opposite direction' : 'partial or none';
+    return measurePathLengthM(remainder) <= toleranceM ? 'opposite direction' : 'partial or none';
 }
 
 function predictHeldOut(

@@ -30,14 +30,14 @@ function printErrors(title: string, predictions: readonly Prediction[]): void {
 
 const { sections } = loadBundledNetwork();
 const { publishedTimes, timeSources } = readAnnotationTables();
+const matchedTimes = matchPublishedTimes(sections, publishedTimes, timeSources);
 
-console.log(
-    `Directed km with a published time: ${formatPercent(computePublishedFraction(sections))}`,
-);
-console.log(`Above 1,500 m: ${formatPercent(computePublishedFraction(sections, 1500))}`);
+for (const minElevationM of [0, 1500]) {
+    const percent = formatPercent(computePublishedFraction(matchedTimes, minElevationM));
+    console.log(`Directed length above ${minElevationM} m that a source covers: ${percent}`);
+}
 
-const { observations } = matchPublishedTimes(sections, publishedTimes, timeSources);
-const predictions = crossValidate(observations);
+const predictions = crossValidate(matchedTimes.observations);
 for (const coverage of COVERAGES) {
     printErrors(
         `Coverage by other publishers: ${coverage}`,

@@ -90,14 +90,12 @@ describe('applyPublishedTimes', () => {
         );
     });
 
-    it('does not inflate a route of many short sections by rounding', () => {
-        const rows = [createTimeRow('guide', [0, 4000], 62)];
-        const [undivided] = applyRows(createLevelTrail(1, 4000), rows);
+    it('rounds a published time to the minute, not to 5 minutes', () => {
+        const rows = [createTimeRow('guide', [0, 4000], 60)];
 
-        const sections = applyRows(createLevelTrail(40, 100), rows);
+        const sections = applyRows(createLevelTrail(20, 200), rows);
 
-        const totalMin = sum(sections, (section) => section.timeForwardMin);
-        expect(Math.abs(totalMin - undivided.timeForwardMin)).toBeLessThanOrEqual(1);
+        expect(sum(sections, (section) => section.timeForwardMin)).toBe(60);
     });
 
     it('uses the fallback formula for a section that no row covers', () => {

@@ -10,7 +10,10 @@ import { matchPublishedTimes } from './matchPublishedTimes';
 
 const MIN_COVERED_FRACTION = 0.5;
 
-/** Replaces both times and both time sources of every section. */
+/**
+ * Replaces both times and both time sources of every section. A time published for one direction
+ * also sets the other, because the pace model shares a section's effects between them.
+ */
 export function applyPublishedTimes(
     sections: readonly Section[],
     rows: readonly PublishedTimeRow[],

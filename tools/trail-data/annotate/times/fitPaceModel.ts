@@ -17,7 +17,7 @@ const ROUNDING_NOISE_MIN = 2.5;
 /** Of the Student's t error distribution. A lower value discounts outliers more. */
 const DEGREES_OF_FREEDOM = 4;
 /** A time that is too short is worse for a hiker than one that is too long. */
-const SAFETY_FACTOR = 1.02;
+const SAFETY_FACTOR = 1.04;
 
 /** Returns unrounded minutes. */
 export type PaceModel = (directedSegment: DirectedSegment) => number;

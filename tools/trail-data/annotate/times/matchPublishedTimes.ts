@@ -1,11 +1,9 @@
-import { sum } from 'd3-array';
-
 import type { Section } from '../../../../src/domain/network/types';
 import { createRowError } from '../../readTable';
 import {
     createSegmentGraph,
     type DirectedSegment,
-    getSegmentLengthM,
+    measurePathLengthM,
     reversePath,
     type SectionPosition,
     type Segment,
@@ -53,7 +51,7 @@ function findRowPath(
     if (!path?.length) {
         throw createRowError(row, `no path leads from "${row.from}" to "${row.to}"`);
     }
-    const distanceM = Math.round(sum(path, ({ segment }) => getSegmentLengthM(segment)));
+    const distanceM = Math.round(measurePathLengthM(path));
     const toleranceM = DISTANCE_TOLERANCE_M + DISTANCE_TOLERANCE_FRACTION * row.distance_m;
     if (Math.abs(distanceM - row.distance_m) > toleranceM) {
         throw createRowError(
