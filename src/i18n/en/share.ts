@@ -17,6 +17,6 @@ export const share = {
         rescueHeading: 'If I am not back or in touch as agreed, call mountain rescue:',
         poland: 'Poland (TOPR): {{numbers}}',
         slovakia: 'Slovakia (HZS): {{numbers}}',
-        general: 'In both countries: {{numbers}}',
+        general: 'General emergency number: {{numbers}}',
     },
 };

@@ -18,6 +18,6 @@ export const share = {
             'Jeśli nie wrócę ani nie odezwę się o umówionej porze, zadzwoń do ratowników:',
         poland: 'Polska (TOPR): {{numbers}}',
         slovakia: 'Słowacja (HZS): {{numbers}}',
-        general: 'W obu krajach: {{numbers}}',
+        general: 'Numer alarmowy: {{numbers}}',
     },
 };

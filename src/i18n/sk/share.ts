@@ -14,6 +14,6 @@ export const share = {
         rescueHeading: 'Ak sa v dohodnutom čase nevrátim ani neozvem, volajte horskú službu:',
         poland: 'Poľsko (TOPR): {{numbers}}',
         slovakia: 'Slovensko (HZS): {{numbers}}',
-        general: 'V oboch krajinách: {{numbers}}',
+        general: 'Tiesňová linka: {{numbers}}',
     },
 };

@@ -1,3 +1,4 @@
+import { GENERAL_EMERGENCY_NUMBER, RESCUE_NUMBERS } from '../../domain/emergency/rescueNumbers';
 import { formatClockTime, formatDate } from '../../domain/format/dates';
 import { formatDistance, formatDuration, formatElevation } from '../../domain/format/quantities';
 import type { Language } from '../../domain/language';
@@ -55,7 +56,12 @@ function listNoteLines({ totals, pacePercent, schedule }: Itinerary): string[] {
 }
 
 function listRescueLines(): string[] {
-    return [i18n.t('share.plan.rescueHeading')];
+    return [
+        i18n.t('share.plan.rescueHeading'),
+        i18n.t('share.plan.poland', { numbers: RESCUE_NUMBERS.PL.join(', ') }),
+        i18n.t('share.plan.slovakia', { numbers: RESCUE_NUMBERS.SK.join(', ') }),
+        i18n.t('share.plan.general', { numbers: GENERAL_EMERGENCY_NUMBER }),
+    ];
 }
 
 /** Returns the plain-text plan that a hiker leaves with someone at home. */

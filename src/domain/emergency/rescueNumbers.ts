@@ -1,0 +1,9 @@
+import type { Country } from '../network/types';
+
+/** TOPR in Poland and HZS in Slovakia, grouped for display, the preferred number first. */
+export const RESCUE_NUMBERS: Record<Country, readonly string[]> = {
+    PL: ['+48 601 100 300', '985'],
+    SK: ['18 300'],
+};
+
+export const GENERAL_EMERGENCY_NUMBER = '112';
