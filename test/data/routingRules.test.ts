@@ -11,18 +11,18 @@ import { computeTestRoute, JANUARY_OPTIONS, JULY_OPTIONS } from '../fixtures/rou
 const network = loadBundledNetwork();
 const trailPointIds = network.points.map(({ id }) => id).filter((id) => isTrailPoint(network, id));
 
-function assertForRandomLegs(check: (pointIds: string[]) => void) {
+async function assertForRandomLegs(check: (pointIds: string[]) => void) {
     const legArbitrary = fc
         .shuffledSubarray(trailPointIds, { minLength: 2, maxLength: 2 })
         .filter((pointIds) => computeRoute(network, pointIds, JULY_OPTIONS).status === 'found');
-    fc.assert(fc.property(legArbitrary, check), { seed: 2499, numRuns: 200 });
+    await fc.assert(fc.property(legArbitrary, check), { seed: 2499, numRuns: 200 });
 }
 
 describe('routing on the bundled network', () => {
     it.each([JANUARY_OPTIONS.tripDate, JULY_OPTIONS.tripDate])(
         'never makes the shortest route longer than the quickest on %s',
-        (tripDate) => {
-            assertForRandomLegs((pointIds) => {
+        async (tripDate) => {
+            await assertForRandomLegs((pointIds) => {
                 const quickest = computeTestRoute(network, pointIds, { tripDate });
                 const shortest = computeTestRoute(network, pointIds, {
                     tripDate,
@@ -33,8 +33,8 @@ describe('routing on the bundled network', () => {
         },
     );
 
-    it('gives each profile the distance and highest point of its route', () => {
-        assertForRandomLegs((pointIds) => {
+    it('gives each profile the distance and highest point of its route', async () => {
+        await assertForRandomLegs((pointIds) => {
             const { steps, totals } = computeTestRoute(network, pointIds);
             const samples = sampleElevationProfile(steps);
             expect(samples.at(-1)?.distanceM).toBe(totals.distanceM);

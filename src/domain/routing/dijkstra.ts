@@ -1,15 +1,15 @@
-import { range } from 'd3-array';
 import FlatQueue from 'flatqueue';
 
-import type { Traversal } from '../network/traversal';
+import { memoizeByObject } from '../memoizeByObject';
+import { getDeadEnds } from './deadEnds';
 import type { Graph, GraphEdge } from './graph';
+import { isPreferredOnTie, type PathTree } from './pathTree';
 import { createTraversalFilter, hasUserConstraint, type Restrictions } from './restrictions';
 import type { RouteGoal } from './types';
 
-const MAX_INT32 = 2 ** 31 - 1;
-
-/** For each reached node except the origin, the last edge of the best path to it. */
-export type ParentEdges = readonly (GraphEdge | undefined)[];
+const UNREACHED_COST = 2 ** 31 - 1;
+/** No path improves on this cost, so the search never enters the node. */
+const SKIPPED_COST = -1;
 
 export interface DijkstraQuery {
     originIndex: number;
@@ -17,61 +17,48 @@ export interface DijkstraQuery {
     restrictions: Restrictions;
     /** Ends the search at this node. Only the path to it is then final. */
     targetIndex?: number;
-    /** Nodes that cost more stay unreached. */
+    /** For a search without a target: nodes that cost more stay unreached. */
     maxCost?: number;
 }
 
-export interface PathTree {
-    /** Minutes or metres, by the goal. */
-    costs: Int32Array;
-    parentEdges: ParentEdges;
-}
+const getCostsWithDeadEndsSkipped = memoizeByObject((graph: Graph) => {
+    const { exitIndexByNode } = getDeadEnds(graph);
+    return Int32Array.from(graph.pointIds, (_, nodeIndex) =>
+        exitIndexByNode.has(nodeIndex) ? SKIPPED_COST : UNREACHED_COST,
+    );
+});
 
-/** Returns the traversals between the origin and `nodeIndex`, the one at `nodeIndex` first. */
-export function tracePath(parentEdges: ParentEdges, nodeIndex: number): Traversal[] {
-    const traversals: Traversal[] = [];
-    for (let edge = parentEdges[nodeIndex]; edge; edge = parentEdges[edge.sourceIndex]) {
-        traversals.push(edge.traversal);
+/** A search for one target skips the dead-end branches that hold neither of its ends. */
+function createInitialCosts(graph: Graph, query: DijkstraQuery): Int32Array {
+    const { originIndex, targetIndex, maxCost = Infinity } = query;
+    if (targetIndex === undefined) {
+        return new Int32Array(graph.pointIds.length).fill(Math.min(maxCost + 1, UNREACHED_COST));
     }
-    return traversals;
-}
-
-/** Returns the origin and then the other reached nodes, in order of cost. */
-export function listReachedIndexes({ costs, parentEdges }: PathTree): number[] {
-    return range(costs.length)
-        .filter((nodeIndex) => costs[nodeIndex] === 0 || parentEdges[nodeIndex] !== undefined)
-        .sort((a, b) => costs[a] - costs[b]);
-}
-
-function sumAscentM(parentEdges: ParentEdges, lastEdge: GraphEdge | undefined): number {
-    let ascentM = 0;
-    for (let edge = lastEdge; edge; edge = parentEdges[edge.sourceIndex]) {
-        ascentM += edge.traversal.ascentM;
+    const costs = getCostsWithDeadEndsSkipped(graph).slice();
+    const { exitIndexByNode } = getDeadEnds(graph);
+    for (const endIndex of [originIndex, targetIndex]) {
+        let nodeIndex: number | undefined = endIndex;
+        while (nodeIndex !== undefined) {
+            costs[nodeIndex] = UNREACHED_COST;
+            nodeIndex = exitIndexByNode.get(nodeIndex);
+        }
     }
-    return ascentM;
-}
-
-/** Compares the path that ends with `edge` to the known path of equal cost to the same node. */
-function isPreferredOnTie(parentEdges: ParentEdges, edge: GraphEdge): boolean {
-    const knownEdge = parentEdges[edge.targetIndex];
-    if (!knownEdge || knownEdge === edge) {
-        return false;
-    }
-    const addedAscentM = sumAscentM(parentEdges, edge) - sumAscentM(parentEdges, knownEdge);
-    return (addedAscentM || edge.sectionIndex - knownEdge.sectionIndex) < 0;
+    return costs;
 }
 
 /** Times and distances must be positive integers. */
-export function runDijkstra({ edgesByNode }: Graph, query: DijkstraQuery): PathTree {
-    const { originIndex, targetIndex, restrictions, maxCost = Infinity } = query;
+export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
+    const { edgesByNode } = graph;
+    const { throughDegrees } = getDeadEnds(graph);
+    const { originIndex, targetIndex, restrictions } = query;
     const isQuickest = query.goal === 'quickest';
     const isAllowed = createTraversalFilter(restrictions);
     const isEveryEdgeChecked = hasUserConstraint(restrictions);
 
-    const costs = new Int32Array(edgesByNode.length).fill(Math.min(maxCost + 1, MAX_INT32));
+    const costs = createInitialCosts(graph, query);
     const parentEdges = new Array<GraphEdge | undefined>(edgesByNode.length);
     const queue = new FlatQueue<number>();
-    // Nodes with at most one onward edge need no ordering, so they bypass the costly queue.
+    // Only nodes where through paths fork need ordering. The others bypass the costly queue.
     const passThroughIndexes: number[] = [];
     costs[originIndex] = 0;
 
@@ -95,7 +82,7 @@ export function runDijkstra({ edgesByNode }: Graph, query: DijkstraQuery): PathT
             }
             costs[nextIndex] = cost;
             parentEdges[nextIndex] = edge;
-            if (edgesByNode[nextIndex].length > 2 || nextIndex === targetIndex) {
+            if (throughDegrees[nextIndex] > 2 || nextIndex === targetIndex) {
                 queue.push(nextIndex, cost);
             } else {
                 passThroughIndexes.push(nextIndex);

@@ -1,8 +1,9 @@
 import { getPoint } from '../network/lookup';
 import type { Traversal } from '../network/traversal';
 import type { Point, TrailNetwork } from '../network/types';
-import { listReachedIndexes, runDijkstra, tracePath } from './dijkstra';
+import { runDijkstra } from './dijkstra';
 import { getGraph } from './graph';
+import { listReachedIndexes, tracePath } from './pathTree';
 import type { Restrictions } from './restrictions';
 import type { RouteGoal } from './types';
 
@@ -16,6 +17,9 @@ function searchWithClosureFallback(
     restrictions: Restrictions,
     searchPath: (restrictions: Restrictions) => Traversal[] | undefined,
 ): Traversal[] | undefined {
+    if (restrictions.tripDate === undefined) {
+        return searchPath(restrictions);
+    }
     return searchPath(restrictions) ?? searchPath({ ...restrictions, tripDate: undefined });
 }
 

@@ -2,9 +2,9 @@ import type { Traversal } from '../network/traversal';
 import type { TrailNetwork } from '../network/types';
 import { DEFAULT_PACE_PERCENT } from '../plan/pace';
 import { applyPace } from './applyPace';
-import { listReachedIndexes, runDijkstra, tracePath } from './dijkstra';
+import { runDijkstra } from './dijkstra';
 import { getGraph, getTransposedGraph } from './graph';
-import { createTraversalFilter } from './restrictions';
+import { listReachedIndexes, tracePath } from './pathTree';
 import type { RoutingOptions } from './types';
 
 export interface ReachabilityOptions extends Omit<RoutingOptions, 'goal'> {

@@ -9,7 +9,7 @@ import { findReachablePoints } from './reachablePoints';
 import { findRouteDetours } from './routeDetours';
 import { ROUTE_GOALS, type ComputedRoute, type RoutingOptions } from './types';
 
-const POINT_IDS = ['A', 'B', 'C', 'D', 'E', 'F'];
+const POINT_IDS = [...'ABCDEFGHIJ'];
 
 // Small costs make ties frequent.
 const cost = fc.integer({ min: 1, max: 3 });
@@ -28,7 +28,7 @@ const sectionsArbitrary = fc
             isOneWay: isRare,
             seasonalClosure: isRare.map((isSeasonal) => (isSeasonal ? WINTER_CLOSURE : undefined)),
         }),
-        { minLength: 6, maxLength: 18 },
+        { minLength: 8, maxLength: 24, size: 'max' },
     )
     .map((records) =>
         records.map((record, index) => createSection('', '', { ...record, id: `s${index}` })),
@@ -97,16 +97,16 @@ function getRouteCost({ totals }: ComputedRoute, { goal }: RoutingOptions) {
     return goal === 'quickest' ? totals.timeMin : totals.distanceM;
 }
 
-function assertProperty(check: (sections: Section[], options: RoutingOptions) => void) {
-    fc.assert(fc.property(sectionsArbitrary, optionsArbitrary, check), {
+async function assertProperty(check: (sections: Section[], options: RoutingOptions) => void) {
+    await fc.assert(fc.property(sectionsArbitrary, optionsArbitrary, check), {
         seed: 2499,
         numRuns: 600,
     });
 }
 
 describe('routing on random networks with parallel, one-way and closed sections', () => {
-    it('equals Bellman-Ford in cost, ascent and use of closed sections', () => {
-        assertProperty((sections, options) => {
+    it('equals Bellman-Ford in cost, ascent and use of closed sections', async () => {
+        await assertProperty((sections, options) => {
             const route = findRoute(sections, options);
             const actual = route && {
                 cost: getRouteCost(route, options),
@@ -117,8 +117,8 @@ describe('routing on random networks with parallel, one-way and closed sections'
         });
     });
 
-    it('returns contiguous steps from the start to the destination', () => {
-        assertProperty((sections, options) => {
+    it('returns contiguous steps from the start to the destination', async () => {
+        await assertProperty((sections, options) => {
             const steps = findRoute(sections, options)?.steps;
             fc.pre(steps !== undefined);
             expect([...steps.map((step) => step.fromPointId), 'B']).toEqual([
@@ -128,8 +128,8 @@ describe('routing on random networks with parallel, one-way and closed sections'
         });
     });
 
-    it('never makes the shortest route longer than the quickest', () => {
-        assertProperty((sections, options) => {
+    it('never makes the shortest route longer than the quickest', async () => {
+        await assertProperty((sections, options) => {
             const quickest = findRoute(sections, { ...options, goal: 'quickest' });
             fc.pre(quickest !== undefined);
             const shortest = findRoute(sections, { ...options, goal: 'shortest' });
@@ -137,8 +137,8 @@ describe('routing on random networks with parallel, one-way and closed sections'
         });
     });
 
-    it('attributes all the added cost of an open route to detours', () => {
-        assertProperty((sections, options) => {
+    it('attributes all the added cost of an open route to detours', async () => {
+        await assertProperty((sections, options) => {
             const route = findRoute(sections, options);
             fc.pre(route !== undefined && route.steps.every((step) => !step.isClosed));
             const twoWaySections = sections.map((section) => ({ ...section, isOneWay: false }));
@@ -152,8 +152,8 @@ describe('routing on random networks with parallel, one-way and closed sections'
         });
     });
 
-    it('finds a route once the blocking constraints are lifted', () => {
-        assertProperty((sections, { goal, tripDate }) => {
+    it('finds a route once the blocking constraints are lifted', async () => {
+        await assertProperty((sections, { goal, tripDate }) => {
             const options: RoutingOptions = {
                 goal,
                 tripDate,
@@ -177,17 +177,20 @@ describe('routing on random networks with parallel, one-way and closed sections'
     it.each([
         ['outbound', 'A', 'B'],
         ['inbound', 'B', 'A'],
-    ] as const)('gives the quickest open time to %s queries', (direction, originId, pointId) => {
-        assertProperty((sections, options) => {
-            const expectedLeg = findExpectedLeg(sections, { ...options, goal: 'quickest' });
-            const reachablePoints = findReachablePoints(createNetwork(sections), originId, {
-                ...options,
-                direction,
-                maxTimeMin: Infinity,
+    ] as const)(
+        'gives the quickest open time to %s queries',
+        async (direction, originId, pointId) => {
+            await assertProperty((sections, options) => {
+                const expectedLeg = findExpectedLeg(sections, { ...options, goal: 'quickest' });
+                const reachablePoints = findReachablePoints(createNetwork(sections), originId, {
+                    ...options,
+                    direction,
+                    maxTimeMin: Infinity,
+                });
+                expect(reachablePoints.get(pointId)?.timeMin).toBe(
+                    expectedLeg?.isClosed ? undefined : expectedLeg?.cost,
+                );
             });
-            expect(reachablePoints.get(pointId)?.timeMin).toBe(
-                expectedLeg?.isClosed ? undefined : expectedLeg?.cost,
-            );
-        });
-    });
+        },
+    );
 });

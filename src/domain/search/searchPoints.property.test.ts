@@ -45,12 +45,12 @@ function searchExhaustively(points: Point[], query: string) {
 }
 
 describe('searchPoints on random names', () => {
-    it('equals ranking and sorting every point', () => {
+    it('equals ranking and sorting every point', async () => {
         const property = fc.property(pointsArbitrary, phraseArbitrary, (points, query) => {
             expect(
                 searchPoints(createNetwork([], points), query, 'all').map(({ point }) => point.id),
             ).toEqual(searchExhaustively(points, query).map(({ point }) => point.id));
         });
-        fc.assert(property, { seed: 2499, numRuns: 300 });
+        await fc.assert(property, { seed: 2499, numRuns: 300 });
     });
 });
