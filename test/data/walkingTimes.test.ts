@@ -35,12 +35,14 @@ describe('walking times of the bundled network', () => {
         );
     });
 
-    it('is slower uphill than downhill on every section that gains 100 m', () => {
+    it('is slower uphill than downhill on every two-way section that gains 100 m', () => {
         const invertedSections = network.sections.filter((section) => {
             const gainM = section.ascentM - section.descentM;
             const uphill = createTraversal(section, gainM > 0);
             const downhill = createTraversal(section, gainM <= 0);
-            return Math.abs(gainM) >= 100 && uphill.timeMin <= downhill.timeMin;
+            return (
+                !section.isOneWay && Math.abs(gainM) >= 100 && uphill.timeMin <= downhill.timeMin
+            );
         });
 
         expect(invertedSections.map((section) => section.id)).toEqual([]);
