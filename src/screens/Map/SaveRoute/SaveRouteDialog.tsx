@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { RouteNameField } from '../../../components/RouteNameForm/RouteNameField';
+import { useRouteNameForm } from '../../../components/RouteNameForm/useRouteNameForm';
+import { createDefaultRouteName } from '../../../domain/savedRoutes/defaultName';
+import { useServices } from '../../../providers/ServicesContext';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPlanSavedRouteId, selectWaypointIds } from '../../../store/planning/planningSlice';
+import { saveCurrentPlan } from '../../../store/savedRoutes/routeEditing';
+import { selectSavedRouteById } from '../../../store/savedRoutes/savedRoutesSlice';
+import { selectNetwork } from '../../../store/selectNetwork';
+import { selectLanguage } from '../../../store/settings/language';
+
+/** Saves the route being planned. Calls `onDismiss` when cancelled, and once the route is stored. */
+export function SaveRouteDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
+    const { t } = useTranslation();
+    const { system } = useServices();
+    const linkedRoute = useAppSelector((state) =>
+        selectSavedRouteById(state, selectPlanSavedRouteId(state)),
+    );
+    const defaultName = useAppSelector((state) =>
+        createDefaultRouteName(
+            selectNetwork(state),
+            selectWaypointIds(state),
+            selectLanguage(state),
+        ),
+    );
+    // Both are fixed at mount: saving links the plan to a route, and a double tap must reuse the id.
+    const [openedRoute] = useState(linkedRoute);
+    const [newRouteId] = useState(() => system.createUuid());
+    const form = useRouteNameForm(openedRoute?.name ?? defaultName, onDismiss);
+
+    function saveRoute(routeId: string): void {
+        form.submitName((name) => saveCurrentPlan(routeId, name));
+    }
+
+    return (
+        <Dialog
+            title={t('savedRoutes.save.title')}
+            message={openedRoute && t('savedRoutes.save.updateMessage', { name: openedRoute.name })}
+            isBackdropDismissible={false}
+            onDismiss={onDismiss}
+            actions={
+                <>
+                    <Button
+                        label={t(openedRoute ? 'savedRoutes.save.update' : 'common.action.save')}
+                        disabled={form.isSubmitting}
+                        onPress={() => saveRoute(openedRoute?.id ?? newRouteId)}
+                    />
+                    {openedRoute && (
+                        <Button
+                            label={t('savedRoutes.save.saveAsNew')}
+                            variant="tonal"
+                            disabled={form.isSubmitting}
+                            onPress={() => saveRoute(newRouteId)}
+                        />
+                    )}
+                    <Button
+                        label={t('common.action.cancel')}
+                        variant={openedRoute ? 'text' : 'tonal'}
+                        onPress={onDismiss}
+                    />
+                </>
+            }
+        >
+            {/* The return key must not choose between overwriting a route and adding one. */}
+            <RouteNameField
+                form={form}
+                onSubmit={openedRoute ? undefined : () => saveRoute(newRouteId)}
+            />
+        </Dialog>
+    );
+}

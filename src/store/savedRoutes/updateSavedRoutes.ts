@@ -1,0 +1,46 @@
+import { subset } from 'd3-array';
+
+import { findRouteLimitError, type RouteLimitError } from '../../domain/savedRoutes/routeLimits';
+import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
+import type { JsonStorage } from '../../storage/JsonStorage';
+import { routesEntry } from '../../storage/routesEntry';
+import { writeStoredValue } from '../persistence/writeStoredValue';
+import type { AppThunk } from '../types';
+import { savedRoutesChanged, selectSavedRoutes } from './savedRoutesSlice';
+
+export type RouteWriteError = RouteLimitError | 'writeFailed';
+
+/** Resolves to null once the change is stored. After an error, storage and state are unchanged. */
+export type RouteWriteThunk = AppThunk<Promise<RouteWriteError | null>>;
+
+type RoutesTransform = (routes: SavedRoute[]) => SavedRoute[];
+
+const lastUpdateByStorage = new WeakMap<JsonStorage, Promise<unknown>>();
+
+function writeRoutes(transformRoutes: RoutesTransform): RouteWriteThunk {
+    return async (dispatch, getState) => {
+        const previousRoutes = selectSavedRoutes(getState());
+        const routes = transformRoutes(previousRoutes);
+        const isDeletion = subset(routes, previousRoutes);
+        const limitError = isDeletion ? null : findRouteLimitError(routes);
+        if (limitError) {
+            return limitError;
+        }
+        if (!(await dispatch(writeStoredValue(routesEntry, routes)))) {
+            return 'writeFailed';
+        }
+        dispatch(savedRoutesChanged(routes));
+        return null;
+    };
+}
+
+/** Updates run one at a time, so `transformRoutes` receives the result of the previous one. */
+export function updateSavedRoutes(transformRoutes: RoutesTransform): RouteWriteThunk {
+    return (dispatch, _getState, { storage }) => {
+        const update = Promise.allSettled([lastUpdateByStorage.get(storage)]).then(() =>
+            dispatch(writeRoutes(transformRoutes)),
+        );
+        lastUpdateByStorage.set(storage, update);
+        return update;
+    };
+}
