@@ -1,3 +1,4 @@
+import { backupSlice } from './backup/backupSlice';
 import { environmentSlice } from './environment/environmentSlice';
 import { feedbackSlice } from './feedback/feedbackSlice';
 import { hikeSlice } from './hike/hikeSlice';
@@ -12,6 +13,7 @@ import { settingsSlice } from './settings/settingsSlice';
 import { snackbarSlice } from './snackbar/snackbarSlice';
 
 export const sliceReducers = {
+    backup: backupSlice.reducer,
     environment: environmentSlice.reducer,
     feedback: feedbackSlice.reducer,
     hike: hikeSlice.reducer,

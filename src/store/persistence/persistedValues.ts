@@ -1,5 +1,10 @@
 import { persistedPlan } from '../planning/persistedPlan';
+import { persistedRoutes } from '../savedRoutes/persistedRoutes';
 import { persistedSettings } from '../settings/persistedSettings';
 import type { PersistedValue } from './persistedValue';
 
-export const PERSISTED_VALUES: PersistedValue<unknown>[] = [persistedSettings, persistedPlan];
+export const PERSISTED_VALUES: PersistedValue<unknown>[] = [
+    persistedSettings,
+    persistedPlan,
+    persistedRoutes,
+];
