@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import * as fc from 'fast-check';
+import { pre } from 'fast-check';
 
 import { createNetwork, createSection } from '../../../test/fixtures/network';
 import { JANUARY_OPTIONS, JULY_OPTIONS, WINTER_CLOSURE } from '../../../test/fixtures/routing';
@@ -120,7 +121,7 @@ describe('routing on random networks with parallel, one-way and closed sections'
     it('returns contiguous steps from the start to the destination', async () => {
         await assertProperty((sections, options) => {
             const steps = findRoute(sections, options)?.steps;
-            fc.pre(steps !== undefined);
+            pre(steps !== undefined);
             expect([...steps.map((step) => step.fromPointId), 'B']).toEqual([
                 'A',
                 ...steps.map((step) => step.toPointId),
@@ -131,7 +132,7 @@ describe('routing on random networks with parallel, one-way and closed sections'
     it('never makes the shortest route longer than the quickest', async () => {
         await assertProperty((sections, options) => {
             const quickest = findRoute(sections, { ...options, goal: 'quickest' });
-            fc.pre(quickest !== undefined);
+            pre(quickest !== undefined);
             const shortest = findRoute(sections, { ...options, goal: 'shortest' });
             expect(shortest?.totals.distanceM).toBeLessThanOrEqual(quickest.totals.distanceM);
         });
@@ -140,7 +141,7 @@ describe('routing on random networks with parallel, one-way and closed sections'
     it('attributes all the added cost of an open route to detours', async () => {
         await assertProperty((sections, options) => {
             const route = findRoute(sections, options);
-            fc.pre(route !== undefined && route.steps.every((step) => !step.isClosed));
+            pre(route !== undefined && route.steps.every((step) => !step.isClosed));
             const twoWaySections = sections.map((section) => ({ ...section, isOneWay: false }));
             const detours = findRouteDetours(createNetwork(sections), route, options);
             const addedCost = sum(detours, (detour) =>
@@ -161,7 +162,7 @@ describe('routing on random networks with parallel, one-way and closed sections'
                 avoidedSectionIds: ['s0', 's1', 's2'],
             };
             const result = computeRoute(createNetwork(sections), ['A', 'B'], options);
-            fc.pre(result.status === 'failed' && runBellmanFord(sections, goal) !== undefined);
+            pre(result.status === 'failed' && runBellmanFord(sections, goal) !== undefined);
             const { blockingConstraints, requiredDifficulty } = result.failure;
             const liftedOptions = {
                 ...options,
