@@ -43,6 +43,7 @@ export async function renderNativeMap(
     const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
     await render(<NativeMapView {...props} />);
     if (isReady) {
+        await emitMapEvent('layout');
         await emitMapEvent('mapReady');
     }
     const updateProps = (changes: Partial<MapViewProps>) =>

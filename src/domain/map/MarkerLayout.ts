@@ -14,9 +14,9 @@ import type { MapBadge, MapLabel, MapSymbol } from './mapContent';
 import { SYMBOLS } from './symbols';
 
 /** One less than the map's budget of 120 images: the location dot is not laid out here. */
-export const MAX_SYMBOL_COUNT = 119;
+const MAX_SYMBOL_COUNT = 119;
 /** Labels and badges together. Android rasterises each of them separately. */
-export const MAX_TEXT_COUNT = 40;
+const MAX_TEXT_COUNT = 40;
 
 /** Markers are also laid out this far outside the screen, so a short pan reveals no bare map. */
 const OVERSCAN = 64;
@@ -40,7 +40,7 @@ export class MarkerLayout {
         this.area = { bounds: unprojectBox(layoutBox, zoom), zoom };
         this.space = {
             screenBox,
-            placed: new CollisionGrid(layoutBox),
+            placed: new CollisionGrid(),
             costs: new CostRaster(layoutBox, this.area.bounds),
         };
     }
@@ -98,7 +98,8 @@ export class MarkerLayout {
         return true;
     }
 
-    private createBoxAt(position: LatLon, width: number, height = width): Box {
+    /** Returns a box in world pixels, centred on `position`. */
+    createBoxAt(position: LatLon, width: number, height = width): Box {
         return createBox(projectToPixels(position, this.area.zoom), width, height);
     }
 }

@@ -12,7 +12,7 @@ import {
 } from './camera';
 
 /** From Giewont to Lomnický štít. The full length would be a thin strip on an upright phone. */
-export const OPENING_BOUNDS: GeoBounds = { south: 49.12, west: 19.915, north: 49.3, east: 20.235 };
+export const OPENING_BOUNDS: GeoBounds = { south: 49.12, west: 19.934, north: 49.3, east: 20.213 };
 
 const MAX_FIT_ZOOM = 15;
 /** Keeps badges and symbols at the edge of a fitted area whole. */

@@ -18,6 +18,8 @@ const DIRECTIONS = [
 ] as const;
 
 const SYMBOL_GAP = 0.5;
+/** Kept free beside a label, so that it is not read as the name of a neighbouring symbol. */
+const SIDE_CLEARANCE = 4;
 
 /** The state of one marker layout, in world pixels. */
 export interface LayoutSpace {
@@ -54,7 +56,13 @@ export function findLabelPlacement(
         const isCut = isOnScreen
             ? !isBoxInBox(box, screenBox)
             : areBoxesOverlapping(box, screenBox);
-        const cost = !isCut && placed.isFree(box) ? direction.cost + costs.sumCosts(box) : Infinity;
+        const clearanceBox = {
+            ...box,
+            left: box.left - (direction.x > 0 ? 0 : SIDE_CLEARANCE),
+            right: box.right + (direction.x < 0 ? 0 : SIDE_CLEARANCE),
+        };
+        const cost =
+            !isCut && placed.isFree(clearanceBox) ? direction.cost + costs.sumCosts(box) : Infinity;
         if (cost < bestCost) {
             bestPlacement = { textAnchor: direction.textAnchor, offset, box };
             bestCost = cost;

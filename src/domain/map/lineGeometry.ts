@@ -1,5 +1,3 @@
-import simplify from 'simplify-js';
-
 import { METERS_PER_DEGREE_LAT, METERS_PER_DEGREE_LON, type Vertex } from '../geo/geometry';
 
 /** Limits the spike that an offset line forms at a hairpin, as a multiple of the offset. */
@@ -10,20 +8,30 @@ interface PlanarVector {
     y: number;
 }
 
+/**
+ * Keeps both ends, and each vertex that lies `minSpacingM` or more from the one kept before it.
+ * Douglas-Peucker keeps fewer, but on the whole network it blocks an interpreter for many frames.
+ */
 export function simplifyVertices(
     vertices: readonly Vertex[],
-    toleranceM: number,
+    minSpacingM: number,
 ): readonly Vertex[] {
-    if (toleranceM === 0) {
+    if (minSpacingM === 0) {
         return vertices;
     }
-    const planarPoints = vertices.map((vertex) => ({
-        x: vertex[1] * METERS_PER_DEGREE_LON,
-        y: vertex[0] * METERS_PER_DEGREE_LAT,
-        vertex,
-    }));
-    const keptPoints = simplify(planarPoints, toleranceM) as typeof planarPoints;
-    return keptPoints.map((point) => point.vertex);
+    let lastKept = vertices[0];
+    const keptVertices = [lastKept];
+    for (let index = 1; index < vertices.length - 1; index++) {
+        const vertex = vertices[index];
+        const northM = (vertex[0] - lastKept[0]) * METERS_PER_DEGREE_LAT;
+        const eastM = (vertex[1] - lastKept[1]) * METERS_PER_DEGREE_LON;
+        if (northM * northM + eastM * eastM >= minSpacingM * minSpacingM) {
+            keptVertices.push(vertex);
+            lastKept = vertex;
+        }
+    }
+    keptVertices.push(vertices[vertices.length - 1]);
+    return keptVertices;
 }
 
 function computeDirection(from: Vertex, to: Vertex): PlanarVector {

@@ -1,6 +1,13 @@
 import { range } from 'd3-array';
 
-import { computeBearingDeg, isWithinBounds, type GeoBounds, type LatLon } from '../geo/geometry';
+import {
+    computeBearingDeg,
+    computeDistanceM,
+    getVertexPosition,
+    isWithinBounds,
+    type GeoBounds,
+    type LatLon,
+} from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
 import { createTraversal, type Traversal } from '../network/traversal';
 import type { Section } from '../network/types';
@@ -22,7 +29,7 @@ export interface MarkerArea {
 }
 
 /** Alternative positions of one symbol, best first. */
-export type SymbolCandidates = MapSymbol[];
+type SymbolCandidates = MapSymbol[];
 
 /** `getRoutePosition` caches its geometry for each array of steps. */
 const getSectionSteps = memoizeByObject((section: Section) => [createTraversal(section, true)]);
@@ -97,13 +104,21 @@ export function createTrailSymbols(
     return [...arrows, ...chains];
 }
 
-export function createRouteArrows(
-    steps: readonly Traversal[],
-    area: MarkerArea,
-): SymbolCandidates[] {
-    return steps.flatMap((step) =>
-        getIntervalFractions(step.section, area.zoom, [0.5]).map((fractions) =>
-            createArrows('routeArrow', step, fractions, area),
-        ),
-    );
+/** No part of a section lies further from its first vertex than its length. */
+function isSectionNearArea(section: Section, { bounds }: MarkerArea): boolean {
+    const start = getVertexPosition(section.geometry[0]);
+    const nearestPosition = {
+        lat: Math.max(bounds.south, Math.min(bounds.north, start.lat)),
+        lon: Math.max(bounds.west, Math.min(bounds.east, start.lon)),
+    };
+    return computeDistanceM(start, nearestPosition) <= section.distanceM;
+}
+
+export function createRouteArrows(steps: readonly Traversal[], area: MarkerArea): MapSymbol[] {
+    return steps
+        .filter((step) => isSectionNearArea(step.section, area))
+        .flatMap((step) => {
+            const fractions = getIntervalFractions(step.section, area.zoom, [0.5]).flat();
+            return createArrows('routeArrow', step, fractions, area);
+        });
 }

@@ -8,7 +8,8 @@ import type { RouteStep } from '../routing/types';
 import type { MapBackground } from './background';
 import { createBadges } from './badges';
 import { MAX_ZOOM, type Size, type Viewport } from './camera';
-import { createRouteArrows, createTrailSymbols, type SymbolCandidates } from './lineSymbols';
+import { CollisionGrid } from './CollisionGrid';
+import { createRouteArrows, createTrailSymbols } from './lineSymbols';
 import type { MapMarkers, MapSymbol } from './mapContent';
 import { MarkerLayout } from './MarkerLayout';
 import { getSectionSimplifier } from './mergeSections';
@@ -20,6 +21,7 @@ import { CLOSE_BAND, OVERVIEW_BAND, VALLEY_BAND } from './zoomBands';
 const MAX_CANDIDATE_COUNT = 110;
 const POINT_CLEARANCE = 1;
 const ARROW_CLEARANCE = 3;
+const MIN_ARROW_DISTANCE = 44;
 /** From this zoom, a point that a route can use is shown even when its name has no room. */
 const UNLABELLED_POINT_MIN_ZOOM = 12;
 /** From this zoom, symbols may overlap, so that every point can be seen and pressed. */
@@ -87,13 +89,9 @@ function addPointIfRoom(layout: MarkerLayout, point: Point, isLabelRequired: boo
     }
 }
 
-function addSymbolsIfRoom(
-    layout: MarkerLayout,
-    symbols: SymbolCandidates[],
-    clearance: number,
-): void {
-    for (const candidates of symbols) {
-        const symbol = candidates.find((candidate) => layout.hasRoomFor(candidate, clearance));
+function addTrailSymbols(layout: MarkerLayout, sections: readonly Section[]): void {
+    for (const candidates of createTrailSymbols(sections, layout.area)) {
+        const symbol = candidates.find((candidate) => layout.hasRoomFor(candidate, 0));
         if (symbol) {
             layout.addSymbol(symbol);
         }
@@ -126,10 +124,22 @@ function addCloseZoomDetails(
             shownTrailPoints.push(point);
         }
     }
-    addSymbolsIfRoom(layout, createTrailSymbols(sections, layout.area), 0);
+    addTrailSymbols(layout, sections);
     shownTrailPoints.forEach((point) => layout.tryAddLabel(point, getSymbolSize(point.type)));
     const offTrailPoints = lesserPoints.filter(({ id }) => !isTrailPoint(network, id));
     addPointsByImportance(layout, network, offTrailPoints);
+}
+
+/** Every section gets an arrow, so those of short sections are thinned out. */
+function addRouteArrows(layout: MarkerLayout, steps: readonly RouteStep[]): void {
+    const arrowGrid = new CollisionGrid();
+    for (const arrow of createRouteArrows(steps, layout.area)) {
+        const box = layout.createBoxAt(arrow.position, MIN_ARROW_DISTANCE);
+        if (arrowGrid.isFree(box) && layout.hasRoomFor(arrow, ARROW_CLEARANCE)) {
+            arrowGrid.insertBox(box);
+            layout.addSymbol(arrow);
+        }
+    }
 }
 
 /** Chooses the symbols, labels and stop badges of a viewport. Earlier ones win a collision. */
@@ -141,7 +151,7 @@ export function computeMarkers(network: TrailNetwork, options: MarkerOptions): M
     const points = findCandidatePoints(network, bounds, zoom)
         .slice(0, MAX_CANDIDATE_COUNT)
         .filter(({ id }) => id !== selectedPointId && !waypointIds.includes(id));
-    // The overview has trails everywhere, and a route too thin for arrows.
+    // The overview has trails everywhere, so its labels cannot avoid them.
     const sections = zoom >= VALLEY_BAND.minZoom ? findSectionsInBounds(network, bounds) : [];
     const routeSections = routeSteps.map((step) => step.section);
 
@@ -157,10 +167,7 @@ export function computeMarkers(network: TrailNetwork, options: MarkerOptions): M
         addPointsByImportance(layout, network, points);
     }
 
-    const sectionIds = new Set(sections.map((section) => section.id));
-    const { upcomingSteps } = splitStepsByProgress(routeSteps, currentStepIndex);
-    const visibleSteps = upcomingSteps.filter((step) => sectionIds.has(step.section.id));
-    addSymbolsIfRoom(layout, createRouteArrows(visibleSteps, layout.area), ARROW_CLEARANCE);
+    addRouteArrows(layout, splitStepsByProgress(routeSteps, currentStepIndex).upcomingSteps);
 
     return { symbols: layout.symbols, labels: layout.labels, badges: layout.badges };
 }

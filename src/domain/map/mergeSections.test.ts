@@ -60,25 +60,25 @@ describe('mergeSections', () => {
         ).toEqual([[1, 2, 3, 2, 4]]);
     });
 
-    it('draws each section exactly once without retracing', () => {
+    it('draws each section exactly once without retracing', async () => {
         const property = fc.property(edgesArbitrary, (edges) => {
             expect(getEdgeKeys(mergeEdges(edges))).toEqual(getEdgeKeys(edges));
         });
-        fc.assert(property, { seed: 1 });
+        await fc.assert(property, { seed: 1 });
     });
 
-    it('draws every section and nothing else with retracing', () => {
+    it('draws every section and nothing else with retracing', async () => {
         const property = fc.property(edgesArbitrary, fc.nat(5), (edges, maxRetraceCount) => {
             const lines = mergeEdges(edges, maxRetraceCount);
             expect(new Set(getEdgeKeys(lines))).toEqual(new Set(getEdgeKeys(edges)));
         });
-        fc.assert(property, { seed: 2 });
+        await fc.assert(property, { seed: 2 });
     });
 
-    it('drops a bend of 7 m in the overview', () => {
+    it('drops a vertex 56 m from the previous one in the overview', () => {
         const geometry = [
             [49.2, 20, 1],
-            [49.205, 20.0001, 2],
+            [49.2005, 20.0001, 2],
             [49.21, 20, 3],
         ] as const;
         const section = createStraightSection(createPoint('a'), createPoint('b'), {

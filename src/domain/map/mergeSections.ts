@@ -26,7 +26,7 @@ function createEdge(section: Section, isForward: boolean): Edge {
 /** Each section is simplified alone, so that junctions stay put and stacked lines coincide. */
 export const getSectionSimplifier = memoizeByObject((band: ZoomBand) =>
     memoizeByObject((section: Section) =>
-        simplifyVertices(section.geometry, band.simplifyToleranceM),
+        simplifyVertices(section.geometry, band.minVertexSpacingM),
     ),
 );
 

@@ -131,7 +131,7 @@ export function createSharedMarkLayer(
         const isClosed = isSectionClosed(sections[0], tripDate);
         return mergeSections(sections, CLOSE_BAND).flatMap((vertices) => {
             const metersPerPoint = getMetersPerPoint(vertices[0][0], zoom);
-            const centerLine = simplifyVertices(vertices, metersPerPoint / 2);
+            const centerLine = simplifyVertices(vertices, metersPerPoint * 2);
             const laneWidthM = CLOSE_BAND.trailWidth * 1.1 * metersPerPoint;
             return extraColors.map((markColor, index) => ({
                 vertices: offsetVertices(centerLine, getLaneNumber(index) * laneWidthM),

@@ -4,7 +4,7 @@ import type { LineStyle } from './mapContent';
 export interface ZoomBand {
     name: string;
     minZoom: number;
-    simplifyToleranceM: number;
+    minVertexSpacingM: number;
     trailWidth: number;
     routeWidth: number;
     dashPattern: NonNullable<LineStyle['dashPattern']>;
@@ -13,7 +13,7 @@ export interface ZoomBand {
 export const OVERVIEW_BAND: ZoomBand = {
     name: 'overview',
     minZoom: 0,
-    simplifyToleranceM: 35,
+    minVertexSpacingM: 140,
     trailWidth: 1.3,
     routeWidth: 3.5,
     dashPattern: [3, 2],
@@ -22,7 +22,7 @@ export const OVERVIEW_BAND: ZoomBand = {
 export const VALLEY_BAND: ZoomBand = {
     name: 'valley',
     minZoom: 11.25,
-    simplifyToleranceM: 9,
+    minVertexSpacingM: 40,
     trailWidth: 2,
     routeWidth: 5,
     dashPattern: [5, 3],
@@ -32,7 +32,7 @@ export const VALLEY_BAND: ZoomBand = {
 export const CLOSE_BAND: ZoomBand = {
     name: 'close',
     minZoom: 13.25,
-    simplifyToleranceM: 0,
+    minVertexSpacingM: 0,
     trailWidth: 2.6,
     routeWidth: 6,
     dashPattern: [7, 4],

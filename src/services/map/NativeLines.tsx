@@ -5,7 +5,7 @@ import { Polyline } from 'react-native-maps';
 import type { MapLine, MapLineLayer } from '../../domain/map/mapContent';
 
 /** Google Maps orders lines of equal `zIndex` arbitrarily, so each line gets its own. */
-export const Z_INDEXES_PER_LAYER = 1000;
+const Z_INDEXES_PER_LAYER = 1000;
 
 /** Android takes dash lengths in physical pixels. */
 function scaleDashPattern(dashPattern: MapLine['dashPattern']): number[] | undefined {

@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 
@@ -14,7 +15,10 @@ const region = { ...coordinate, latitudeDelta: 0.04, longitudeDelta: 0.033474 };
 
 const getMapProps = () => getHostViews('MapView')[0].props;
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+});
 
 describe('background', () => {
     it("is a flat, light map without the provider's places and controls", async () => {
@@ -73,26 +77,43 @@ describe('camera', () => {
         expect(onCameraChange).toHaveBeenLastCalledWith({ center: position, zoom: 14 });
     });
 
-    it('holds a move until the map is ready', async () => {
+    it('holds a move until the map is ready and laid out', async () => {
         const ref = createRef<MapViewHandle>();
         const { animateToRegion } = await renderNativeMap({ ref }, { isReady: false });
 
-        ref.current!.moveCamera({ center: position, zoom: 14 });
-        expect(animateToRegion).not.toHaveBeenCalled();
+        await act(() => ref.current!.moveCamera({ center: position, zoom: 14 }));
         await emitMapEvent('mapReady');
+        expect(animateToRegion).not.toHaveBeenCalled();
+        await emitMapEvent('layout');
 
         expect(animateToRegion.mock.calls).toMatchObject([
             [{ ...coordinate, longitudeDelta: expect.closeTo(region.longitudeDelta, 5) }, 0],
         ]);
     });
 
-    it('keeps the camera when the map becomes ready a second time', async () => {
+    it('keeps a panned camera when the map becomes ready a second time', async () => {
         const { animateToRegion } = await renderNativeMap();
+        await emitMapEvent('panDrag');
         animateToRegion.mockClear();
 
         await emitMapEvent('mapReady');
 
         expect(animateToRegion).not.toHaveBeenCalled();
+    });
+
+    it('changes the padding only after the last move has ended', async () => {
+        jest.useFakeTimers();
+        const ref = createRef<MapViewHandle>();
+        const { updateProps } = await renderNativeMap({ ref, logoInset: 100 });
+
+        await updateProps({ logoInset: 300 });
+        await act(() => jest.advanceTimersByTime(300));
+        await act(() => ref.current!.moveCamera({ center: position, zoom: 14 }));
+        await act(() => jest.advanceTimersByTime(400));
+        expect(getMapProps().mapPadding.bottom).toBe(100);
+
+        await act(() => jest.advanceTimersByTime(200));
+        expect(getMapProps().mapPadding.bottom).toBe(300);
     });
 });
 

@@ -1,30 +1,21 @@
-import { Fragment, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { Fragment, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, {
     UrlTile,
     type MapType,
     type MarkerPressEvent,
-    type Region,
+    type MapPressEvent,
 } from 'react-native-maps';
 
 import { TILE_SIZE_PX } from '../../domain/geo/webMercator';
 import type { MapBackground } from '../../domain/map/background';
-import type { Camera } from '../../domain/map/camera';
 import { RELIEF_MAX_ZOOM } from '../../domain/relief/coverage';
 import { GOOGLE_MAP_STYLE } from './googleMapStyle';
 import type { MapViewProps } from './mapView';
 import { NativeLines } from './NativeLines';
 import { NativeLocation, NativeMarkers } from './NativeMarkers';
-import {
-    convertToCamera,
-    convertToLatLon,
-    convertToRegion,
-    getAppleZoomLimits,
-    getMapPadding,
-    GOOGLE_ZOOM_LIMITS,
-} from './region';
-
-const CAMERA_ANIMATION_MS = 400;
+import { convertToLatLon } from './region';
+import { useNativeCamera } from './useNativeCamera';
 
 function getMapType(background: MapBackground): MapType {
     if (background !== 'relief') {
@@ -52,54 +43,21 @@ function ReliefTiles({ directoryPath }: { directoryPath: string }): ReactElement
 
 /** Google Maps on Android and Apple Maps on iOS. */
 export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
-    const { size, initialCamera, background, location } = props;
+    const { background, location } = props;
     const mapRef = useRef<MapView>(null);
-    const isReadyRef = useRef(false);
-    const pendingCameraRef = useRef<Camera | null>(initialCamera);
-    const isPanningRef = useRef(false);
-    const isAndroid = Platform.OS === 'android';
+    const cameraProps = useNativeCamera(mapRef, ref, props);
     const hasRelief = background === 'relief';
 
-    useImperativeHandle(ref, () => ({
-        moveCamera(camera) {
-            isPanningRef.current = false;
-            if (isReadyRef.current) {
-                mapRef.current?.animateToRegion(convertToRegion(camera, size), CAMERA_ANIMATION_MS);
-            } else {
-                pendingCameraRef.current = camera;
-            }
-        },
-    }));
-
-    // Android fires this again each time the map screen is re-attached.
-    function handleMapReady(): void {
-        const camera = pendingCameraRef.current;
-        isReadyRef.current = true;
-        pendingCameraRef.current = null;
-        if (camera) {
-            mapRef.current?.animateToRegion(convertToRegion(camera, size), 0);
-            props.onCameraChange(camera);
-        }
-    }
-
-    function handlePan(): void {
-        if (!isPanningRef.current) {
-            isPanningRef.current = true;
-            props.onPan();
-        }
-    }
-
-    function handleRegionChangeComplete(region: Region): void {
-        isPanningRef.current = false;
-        // A map that has no layout yet reports an empty region.
-        if (region.longitudeDelta > 0) {
-            props.onCameraChange(convertToCamera(region, size));
+    // A marker's own press event bubbles up to the map.
+    function handlePress({ nativeEvent }: MapPressEvent): void {
+        if (nativeEvent.action !== 'marker-press') {
+            props.onPress(convertToLatLon(nativeEvent.coordinate));
         }
     }
 
     // A Google marker consumes the press. On Apple Maps the map's own `onPress` fires too.
     function handleMarkerPress(event: MarkerPressEvent): void {
-        if (isAndroid) {
+        if (Platform.OS === 'android') {
             props.onPress(convertToLatLon(event.nativeEvent.coordinate));
         }
     }
@@ -110,10 +68,8 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
             testID="map"
             accessibilityLabel={props.accessibilityLabel}
             style={StyleSheet.absoluteFill}
-            initialRegion={convertToRegion(initialCamera, size)}
-            {...(isAndroid ? GOOGLE_ZOOM_LIMITS : getAppleZoomLimits(initialCamera.center, size))}
+            {...cameraProps}
             mapType={getMapType(background)}
-            mapPadding={getMapPadding(props.logoInset, size)}
             customMapStyle={GOOGLE_MAP_STYLE}
             userInterfaceStyle="light"
             showsPointsOfInterests={false}
@@ -126,14 +82,7 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
             moveOnMarkerPress={false}
             pitchEnabled={false}
             rotateEnabled={false}
-            onMapReady={handleMapReady}
-            onPanDrag={handlePan}
-            onRegionChangeStart={(_region, { isGesture }) => isGesture && handlePan()}
-            onRegionChangeComplete={handleRegionChangeComplete}
-            onPress={({ nativeEvent }) =>
-                nativeEvent.action !== 'marker-press' &&
-                props.onPress(convertToLatLon(nativeEvent.coordinate))
-            }
+            onPress={handlePress}
             onMarkerPress={handleMarkerPress}
             onLongPress={({ nativeEvent }) =>
                 props.onLongPress(convertToLatLon(nativeEvent.coordinate))

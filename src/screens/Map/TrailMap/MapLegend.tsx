@@ -11,7 +11,9 @@ import { styles } from './styles';
 export const LEGEND_HEIGHT = 31;
 
 const MAX_SCALE_BAR_WIDTH = 96;
-const MAX_FONT_SCALE = 1.15;
+/** Like the map's labels, the legend keeps its size, so that it never grows over the route. */
+const SCALE_FONT = { fontSize: 11, lineHeight: 14 };
+const ATTRIBUTION_FONT = { fontSize: 10, lineHeight: 13 };
 
 /** The scale bar and the attribution, between the two corner buttons. */
 export function MapLegend({
@@ -35,13 +37,13 @@ export function MapLegend({
                     <View style={[styles.scaleBar, { width }]} />
                     <AppText
                         variant="caption"
-                        maxFontSizeMultiplier={MAX_FONT_SCALE}
-                        style={styles.scaleText}
+                        allowFontScaling={false}
+                        style={[styles.legendText, SCALE_FONT]}
                     >
                         {text}
                     </AppText>
                 </View>
-                <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.attribution}>
+                <AppText allowFontScaling={false} style={[styles.legendText, ATTRIBUTION_FONT]}>
                     {t('map.attribution')}
                 </AppText>
             </View>

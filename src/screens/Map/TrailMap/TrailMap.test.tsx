@@ -24,6 +24,7 @@ import {
     selectSelectedFeature,
 } from '../../../store/map/mapSlice';
 import { planningStarted } from '../../../store/planning/planningSlice';
+import { installReliefTiles } from '../../../store/relief/installReliefTiles';
 import { reliefInstallProgressed } from '../../../store/relief/reliefSlice';
 import { settingsChanged } from '../../../store/settings/settingsSlice';
 import { TrailMap } from './TrailMap';
@@ -36,6 +37,7 @@ const rysy = getPoint(network, 'rysy');
 
 async function renderTrailMap(services = createFakeServices()) {
     const { store } = await renderWithProviders(<TrailMap insets={NO_SHEET} />, { services });
+    await act(() => store.dispatch(installReliefTiles()));
     return {
         dispatch: (action: { type: string }) => act(() => void store.dispatch(action)),
         getSelectedFeature: () => selectSelectedFeature(store.getState()),

@@ -31,8 +31,7 @@ export const styles = StyleSheet.create({
     },
     scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: LEGEND_COLOR },
-    scaleText: { color: LEGEND_COLOR, fontSize: 11, lineHeight: 14 },
-    attribution: { color: LEGEND_COLOR, fontSize: 10, lineHeight: 13, textAlign: 'center' },
+    legendText: { color: LEGEND_COLOR, textAlign: 'center' },
     notes: {
         position: 'absolute',
         left: MAP_MARGIN,
