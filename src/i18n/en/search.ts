@@ -1,1 +1,30 @@
-export const search = {};
+export const search = {
+    field: 'Search places',
+    placeholder: 'Search the Tatras',
+    shortPlaceholder: 'Search',
+    close: 'Close search',
+    clearQuery: 'Clear text',
+    clearMode: 'Remove filter: {{mode}}',
+    applyMode: 'Search only: {{mode}}',
+    mode: {
+        all: 'All places',
+        peaks: 'Peaks',
+        passes: 'Passes',
+        lakesAndSights: 'Lakes/sights',
+        junctions: 'Junctions',
+    },
+    recent: 'Recent',
+    clearRecent: 'Clear',
+    clearRecentLabel: 'Clear recent places',
+    notable: 'Well-known places',
+    ideasHint: 'Not sure where to go?',
+    offTrail: 'no marked trail',
+    resultCount_one: '{{count}} place listed',
+    resultCount_other: '{{count}} places listed',
+    empty: {
+        title: 'No places match',
+        hint: 'Check the spelling, or try a part of the name in Polish or Slovak.',
+        modeHint: 'The filter “{{mode}}” hides places with this name.',
+        searchAll: 'Search all places',
+    },
+};

@@ -1,1 +1,32 @@
-export const search = {};
+export const search = {
+    field: 'Szukaj miejsc',
+    placeholder: 'Szukaj w Tatrach',
+    shortPlaceholder: 'Szukaj',
+    close: 'Zamknij wyszukiwanie',
+    clearQuery: 'Wyczyść tekst',
+    clearMode: 'Usuń filtr: {{mode}}',
+    applyMode: 'Szukaj tylko: {{mode}}',
+    mode: {
+        all: 'Wszystko',
+        peaks: 'Szczyty',
+        passes: 'Przełęcze',
+        lakesAndSights: 'Stawy/atrakcje',
+        junctions: 'Rozdroża',
+    },
+    recent: 'Ostatnie',
+    clearRecent: 'Wyczyść',
+    clearRecentLabel: 'Wyczyść ostatnie miejsca',
+    notable: 'Znane miejsca',
+    ideasHint: 'Nie wiesz, dokąd pójść?',
+    offTrail: 'poza szlakiem',
+    resultCount_one: '{{count}} miejsce na liście',
+    resultCount_few: '{{count}} miejsca na liście',
+    resultCount_many: '{{count}} miejsc na liście',
+    resultCount_other: '{{count}} miejsca na liście',
+    empty: {
+        title: 'Brak pasujących miejsc',
+        hint: 'Sprawdź pisownię albo wpisz część nazwy po polsku lub słowacku.',
+        modeHint: 'Filtr „{{mode}}” ukrywa miejsca o tej nazwie.',
+        searchAll: 'Szukaj wszędzie',
+    },
+};

@@ -1,1 +1,18 @@
-export const sidePanel = {};
+export const sidePanel = {
+    mapModeTitle: 'Rodzaj mapy',
+    mapMode: { trail: 'Szlaki', terrain: 'Teren', satellite: 'Satelita' },
+    worksOffline: 'Działa offline',
+    needsConnection: 'Wymaga internetu',
+    searchModeTitle: 'Czego szukać',
+    goalTitle: 'Wybór trasy',
+    languageTitle: 'Język',
+    systemLanguage: 'Język telefonu',
+    link: {
+        HikeIdeas: 'Pomysły na wycieczki',
+        SavedRoutes: 'Zapisane trasy',
+        Backup: 'Kopia zapasowa',
+        Feedback: 'Uwagi',
+        About: 'O danych',
+        Emergency: 'Wezwij pomoc',
+    },
+};

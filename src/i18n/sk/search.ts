@@ -1,1 +1,32 @@
-export const search = {};
+export const search = {
+    field: 'Hľadať miesta',
+    placeholder: 'Hľadať v Tatrách',
+    shortPlaceholder: 'Hľadať',
+    close: 'Zavrieť vyhľadávanie',
+    clearQuery: 'Vymazať text',
+    clearMode: 'Zrušiť filter: {{mode}}',
+    applyMode: 'Hľadať iba: {{mode}}',
+    mode: {
+        all: 'Všetko',
+        peaks: 'Vrcholy',
+        passes: 'Sedlá',
+        lakesAndSights: 'Plesá/zaujímavosti',
+        junctions: 'Rázcestia',
+    },
+    recent: 'Nedávne',
+    clearRecent: 'Vymazať',
+    clearRecentLabel: 'Vymazať nedávne miesta',
+    notable: 'Známe miesta',
+    ideasHint: 'Neviete, kam sa vybrať?',
+    offTrail: 'mimo chodníka',
+    resultCount_one: '{{count}} miesto v zozname',
+    resultCount_few: '{{count}} miesta v zozname',
+    resultCount_many: '{{count}} miesta v zozname',
+    resultCount_other: '{{count}} miest v zozname',
+    empty: {
+        title: 'Nenašli sa žiadne miesta',
+        hint: 'Skontrolujte pravopis alebo zadajte časť názvu po slovensky či po poľsky.',
+        modeHint: 'Filter „{{mode}}“ skrýva miesta s týmto názvom.',
+        searchAll: 'Hľadať všade',
+    },
+};
