@@ -95,7 +95,8 @@ module.exports = defineConfig([
             'no-restricted-syntax': [
                 'error',
                 {
-                    selector: "ExpressionStatement > CallExpression[callee.object.name='fc']",
+                    selector:
+                        "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
                     message:
                         'fast-check returns a promise. Without await, the test checks nothing.',
                 },

@@ -1,4 +1,5 @@
 import { persistedPlan } from '../planning/persistedPlan';
+import { persistedRecentPoints } from '../recentPoints/persistedRecentPoints';
 import { persistedRoutes } from '../savedRoutes/persistedRoutes';
 import { persistedSettings } from '../settings/persistedSettings';
 import type { PersistedValue } from './persistedValue';
@@ -7,4 +8,5 @@ export const PERSISTED_VALUES: PersistedValue<unknown>[] = [
     persistedSettings,
     persistedPlan,
     persistedRoutes,
+    persistedRecentPoints,
 ];
