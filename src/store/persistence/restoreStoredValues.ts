@@ -25,9 +25,12 @@ const restoreValue: Operation =
     };
 
 const resetValue: Operation =
-    ({ entry }) =>
+    (persisted) =>
     async (dispatch, _getState, { storage }) => {
-        await storage.resetValue(entry).catch(() => dispatch(readFailed(entry.name)));
+        await storage.resetValue(persisted.entry).then(
+            () => dispatch(restoreValue(persisted)),
+            () => dispatch(readFailed(persisted.entry.name)),
+        );
     };
 
 function applyToUnreadableValues(operation: Operation): AppThunk<Promise<void>> {
