@@ -26,13 +26,16 @@ export function TraversalFigures({ traversal }: { traversal: Traversal }): React
     return (
         <View style={styles.figures}>
             <Figure stat={distance} />
-            <Figure stat={ascent} icon="arrow-top-right" />
-            <Figure stat={descent} icon="arrow-bottom-right" />
+            <View style={styles.climb}>
+                <Figure stat={ascent} icon="arrow-top-right" />
+                <Figure stat={descent} icon="arrow-bottom-right" />
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     figures: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.md },
+    climb: { flexDirection: 'row', gap: spacing.md },
     figure: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { planEntry } from '../../src/storage/planEntry';
+import { getStorageKey } from '../../src/storage/storageEntry';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { getSummaryFigures, openRouteDetail } from '../support/planning';
 import { itOnAndroid, pressDeviceBack, renderApp } from '../support/renderApp';
@@ -11,7 +12,7 @@ import { pressButton } from '../support/userActions';
 async function openDetail(...pointIds: string[]) {
     const services = createFakeServices();
     const plan = { pointIds, options: {}, savedRouteId: null };
-    await services.keyValueStore.setItem(planEntry.key, JSON.stringify(plan));
+    await services.keyValueStore.setItem(getStorageKey(planEntry), JSON.stringify(plan));
     await renderApp(services);
     const summaryFigures = getSummaryFigures();
     await openRouteDetail();
@@ -24,6 +25,7 @@ function getLastDistanceLabel(chart) {
 
 it('6. Profile: ends at the total distance and peaks at the highest point', async () => {
     const { distanceKm } = await openDetail('palenica-bialczanska', 'rysy', 'strbske-pleso');
+    expect(screen.queryByTestId('profile-chart')).toBeNull();
 
     await swipeToProfile();
 

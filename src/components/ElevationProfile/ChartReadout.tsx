@@ -14,76 +14,83 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/settings/language';
 import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
-import type { Stat } from '../StatRow';
+import { Icon, type IconName } from '../Icon';
+import { type Stat, StatRow } from '../StatRow';
 import { useIsCompact } from '../useIsCompact';
 import { useRouteStats } from '../useRouteStats';
 import { createStyles } from './styles';
+
+/** Fixed columns keep the figures still as they change. A compact one has an icon for a caption. */
+function CursorFigure({ value, caption, icon }: Stat & { icon: IconName }): ReactElement {
+    const styles = useStyles(createStyles);
+    const isCompact = useIsCompact();
+    return (
+        <View
+            accessible
+            aria-label={`${caption}: ${value}`}
+            style={isCompact ? styles.compactCursorFigure : styles.cursorFigure}
+        >
+            {isCompact && <Icon name={icon} size={16} color="textMuted" />}
+            <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color="selectedText">
+                {value}
+            </AppText>
+            {!isCompact && (
+                <AppText variant="caption" color="textMuted">
+                    {caption}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+function CursorFigures({ cursor }: { cursor: RoutePosition }): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const language = useAppSelector(selectLanguage);
+    return (
+        <View style={styles.cursorFigures}>
+            <CursorFigure
+                icon="arrow-expand-horizontal"
+                caption={t('common.figure.distance')}
+                value={formatDistance(cursor.distanceM, language)}
+            />
+            <CursorFigure
+                icon="image-filter-hdr"
+                caption={t('common.figure.elevation')}
+                value={formatElevation(cursor.elevationM)}
+            />
+            <CursorFigure
+                icon="angle-acute"
+                caption={t('routeDetail.profile.gradient')}
+                value={formatGradient(cursor.gradientPercent)}
+            />
+            <CursorFigure
+                icon="clock-outline"
+                caption={t('common.figure.time')}
+                value={formatDuration(cursor.timeMin, true)}
+            />
+        </View>
+    );
+}
 
 interface ChartReadoutProps {
     totals: RouteTotals;
     cursor: RoutePosition | null;
 }
 
-function useReadoutStats({ totals, cursor }: ChartReadoutProps): Stat[] {
+/** The elevation range. The cursor's figures cover it, so the graph does not shift under the finger. */
+export function ChartReadout({ totals, cursor }: ChartReadoutProps): ReactElement {
     const { t } = useTranslation();
-    const language = useAppSelector(selectLanguage);
     const { altitudeDifference } = useRouteStats(totals);
-    if (cursor) {
-        return [
-            {
-                value: formatDistance(cursor.distanceM, language),
-                caption: t('common.figure.distance'),
-            },
-            { value: formatElevation(cursor.elevationM), caption: t('common.figure.elevation') },
-            {
-                value: formatGradient(cursor.gradientPercent),
-                caption: t('routeDetail.profile.gradient'),
-            },
-            { value: formatDuration(cursor.timeMin, true), caption: t('common.figure.time') },
-        ];
-    }
-    return [
+    const stats = [
         { value: formatElevation(totals.minElevationM), caption: t('routeDetail.profile.lowest') },
         { value: formatElevation(totals.maxElevationM), caption: t('routeDetail.profile.highest') },
         altitudeDifference,
     ];
-}
-
-/**
- * The figures at the cursor, or the elevation range without one. Unlike `StatRow` it never wraps
- * and has equal columns, so nothing shifts under the finger as the figures change.
- */
-export function ChartReadout(props: ChartReadoutProps): ReactElement {
-    const styles = useStyles(createStyles);
-    const isCompact = useIsCompact();
-    const stats = useReadoutStats(props);
     return (
-        <View testID="profile-readout" style={styles.readout}>
-            {stats.map(({ value, caption }) => (
-                <View
-                    key={caption}
-                    accessible
-                    aria-label={`${caption}: ${value}`}
-                    style={styles.readoutCell}
-                >
-                    <AppText
-                        variant={isCompact ? 'labelStrong' : 'bodyStrong'}
-                        color={props.cursor ? 'selectedText' : 'text'}
-                        numberOfLines={1}
-                        adjustsFontSizeToFit
-                    >
-                        {value}
-                    </AppText>
-                    <AppText
-                        variant="caption"
-                        color="textMuted"
-                        numberOfLines={1}
-                        adjustsFontSizeToFit
-                    >
-                        {caption}
-                    </AppText>
-                </View>
-            ))}
+        <View testID="profile-readout">
+            <StatRow stats={stats} />
+            {cursor && <CursorFigures cursor={cursor} />}
         </View>
     );
 }

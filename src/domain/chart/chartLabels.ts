@@ -98,7 +98,7 @@ export function placeChartLabels(
 ): ChartLabel[] {
     const highestPoint = points.find(({ distanceM }) => distanceM === highest.distanceM)?.point;
     const elevation = formatElevation(highest.elevationM);
-    const highestTexts = highestPoint
+    const highestTexts = highestPoint?.name
         ? [`${getPointName(highestPoint, context.language)} ${elevation}`, elevation]
         : [elevation];
     const labels = highestTexts

@@ -1,5 +1,5 @@
-import { getPoint } from '../network/lookup';
-import type { Traversal } from '../network/traversal';
+import { getPoint, getSection } from '../network/lookup';
+import { getTraversalGeometry, type Traversal } from '../network/traversal';
 import type { Point, TrailNetwork } from '../network/types';
 import type { RouteStep } from '../routing/types';
 
@@ -10,6 +10,30 @@ export interface RoutePoint {
     timeMin: number;
     /** Counted from 1. Undefined for a point that the route only passes. */
     waypointNumber?: number;
+    /** True for a start in mid-section. Its `point` has no name and is not in the network. */
+    isMidSection?: boolean;
+}
+
+/** A route from the hiker's position starts with a part of a section, which keeps its point ids. */
+function createStart(network: TrailNetwork, firstStep: Traversal): RoutePoint {
+    const point = getPoint(network, firstStep.fromPointId);
+    const start = { point, distanceM: 0, timeMin: 0, waypointNumber: 1 };
+    if (firstStep.section.distanceM === getSection(network, firstStep.section.id).distanceM) {
+        return start;
+    }
+    const [[lat, lon, elevationM]] = getTraversalGeometry(firstStep);
+    const unnamedPoint: Point = {
+        id: '',
+        name: '',
+        altNames: [],
+        type: 'junction',
+        lat,
+        lon,
+        elevationM,
+        country: point.country,
+        importanceScore: 0,
+    };
+    return { ...start, point: unnamedPoint, isMidSection: true };
 }
 
 /**
@@ -23,8 +47,7 @@ export function listRoutePoints(
     let distanceM = 0;
     let timeMin = 0;
     let waypointCount = 1;
-    const start = getPoint(network, steps[0].fromPointId);
-    const routePoints: RoutePoint[] = [{ point: start, distanceM, timeMin, waypointNumber: 1 }];
+    const routePoints = [createStart(network, steps[0])];
     steps.forEach((step, index) => {
         const isLegEnd = index === steps.length - 1 || steps[index + 1].legIndex !== step.legIndex;
         distanceM += step.section.distanceM;

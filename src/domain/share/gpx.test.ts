@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { computeTestRoute } from '../../../test/fixtures/routing';
 import { parseGpx } from '../../../test/support/parseGpx';
+import { listRoutePoints } from '../itinerary/routePoints';
 import { loadBundledNetwork } from '../network/bundledNetwork';
 import { getPoint } from '../network/lookup';
 import { serializeGpx } from './gpx';
@@ -18,13 +19,8 @@ const nameArbitrary = fc
     })
     .map((codeUnits) => String.fromCharCode(...codeUnits));
 
-function exportRoute(overrides = {}) {
-    return serializeGpx(network, {
-        name: 'Rysy',
-        steps: route.steps,
-        language: 'en',
-        ...overrides,
-    });
+function exportRoute({ name = 'Rysy', steps = route.steps } = {}) {
+    return serializeGpx({ name, steps, points: listRoutePoints(network, steps), language: 'en' });
 }
 
 function listChildNames(element) {
@@ -50,8 +46,8 @@ describe('serializeGpx', () => {
         ]);
     });
 
-    it('has a track within 2% of the length of the route', () => {
-        expect(Math.abs(trackLengthM / route.totals.distanceM - 1)).toBeLessThan(0.02);
+    it('has a track within 1% of the length of the route', () => {
+        expect(Math.abs(trackLengthM / route.totals.distanceM - 1)).toBeLessThan(0.01);
     });
 
     it('starts and ends the track at the ends of the route', () => {

@@ -1,9 +1,9 @@
 import { DOMImplementation, type Element, XMLSerializer } from '@xmldom/xmldom';
 
-import { listRoutePoints } from '../itinerary/routePoints';
+import type { RoutePoint } from '../itinerary/routePoints';
 import type { Language } from '../language';
 import { getPointName } from '../network/pointName';
-import type { Point, TrailNetwork } from '../network/types';
+import type { Point } from '../network/types';
 import { getRouteGeometry } from '../profile/routeGeometry';
 import type { RouteStep } from '../routing/types';
 
@@ -19,19 +19,20 @@ const NON_TEXT_CHARACTERS = /[^\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]+/
 export interface GpxRoute {
     name: string;
     steps: readonly RouteStep[];
+    points: readonly RoutePoint[];
     language: Language;
 }
 
 /** The user's waypoints and every other point that is not a plain junction, each once. */
-function listGpxWaypoints(network: TrailNetwork, steps: readonly RouteStep[]): Point[] {
-    const points = listRoutePoints(network, steps)
+function listGpxWaypoints(routePoints: readonly RoutePoint[]): Point[] {
+    const points = routePoints
         .filter(({ point, waypointNumber }) => waypointNumber || point.type !== 'junction')
         .map(({ point }) => point);
     return [...new Set(points)];
 }
 
 /** Returns the document with an empty track segment. The schema fixes the order of elements. */
-function createGpxElement(network: TrailNetwork, { name, steps, language }: GpxRoute): Element {
+function createGpxElement({ name, points, language }: GpxRoute): Element {
     const document = new DOMImplementation().createDocument(GPX_NAMESPACE, '');
 
     function appendElement(parent: Element, tagName: string, text?: string): Element {
@@ -53,7 +54,7 @@ function createGpxElement(network: TrailNetwork, { name, steps, language }: GpxR
     copyright.setAttribute('author', DATA_AUTHOR);
     appendElement(copyright, 'license', DATA_LICENSE_URL);
 
-    for (const point of listGpxWaypoints(network, steps)) {
+    for (const point of listGpxWaypoints(points)) {
         const waypoint = appendElement(root, 'wpt');
         waypoint.setAttribute('lat', String(point.lat));
         waypoint.setAttribute('lon', String(point.lon));
@@ -79,7 +80,7 @@ function formatTrackSegment(steps: readonly RouteStep[]): string {
 }
 
 /** Returns a GPX 1.1 document with one track and its named waypoints. */
-export function serializeGpx(network: TrailNetwork, route: GpxRoute): string {
-    const xml = new XMLSerializer().serializeToString(createGpxElement(network, route));
+export function serializeGpx(route: GpxRoute): string {
+    const xml = new XMLSerializer().serializeToString(createGpxElement(route));
     return `${XML_DECLARATION}\n${xml.replace('<trkseg/>', formatTrackSegment(route.steps))}\n`;
 }

@@ -10,6 +10,7 @@ export const routeDetail = {
     listing: {
         fromTo: '{{from}} to {{to}}',
         waypoint: 'Stop {{number}}',
+        midSection: 'Start on the trail',
         elapsed: '{{duration}} h',
         arrival: 'arrival at {{time}}',
         walked: 'Walked',

@@ -10,6 +10,7 @@ export const routeDetail = {
     listing: {
         fromTo: '{{from}} – {{to}}',
         waypoint: 'Punkt {{number}}',
+        midSection: 'Start na szlaku',
         elapsed: '{{duration}} h',
         arrival: 'dojście o {{time}}',
         walked: 'Pokonany',

@@ -10,6 +10,7 @@ export const routeDetail = {
     listing: {
         fromTo: '{{from}} – {{to}}',
         waypoint: 'Bod {{number}}',
+        midSection: 'Štart na chodníku',
         elapsed: '{{duration}} h',
         arrival: 'príchod o {{time}}',
         walked: 'Prejdený',

@@ -6,6 +6,7 @@ import { createNetwork, createSection } from '../../../test/fixtures/network';
 import { WINTER_CLOSURE } from '../../../test/fixtures/routing';
 import { renderWithProviders } from '../../../test/support/renderApp';
 import { chooseOption, pressButton } from '../../../test/support/userActions';
+import * as displayedRoute from '../../store/displayedRoute';
 import { requestPlan } from '../../store/planning/planLifecycle';
 import { settingsChanged } from '../../store/settings/settingsSlice';
 import { SectionDetailScreen } from '../SectionDetail/SectionDetailScreen';
@@ -93,6 +94,30 @@ describe('listing', () => {
         await renderDetail({ network: createNetwork(sections), pointIds: ['p0', 'p400'] });
 
         expect((await screen.findAllByTestId('listing-row')).length).toBeLessThan(40);
+    });
+});
+
+describe('listing during a hike', () => {
+    let selectWalkedDistanceM;
+
+    beforeEach(() => {
+        selectWalkedDistanceM = jest
+            .spyOn(displayedRoute, 'selectWalkedDistanceM')
+            .mockReturnValue(1500);
+    });
+    afterEach(() => selectWalkedDistanceM.mockRestore());
+
+    it('ticks off the walked section and marks the current one', async () => {
+        await renderDetail();
+
+        expect(await findRow('A')).toHaveAccessibleName(/Walked/);
+        expect(await findRow('B')).toHaveAccessibleName(/You are here/);
+    });
+
+    it('omits the planned arrival times', async () => {
+        await renderDetail({ options: { startTime: '07:00' } });
+
+        expect(await findRow('B')).not.toHaveAccessibleName(/arrival/);
     });
 });
 

@@ -8,8 +8,10 @@ const TAB_UNDERLINE_HEIGHT = 4;
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
         barTitle: { flex: 1 },
-        header: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
-        overlineRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+        header: { gap: spacing.sm },
+        fullHeader: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
+        overlineRow: { flexDirection: 'row', gap: spacing.md },
+        overline: { flex: 1 },
         tabBar: {
             marginHorizontal: SCREEN_MARGIN,
             backgroundColor: colors.background,

@@ -3,9 +3,14 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { DaySchedule } from '../../domain/calendar/daySchedule';
 import { formatRouteName } from '../../domain/itinerary/routeName';
 import { listRoutePoints, type RoutePoint } from '../../domain/itinerary/routePoints';
+import type { Language } from '../../domain/language';
 import type { ComputedRoute } from '../../domain/routing/types';
+import { i18n } from '../../i18n/i18n';
 import { selectDisplayedRoute, selectWalkedDistanceM } from '../displayedRoute';
+import { selectToday } from '../environment/environmentSlice';
+import { selectPlanSavedRouteId } from '../planning/planningSlice';
 import { selectPlannedSchedule, selectTripDate } from '../planning/routeSelectors';
+import { selectSavedRouteById } from '../savedRoutes/savedRoutesSlice';
 import { selectNetwork } from '../selectNetwork';
 import { selectLanguage } from '../settings/language';
 import { selectPacePercent } from '../settings/settingsSlice';
@@ -16,35 +21,53 @@ export interface Itinerary extends Pick<ComputedRoute, 'steps' | 'totals'> {
     name: string;
     /** One more than `steps`: step `i` leads from point `i` to point `i + 1`. */
     points: RoutePoint[];
+    isHike: boolean;
     tripDate: string;
     schedule: DaySchedule | null;
     pacePercent: number;
 }
 
-/** Once the hike has started, the planned start time no longer gives the arrival times. */
-function selectSchedule(state: RootState): DaySchedule | null {
-    return selectWalkedDistanceM(state) !== null ? null : selectPlannedSchedule(state);
+function nameMidSectionPoint(routePoint: RoutePoint, language: Language): RoutePoint {
+    if (!routePoint.isMidSection) {
+        return routePoint;
+    }
+    const name = i18n.t('routeDetail.listing.midSection', { lng: language });
+    return { ...routePoint, point: { ...routePoint.point, name } };
 }
 
+function selectIsHike(state: RootState): boolean {
+    return selectWalkedDistanceM(state) !== null;
+}
+
+function selectSavedName(state: RootState): string | undefined {
+    return selectSavedRouteById(state, selectPlanSavedRouteId(state))?.name;
+}
+
+/** A hike takes place today, and need not have started at the planned time. */
+const selectTiming = createSelector(
+    [selectIsHike, selectToday, selectTripDate, selectPlannedSchedule, selectPacePercent],
+    (isHike, today, tripDate, schedule, pacePercent) => ({
+        isHike,
+        tripDate: isHike ? today : tripDate,
+        schedule: isHike ? null : schedule,
+        pacePercent,
+    }),
+);
+
 export const selectItinerary = createSelector(
-    [
-        selectNetwork,
-        selectDisplayedRoute,
-        selectLanguage,
-        selectTripDate,
-        selectSchedule,
-        selectPacePercent,
-    ],
-    (network, route, language, tripDate, schedule, pacePercent): Itinerary | null => {
+    [selectNetwork, selectDisplayedRoute, selectSavedName, selectLanguage, selectTiming],
+    (network, route, savedName, language, timing): Itinerary | null => {
         if (!route) {
             return null;
         }
         const { steps, totals } = route;
-        const points = listRoutePoints(network, steps);
+        const points = listRoutePoints(network, steps).map((routePoint) =>
+            nameMidSectionPoint(routePoint, language),
+        );
         const waypoints = points.flatMap(({ point, waypointNumber }) =>
             waypointNumber ? point : [],
         );
-        const name = formatRouteName(waypoints, language);
-        return { name, steps, totals, points, tripDate, schedule, pacePercent };
+        const name = savedName ?? formatRouteName(waypoints, language);
+        return { name, steps, totals, points, ...timing };
     },
 );

@@ -3,6 +3,7 @@ import { CLIMB_NETWORK } from '../../../test/fixtures/chart';
 import { parseGpx } from '../../../test/support/parseGpx';
 import { startStore } from '../../../test/support/startStore';
 import { requestPlan } from '../planning/planLifecycle';
+import { saveCurrentPlan } from '../savedRoutes/routeEditing';
 import { settingsChanged } from '../settings/settingsSlice';
 import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { shareRoute } from './shareRoute';
@@ -32,6 +33,19 @@ describe('sharing a GPX file', () => {
             mimeType: 'application/gpx+xml',
             uti: 'com.topografix.gpx',
         });
+    });
+
+    it('carries the name of the saved route, and a safe form of it as the file name', async () => {
+        const { store, services } = await startWithPlan();
+        await store.dispatch(
+            saveCurrentPlan(services.system.createUuid(), 'Rysy & <Łomnica> 1/2: PL?'),
+        );
+
+        await store.dispatch(shareRoute('gpx'));
+
+        const [file] = services.files.shareFile.mock.calls[0];
+        expect(file.name).toBe('limba-rysy-lomnica-1-2-pl.gpx');
+        expect(parseGpx(file.text).track.properties.name).toBe('Rysy & <Łomnica> 1/2: PL?');
     });
 
     it('names the waypoints in the interface language', async () => {

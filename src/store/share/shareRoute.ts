@@ -2,7 +2,6 @@ import { serializeGpx } from '../../domain/share/gpx';
 import { createGpxFileName } from '../../domain/share/gpxFileName';
 import { i18n } from '../../i18n/i18n';
 import { selectItinerary } from '../itinerary/selectItinerary';
-import { selectNetwork } from '../selectNetwork';
 import { selectLanguage } from '../settings/language';
 import { snackbarShown } from '../snackbar/snackbarSlice';
 import type { AppThunk } from '../types';
@@ -26,7 +25,7 @@ export function shareRoute(format: ShareFormat): AppThunk<Promise<void>> {
                     name: createGpxFileName(itinerary.name),
                     mimeType: 'application/gpx+xml',
                     uti: 'com.topografix.gpx',
-                    text: serializeGpx(selectNetwork(getState()), { ...itinerary, language }),
+                    text: serializeGpx({ ...itinerary, language }),
                 });
             }
         } catch {

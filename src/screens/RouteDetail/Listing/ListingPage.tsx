@@ -13,7 +13,7 @@ import {
 } from '../../../store/itinerary/itineraryText';
 import type { Itinerary } from '../../../store/itinerary/selectItinerary';
 import { useStyles } from '../../../theme/theme';
-import { RouteStats } from '../RouteStats';
+import { RouteHeader } from '../RouteHeader';
 import { useHasFullHeader } from '../useHasFullHeader';
 import { PointHeading } from './PointHeading';
 import { getStepProgress, selectCurrentStepIndex } from './stepProgress';
@@ -28,11 +28,11 @@ interface ListingProps {
 function ListingHeader({ itinerary }: ListingProps): ReactElement {
     const styles = useStyles(createStyles);
     const hasFullHeader = useHasFullHeader();
-    const isHiking = useAppSelector(selectCurrentStepIndex) !== null;
+
     return (
         <View style={styles.header}>
-            {!hasFullHeader && <RouteStats totals={itinerary.totals} />}
-            {!isHiking && <RouteNotices />}
+            {!hasFullHeader && <RouteHeader itinerary={itinerary} isFull={false} />}
+            {!itinerary.isHike && <RouteNotices />}
             {itinerary.schedule && <Footnote icon="clock-outline" text={formatScheduleNote()} />}
             <View style={styles.cardTop} />
         </View>

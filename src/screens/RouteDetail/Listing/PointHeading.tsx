@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { formatDistance, formatDuration, formatElevation } from '../../../domain/format/quantities';
 import type { RoutePoint } from '../../../domain/itinerary/routePoints';
 import { getPointName } from '../../../domain/network/pointName';
@@ -25,19 +26,23 @@ export function PointHeading({
 }: PointHeadingProps): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
+    const isCompact = useIsCompact();
     const language = useAppSelector(selectLanguage);
-    const { point, distanceM, timeMin } = routePoint;
+    const { point, distanceM, timeMin, isMidSection } = routePoint;
+    const elevation = formatElevation(point.elevationM);
     return (
-        <View style={styles.point}>
-            <View style={styles.content}>
+        <View style={!isCompact && styles.pointColumns}>
+            <View style={styles.pointName}>
                 <AppText variant="bodyStrong" color={isPassed ? 'textMuted' : 'text'}>
                     {getPointName(point, language)}
                 </AppText>
                 <AppText variant="caption" color="textMuted">
-                    {t(`common.pointType.${point.type}`)} · {formatElevation(point.elevationM)}
+                    {isMidSection
+                        ? elevation
+                        : `${t(`common.pointType.${point.type}`)} · ${elevation}`}
                 </AppText>
             </View>
-            <View style={styles.pointProgress}>
+            <View style={isCompact ? styles.compactPointProgress : styles.pointProgress}>
                 {arrivalTime ? (
                     <AppText variant="bodyStrong" color="selectedText">
                         {arrivalTime}

@@ -51,8 +51,10 @@ export function createStyles(colors: ThemeColors) {
         // Keeps a black line visible in the dark theme.
         outlinedLine: { borderColor: colors.onPrimary },
 
-        point: { flexDirection: 'row', gap: spacing.sm, paddingTop: 2 },
-        pointProgress: { alignItems: 'flex-end' },
+        pointColumns: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+        pointName: { flexShrink: 1, paddingTop: 2 },
+        pointProgress: { alignItems: 'flex-end', paddingTop: 2 },
+        compactPointProgress: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
         elapsedTime: { marginTop: 2 },
 
         section: {
