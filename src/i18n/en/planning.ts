@@ -31,6 +31,7 @@ export const planning = {
         exit: { title: 'Discard this route?', confirm: 'Discard' },
         replace: { title: 'Replace your route?', confirm: 'Replace' },
         message: 'The route you are planning is not saved.',
+        saveFirst: 'Save it first',
     },
     summary: {
         label: 'Route details. {{figures}}',

@@ -33,6 +33,7 @@ export const planning = {
         exit: { title: 'Odrzucić tę trasę?', confirm: 'Odrzuć' },
         replace: { title: 'Zastąpić obecną trasę?', confirm: 'Zastąp' },
         message: 'Planowana trasa nie jest zapisana.',
+        saveFirst: 'Najpierw zapisz',
     },
     summary: {
         label: 'Szczegóły trasy. {{figures}}',

@@ -33,6 +33,7 @@ export const planning = {
         exit: { title: 'Zahodiť túto trasu?', confirm: 'Zahodiť' },
         replace: { title: 'Nahradiť súčasnú trasu?', confirm: 'Nahradiť' },
         message: 'Plánovaná trasa nie je uložená.',
+        saveFirst: 'Najprv uložiť',
     },
     summary: {
         label: 'Podrobnosti trasy. {{figures}}',

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
+import { PointRow } from '../../components/PointRow';
 import { TextField } from '../../components/TextField';
 import { isTrailPoint } from '../../domain/network/traversal';
 import { searchPoints } from '../../domain/search/searchPoints';
 import { useAppSelector } from '../../store/hooks';
 import { selectNetwork } from '../../store/selectNetwork';
 
-const MAX_RESULT_COUNT = 5;
+const MAX_RESULT_COUNT = 4;
 
 /** Searches only the points that a route can visit. */
 export function WaypointSearch({ onSelect }: { onSelect(pointId: string): void }): ReactElement {
@@ -31,10 +31,10 @@ export function WaypointSearch({ onSelect }: { onSelect(pointId: string): void }
                 onChangeText={setQuery}
             />
             {results.map(({ point, matchedName }) => (
-                <ListRow
+                <PointRow
                     key={point.id}
-                    icon="plus"
-                    label={point.name}
+                    point={point}
+                    matchedName={matchedName}
                     onPress={() => onSelect(point.id)}
                 />
             ))}

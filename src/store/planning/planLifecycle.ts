@@ -1,5 +1,8 @@
 import { computeBounds } from '../../domain/geo/geometry';
+import { isSamePlan } from '../../domain/plan/routePlan';
+import { getRoutePlan } from '../../domain/savedRoutes/savedRoute';
 import { cameraRequested, selectionCleared } from '../map/mapSlice';
+import { selectSavedRouteById } from '../savedRoutes/savedRoutesSlice';
 import { settingsChanged } from '../settings/settingsSlice';
 import type { AppThunk, RootState } from '../types';
 import {
@@ -10,12 +13,15 @@ import {
     selectIsPlanning,
     selectPendingDiscard,
     selectPlanOptions,
-    selectWaypointIds,
+    selectPlanSavedRouteId,
 } from './planningSlice';
-import { selectPlannedRoute } from './routeSelectors';
+import { selectCurrentPlan, selectPlannedRoute } from './routeSelectors';
 
-export function selectHasUnsavedRoute(state: RootState): boolean {
-    return selectWaypointIds(state).length >= 2;
+function selectHasUnsavedRoute(state: RootState): boolean {
+    const plan = selectCurrentPlan(state);
+    const savedRoute = selectSavedRouteById(state, selectPlanSavedRouteId(state));
+    const isSaved = savedRoute !== undefined && isSamePlan(getRoutePlan(savedRoute), plan);
+    return plan.pointIds.length >= 2 && !isSaved;
 }
 
 export function startPlanning(): AppThunk {
@@ -73,6 +79,15 @@ export function confirmDiscard(): AppThunk {
             dispatch(loadPlan(pendingDiscard.request));
         } else if (pendingDiscard) {
             dispatch(planningExited());
+        }
+    };
+}
+
+/** Carries out the pending operation if the route has been saved in the meantime. */
+export function confirmDiscardIfSaved(): AppThunk {
+    return (dispatch, getState) => {
+        if (!selectHasUnsavedRoute(getState())) {
+            dispatch(confirmDiscard());
         }
     };
 }

@@ -1,26 +1,58 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { confirmDiscard } from '../../../store/planning/planLifecycle';
+import { confirmDiscard, confirmDiscardIfSaved } from '../../../store/planning/planLifecycle';
 import { discardCancelled, selectPendingDiscard } from '../../../store/planning/planningSlice';
+import { SaveRouteDialog } from '../SaveRoute/SaveRouteDialog';
 
 export function DiscardDialog(): ReactElement | null {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const pendingDiscard = useAppSelector(selectPendingDiscard);
+    const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
+
+    function cancelDiscard(): void {
+        dispatch(discardCancelled());
+    }
+
+    function closeSaveDialog(): void {
+        setIsSaveDialogOpen(false);
+        dispatch(confirmDiscardIfSaved());
+    }
+
     if (!pendingDiscard) {
         return null;
     }
+    if (isSaveDialogOpen) {
+        return <SaveRouteDialog onDismiss={closeSaveDialog} />;
+    }
     return (
-        <ConfirmDialog
+        <Dialog
             title={t(`planning.discard.${pendingDiscard.type}.title`)}
             message={t('planning.discard.message')}
-            confirmLabel={t(`planning.discard.${pendingDiscard.type}.confirm`)}
-            isDestructive
-            onConfirm={() => dispatch(confirmDiscard())}
-            onDismiss={() => dispatch(discardCancelled())}
+            onDismiss={cancelDiscard}
+            actions={
+                <>
+                    <Button
+                        label={t(`planning.discard.${pendingDiscard.type}.confirm`)}
+                        variant="danger"
+                        onPress={() => dispatch(confirmDiscard())}
+                    />
+                    <Button
+                        label={t('planning.discard.saveFirst')}
+                        variant="tonal"
+                        onPress={() => setIsSaveDialogOpen(true)}
+                    />
+                    <Button
+                        label={t('common.action.cancel')}
+                        variant="tonal"
+                        onPress={cancelDiscard}
+                    />
+                </>
+            }
         />
     );
 }

@@ -6,6 +6,7 @@ import { useIsCompact } from '../../../components/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectCurrentPlan, selectGoalAlternative } from '../../../store/planning/routeSelectors';
 import { useStyles } from '../../../theme/theme';
+import { SaveRouteDialog } from '../SaveRoute/SaveRouteDialog';
 import { GoalButton } from './GoalButton';
 import { createStyles } from './styles';
 import { OptionsButton, SummaryButton } from './SummaryButton';
@@ -37,6 +38,7 @@ export function SummaryActions(): ReactElement {
                 isPrimary
                 onPress={() => undefined}
             />
+            {isSaveDialogOpen && <SaveRouteDialog onDismiss={() => setIsSaveDialogOpen(false)} />}
         </View>
     );
 }
