@@ -8,7 +8,7 @@ use tokio::time::timeout;
 
 use crate::{Error, Result};
 
-const MAX_CONNECTIONS: u32 = 16;
+const MAX_CONNECTIONS: u32 = 32;
 // Both timeouts are below the app's 10 s request timeout, so the app receives the 503.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
 const OPERATION_TIMEOUT: Duration = Duration::from_secs(5);
