@@ -10,14 +10,16 @@ pub fn init_logging() {
     let level_filter = EnvFilter::builder()
         .with_default_directive(LevelFilter::INFO.into())
         .from_env_lossy();
-    // axum's trace events contain client addresses and parts of rejected bodies.
-    let privacy_filter = Targets::new()
+    let target_filter = Targets::new()
         .with_default(LevelFilter::TRACE)
-        .with_target("axum", LevelFilter::INFO);
+        // axum's trace events contain client addresses and parts of rejected bodies.
+        .with_target("axum", LevelFilter::INFO)
+        // PostgreSQL notes at every start that the migrations table exists.
+        .with_target("sqlx::postgres::notice", LevelFilter::WARN);
 
     tracing_subscriber::registry()
         .with(fmt::layer().with_ansi(stdout().is_terminal()))
         .with(level_filter)
-        .with(privacy_filter)
+        .with(target_filter)
         .init();
 }
