@@ -1,1 +1,57 @@
-export const hike = {};
+export const hike = {
+    next: {
+        point: 'Next point',
+        finish: 'Finish',
+        follow: 'Then follow',
+        change: 'Then change to',
+        announcement: 'Next point: {{name}}',
+    },
+    remaining: {
+        time: 'Time left',
+        label: 'Route details. {{figures}}',
+        arrival: 'Arrival {{time}}',
+        beforeSunset: 'sunset {{time}}',
+        nearSunset: 'close to sunset, {{time}}',
+        afterSunset: 'after sunset, {{time}}',
+    },
+    leg: { later: 'I’m on the way back', earlier: 'I’m on the way out' },
+    offRoute: {
+        title: 'Off route',
+        message: 'The route is {{displacement}}.',
+        replan: 'Replan from here',
+    },
+    closedAhead: 'Seasonally closed section ahead',
+    stop: {
+        button: 'End hike',
+        title: 'End this hike?',
+        message: 'Limba stops following your progress along the route.',
+        confirm: 'End',
+    },
+    finish: { title: 'You have arrived', subtitle: '{{name}}, {{time}}', done: 'Done' },
+    routeReplaced: 'You are following a new route',
+    fromHere: {
+        button: 'Routes from my position',
+        routeHere: 'Route here from my position',
+        title: 'From your position',
+        hut: 'Quickest way to a hut',
+        trailhead: 'Quickest way to a trailhead',
+        plan: 'Through your planned points',
+        point: 'To the chosen point',
+        remainingStops: 'Through the remaining stops',
+        finish: 'Straight to the finish',
+        easier: 'Easier way',
+        start: 'Start',
+        alreadyThere: 'You are already there.',
+        noPath: 'No trail leads there from here.',
+        constraintsIgnored: 'Outside your trip options',
+        offTrail: {
+            title: 'You are not on a marked trail',
+            message:
+                'The nearest one is {{displacement}}. Times count from there. The ground in between may be impassable.',
+        },
+        noTrail: {
+            title: 'No marked trail nearby',
+            message: 'There is none within {{distance}} of you, so Limba cannot plan from here.',
+        },
+    },
+};

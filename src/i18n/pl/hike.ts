@@ -1,1 +1,58 @@
-export const hike = {};
+export const hike = {
+    next: {
+        point: 'Następny punkt',
+        finish: 'Cel',
+        follow: 'Dalej',
+        change: 'Dalej zmiana na',
+        announcement: 'Następny punkt: {{name}}',
+    },
+    remaining: {
+        time: 'Zostało',
+        label: 'Szczegóły trasy. {{figures}}',
+        arrival: 'U celu {{time}}',
+        beforeSunset: 'zachód {{time}}',
+        nearSunset: 'blisko zachodu, {{time}}',
+        afterSunset: 'po zachodzie, {{time}}',
+    },
+    leg: { later: 'Już wracam', earlier: 'Jeszcze nie wracam' },
+    offRoute: {
+        title: 'Poza trasą',
+        message: 'Trasa jest {{displacement}}.',
+        replan: 'Wyznacz trasę stąd',
+    },
+    closedAhead: 'Przed Tobą odcinek zamknięty sezonowo',
+    stop: {
+        button: 'Zakończ wędrówkę',
+        title: 'Zakończyć wędrówkę?',
+        message: 'Limba przestanie śledzić Twój postęp na trasie.',
+        confirm: 'Zakończ',
+    },
+    finish: { title: 'Jesteś u celu', subtitle: '{{name}}, {{time}}', done: 'Gotowe' },
+    routeReplaced: 'Idziesz nową trasą',
+    fromHere: {
+        button: 'Trasy z mojej pozycji',
+        routeHere: 'Prowadź tu z mojej pozycji',
+        title: 'Z Twojej pozycji',
+        hut: 'Najszybciej do schroniska',
+        trailhead: 'Najszybciej do wyjścia ze szlaku',
+        plan: 'Przez zaplanowane punkty',
+        point: 'Do wybranego punktu',
+        remainingStops: 'Przez pozostałe punkty trasy',
+        finish: 'Prosto do celu',
+        easier: 'Łatwiejszy wariant',
+        start: 'Start',
+        alreadyThere: 'Już tu jesteś.',
+        noPath: 'Stąd nie prowadzi tam żaden szlak.',
+        constraintsIgnored: 'Wbrew opcjom wycieczki',
+        offTrail: {
+            title: 'Jesteś poza znakowanym szlakiem',
+            message:
+                'Najbliższy jest {{displacement}}. Czasy liczone są od niego. Teren po drodze może być nie do przejścia.',
+        },
+        noTrail: {
+            title: 'W pobliżu nie ma szlaku',
+            message:
+                'W promieniu {{distance}} nie ma znakowanego szlaku, więc Limba nie wyznaczy stąd trasy.',
+        },
+    },
+};

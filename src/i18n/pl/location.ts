@@ -1,1 +1,52 @@
-export const location = {};
+export const location = {
+    button: 'Pokaż moje położenie',
+    openSettings: 'Otwórz ustawienia',
+    status: {
+        undetermined: {
+            title: 'Położenie nieznane',
+            message: 'Dotknij przycisku lokalizacji, aby Limba wiedziała, gdzie jesteś.',
+        },
+        denied: {
+            title: 'Brak dostępu do lokalizacji',
+            message:
+                'Zezwól na nią w ustawieniach, aby widzieć, gdzie jesteś. Reszta działa bez niej.',
+        },
+        servicesOff: {
+            title: 'Lokalizacja jest wyłączona',
+            message: 'Włącz ją w ustawieniach telefonu. Działa także bez zasięgu.',
+        },
+        approximate: {
+            title: 'Lokalizacja jest przybliżona',
+            message:
+                'Nie widać, na którym szlaku jesteś. Włącz dokładną lokalizację w ustawieniach.',
+        },
+        waiting: {
+            title: 'Czekam na GPS',
+            message: 'Bez zasięgu może to potrwać kilka minut. Pomaga odsłonięte niebo.',
+        },
+        stale: {
+            title: 'Ostatnia pozycja: {{age}}',
+            message: 'Czekam na GPS. Możesz już być gdzie indziej.',
+        },
+        outsideTatras: {
+            title: 'Jesteś poza Tatrami',
+            message: 'Mapa zostaje na górach, więc możesz dalej planować.',
+        },
+        inaccurate: {
+            title: 'Słaby GPS: ±{{accuracy}}',
+            message: 'To za mało, by wskazać miejsce na szlaku. Pomaga odsłonięte niebo.',
+        },
+    },
+    age: { now: 'przed chwilą', minutes: '{{minutes}} min temu', hours: '{{duration}} h temu' },
+    displacement: '{{distance}} na {{direction}}',
+    direction: {
+        n: 'północ',
+        ne: 'północny wschód',
+        e: 'wschód',
+        se: 'południowy wschód',
+        s: 'południe',
+        sw: 'południowy zachód',
+        w: 'zachód',
+        nw: 'północny zachód',
+    },
+};

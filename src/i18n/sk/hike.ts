@@ -1,1 +1,58 @@
-export const hike = {};
+export const hike = {
+    next: {
+        point: 'Ďalší bod',
+        finish: 'Cieľ',
+        follow: 'Ďalej',
+        change: 'Ďalej zmena',
+        announcement: 'Ďalší bod: {{name}}',
+    },
+    remaining: {
+        time: 'Zostáva',
+        label: 'Podrobnosti trasy. {{figures}}',
+        arrival: 'V cieli {{time}}',
+        beforeSunset: 'západ {{time}}',
+        nearSunset: 'blízko západu, {{time}}',
+        afterSunset: 'po západe, {{time}}',
+    },
+    leg: { later: 'Už sa vraciam', earlier: 'Ešte sa nevraciam' },
+    offRoute: {
+        title: 'Mimo trasy',
+        message: 'Trasa je {{displacement}}.',
+        replan: 'Preplánovať odtiaľto',
+    },
+    closedAhead: 'Pred vami je sezónne uzavretý úsek',
+    stop: {
+        button: 'Ukončiť túru',
+        title: 'Ukončiť túru?',
+        message: 'Limba prestane sledovať váš postup po trase.',
+        confirm: 'Ukončiť',
+    },
+    finish: { title: 'Ste v cieli', subtitle: '{{name}}, {{time}}', done: 'Hotovo' },
+    routeReplaced: 'Idete po novej trase',
+    fromHere: {
+        button: 'Trasy z mojej polohy',
+        routeHere: 'Trasa sem z mojej polohy',
+        title: 'Z vašej polohy',
+        hut: 'Najrýchlejšie na chatu',
+        trailhead: 'Najrýchlejšie k východisku',
+        plan: 'Cez naplánované body',
+        point: 'K zvolenému bodu',
+        remainingStops: 'Cez zostávajúce body trasy',
+        finish: 'Priamo do cieľa',
+        easier: 'Ľahší variant',
+        start: 'Štart',
+        alreadyThere: 'Už ste na mieste.',
+        noPath: 'Odtiaľto tam nevedie žiadny chodník.',
+        constraintsIgnored: 'Mimo možností túry',
+        offTrail: {
+            title: 'Ste mimo značeného chodníka',
+            message:
+                'Najbližší je {{displacement}}. Časy sa rátajú od neho. Terén medzi vami a ním môže byť nepriechodný.',
+        },
+        noTrail: {
+            title: 'Nablízku nie je chodník',
+            message:
+                'V okruhu {{distance}} nie je značený chodník, preto Limba odtiaľto trasu nenaplánuje.',
+        },
+    },
+};

@@ -1,0 +1,83 @@
+import type { Section, TrailNetwork } from '../network/types';
+import { MIN_WARNING_DIFFICULTY } from '../routing/routeWarnings';
+import type { ComputedRoute, RoutingOptions } from '../routing/types';
+import {
+    type Destination,
+    findRouteFromPosition,
+    type PositionRoute,
+    type TrailPosition,
+} from './routeFromPosition';
+
+export type RouteChoices =
+    | {
+          status: 'found';
+          best: PositionRoute;
+          easier: PositionRoute | undefined;
+          /** True when no route meets the difficulty limit and the avoided sections. */
+          areConstraintsIgnored: boolean;
+      }
+    | { status: 'alreadyThere' | 'noPath' };
+
+function isSectionTechnical({ hasChains, difficulty }: Section): boolean {
+    return hasChains || difficulty >= MIN_WARNING_DIFFICULTY;
+}
+
+function countTechnicalSteps({ steps }: ComputedRoute): number {
+    return steps.filter((step) => isSectionTechnical(step.section)).length;
+}
+
+function isRouteEasier(route: ComputedRoute, reference: ComputedRoute): boolean {
+    const difficultyDifference = route.totals.difficulty - reference.totals.difficulty;
+    return difficultyDifference === 0
+        ? countTechnicalSteps(route) < countTechnicalSteps(reference)
+        : difficultyDifference < 0;
+}
+
+/** Tries to avoid every technical section, and then only those of the highest grade. */
+function findEasierRoute(
+    network: TrailNetwork,
+    position: TrailPosition,
+    destination: Destination,
+    options: RoutingOptions,
+    reference: ComputedRoute,
+): PositionRoute | undefined {
+    const technicalIds = network.sections.filter(isSectionTechnical).map((section) => section.id);
+    const constraintSets: Partial<RoutingOptions>[] = [
+        { avoidedSectionIds: [...(options.avoidedSectionIds ?? []), ...technicalIds] },
+        { maxDifficulty: MIN_WARNING_DIFFICULTY },
+    ];
+    for (const constraints of constraintSets) {
+        const result = findRouteFromPosition(network, position, destination, {
+            ...options,
+            ...constraints,
+        });
+        if (result.status === 'found' && isRouteEasier(result.route, reference)) {
+            return result;
+        }
+    }
+    return undefined;
+}
+
+/** Returns the best route from `position`, and an easier one if that has chains or a scramble. */
+export function findRouteChoices(
+    network: TrailNetwork,
+    position: TrailPosition,
+    destination: Destination,
+    requestedOptions: RoutingOptions,
+): RouteChoices {
+    let options = requestedOptions;
+    let best = findRouteFromPosition(network, position, destination, options);
+    const areConstraintsIgnored = best.status === 'noPath';
+    if (areConstraintsIgnored) {
+        options = { ...options, maxDifficulty: undefined, avoidedSectionIds: undefined };
+        best = findRouteFromPosition(network, position, destination, options);
+    }
+    if (best.status !== 'found') {
+        return best;
+    }
+    const easier =
+        countTechnicalSteps(best.route) > 0
+            ? findEasierRoute(network, position, destination, options, best.route)
+            : undefined;
+    return { status: 'found', best, easier, areConstraintsIgnored };
+}

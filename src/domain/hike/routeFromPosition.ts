@@ -1,0 +1,113 @@
+import { least, pairs } from 'd3-array';
+
+import { isSectionClosed } from '../network/closure';
+import type { NearestSection } from '../network/nearestSection';
+import { createTraversal, isTraversalAllowed, type Traversal } from '../network/traversal';
+import type { PointType, TrailNetwork } from '../network/types';
+import { findPath, findPathToNearest, type PathOptions } from '../routing/findPath';
+import type { ComputedRoute, RoutingOptions } from '../routing/types';
+import { createHikePath, createHikeRoute, type HikePath } from './hikePath';
+
+/** A hiker this close to a point may take any of its trails, whichever section is nearest. */
+const POINT_RADIUS_M = 25;
+
+export type TrailPosition = Pick<NearestSection, 'section' | 'offsetM'>;
+
+export type Destination =
+    { type: 'waypoints'; pointIds: readonly string[] } | { type: 'nearest'; pointType: PointType };
+
+export interface PositionRoute {
+    path: HikePath;
+    route: ComputedRoute;
+}
+
+export type PositionRouteResult =
+    ({ status: 'found' } & PositionRoute) | { status: 'alreadyThere' | 'noPath' };
+
+/** The way from a trail position to the first point of the network. */
+interface Approach {
+    pointId: string;
+    /** Empty when the position is at the point. */
+    traversals: Traversal[];
+    startOffsetM: number;
+}
+
+function listApproaches({ section, offsetM }: TrailPosition): Approach[] {
+    const offsetFromEndM = section.distanceM - offsetM;
+    if (Math.min(offsetM, offsetFromEndM) <= POINT_RADIUS_M) {
+        const pointId = offsetM <= offsetFromEndM ? section.fromPointId : section.toPointId;
+        return [{ pointId, traversals: [], startOffsetM: 0 }];
+    }
+    return [createTraversal(section, true), createTraversal(section, false)]
+        .filter(isTraversalAllowed)
+        .map((traversal) => ({
+            pointId: traversal.toPointId,
+            traversals: [traversal],
+            startOffsetM: traversal.isForward ? offsetM : offsetFromEndM,
+        }));
+}
+
+function findPathVia(
+    network: TrailNetwork,
+    { pointId, traversals, startOffsetM }: Approach,
+    destination: Destination,
+    options: PathOptions,
+): HikePath | undefined {
+    const legPaths =
+        destination.type === 'nearest'
+            ? [
+                  findPathToNearest(
+                      network,
+                      pointId,
+                      (point) => point.type === destination.pointType,
+                      options,
+                  ),
+              ]
+            : pairs([pointId, ...destination.pointIds], (fromId, toId) =>
+                  findPath(network, fromId, toId, options),
+              );
+    if (!legPaths.every((legPath) => legPath !== undefined)) {
+        return undefined;
+    }
+    const [firstLegPath, ...laterLegPaths] = legPaths;
+    return createHikePath([[...traversals, ...firstLegPath], ...laterLegPaths], startOffsetM);
+}
+
+/** As between two points, an open first leg is preferred to any closed one. */
+function chooseBestRoute(
+    routes: PositionRoute[],
+    { goal }: RoutingOptions,
+): PositionRoute | undefined {
+    const openRoutes = routes.filter(({ route }) =>
+        route.steps.every((step) => step.legIndex > 0 || !step.isClosed),
+    );
+    return least(openRoutes.length > 0 ? openRoutes : routes, ({ route }) =>
+        goal === 'quickest' ? route.totals.timeMin : route.totals.distanceM,
+    );
+}
+
+/**
+ * Routes from a position on a section, in each direction that the section allows. The hiker has to
+ * leave that section, so neither a closure nor a constraint in `options` excludes it.
+ */
+export function findRouteFromPosition(
+    network: TrailNetwork,
+    position: TrailPosition,
+    destination: Destination,
+    options: RoutingOptions,
+): PositionRouteResult {
+    const paths = listApproaches(position).flatMap((approach) => {
+        // No fully open path starts on a closed section, so closures must not cause a detour.
+        const isClosed = approach.traversals.some(({ section }) =>
+            isSectionClosed(section, options.tripDate),
+        );
+        const pathOptions = isClosed ? { ...options, tripDate: undefined } : options;
+        return findPathVia(network, approach, destination, pathOptions) ?? [];
+    });
+    if (paths.some((path) => path.legs.length === 0)) {
+        return { status: 'alreadyThere' };
+    }
+    const routes = paths.map((path) => ({ path, route: createHikeRoute(network, path, options) }));
+    const bestRoute = chooseBestRoute(routes, options);
+    return bestRoute ? { status: 'found', ...bestRoute } : { status: 'noPath' };
+}
