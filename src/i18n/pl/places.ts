@@ -1,1 +1,34 @@
-export const places = {};
+export const places = {
+    closeSheet: 'Zamknij szczegóły',
+    toggleSheet: 'Rozwiń lub zwiń szczegóły',
+    backToPoint: 'Wróć do punktu {{name}}',
+    startRoute: 'Zacznij trasę tutaj',
+    addToRoute: 'Dodaj do trasy',
+    allowSection: 'Nie omijaj już tego odcinka',
+    trails: 'Szlaki z tego miejsca',
+    timeThere: 'Czas dojścia: {{time}}',
+    timeBack: 'Czas powrotu: {{time}}',
+    shortTimeBack: 'powrót {{time}}',
+    offTrail: {
+        title: 'Nie prowadzi tu znakowany szlak',
+        message: 'Trasy biegną szlakami, więc nie mogą obejmować tego miejsca.',
+        nearest: 'Najbliższy punkt na szlaku',
+        distance: 'Leży {{distance}} stąd w linii prostej, która nie jest drogą dojścia.',
+    },
+    description: {
+        sentence: '{{type}} {{side}}.',
+        sentenceWithLandmark:
+            '{{type}} {{side}}, {{distance}} na {{direction}} od szczytu {{landmark}}.',
+        side: { PL: 'w Polsce', SK: 'na Słowacji', border: 'na granicy polsko-słowackiej' },
+        direction: {
+            N: 'północ',
+            NE: 'północny wschód',
+            E: 'wschód',
+            SE: 'południowy wschód',
+            S: 'południe',
+            SW: 'południowy zachód',
+            W: 'zachód',
+            NW: 'północny zachód',
+        },
+    },
+};

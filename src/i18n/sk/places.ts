@@ -1,1 +1,34 @@
-export const places = {};
+export const places = {
+    closeSheet: 'Zavrieť podrobnosti',
+    toggleSheet: 'Rozbaliť alebo zbaliť podrobnosti',
+    backToPoint: 'Späť na bod {{name}}',
+    startRoute: 'Začať trasu tu',
+    addToRoute: 'Pridať do trasy',
+    allowSection: 'Už sa tomuto úseku nevyhýbať',
+    trails: 'Chodníky z tohto miesta',
+    timeThere: 'Čas tam: {{time}}',
+    timeBack: 'Čas späť: {{time}}',
+    shortTimeBack: 'späť {{time}}',
+    offTrail: {
+        title: 'Nevedie sem značený chodník',
+        message: 'Trasy vedú po chodníkoch, preto toto miesto nemôžu obsahovať.',
+        nearest: 'Najbližší bod na chodníku',
+        distance: 'Leží {{distance}} odtiaľto vzdušnou čiarou, ktorá nie je prístupovou cestou.',
+    },
+    description: {
+        sentence: '{{type}} {{side}}.',
+        sentenceWithLandmark:
+            '{{type}} {{side}}, {{distance}} na {{direction}} od vrcholu {{landmark}}.',
+        side: { PL: 'v Poľsku', SK: 'na Slovensku', border: 'na slovensko-poľskej hranici' },
+        direction: {
+            N: 'sever',
+            NE: 'severovýchod',
+            E: 'východ',
+            SE: 'juhovýchod',
+            S: 'juh',
+            SW: 'juhozápad',
+            W: 'západ',
+            NW: 'severozápad',
+        },
+    },
+};

@@ -1,44 +1,24 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { DifficultyDots } from '../../components/DifficultyDots';
 import { ProfileCard } from '../../components/ElevationProfile/ProfileCard';
-import { Footnote } from '../../components/Footnote';
 import { Screen, useContentPadding } from '../../components/Screen';
-import { SectionTags } from '../../components/SectionTags';
-import { TrailMarks } from '../../components/TrailMarks';
+import { DirectionChoice } from '../../components/Section/DirectionChoice';
+import { SectionActions } from '../../components/Section/SectionActions';
+import { SectionFacts } from '../../components/Section/SectionFacts';
+import { TimesNote } from '../../components/Section/TimesNote';
+import { useSectionDirections } from '../../components/Section/useSectionDirections';
 import { useIsCompact } from '../../components/useIsCompact';
-import { formatDuration } from '../../domain/format/quantities';
-import { getPoint, getSection } from '../../domain/network/lookup';
-import { getPointName } from '../../domain/network/pointName';
-import { createTraversal, getSectionColors, type Traversal } from '../../domain/network/traversal';
-import type { Section } from '../../domain/network/types';
-import { applyPace } from '../../domain/routing/applyPace';
 import type { ScreenProps } from '../../navigation/types';
 import { selectDisplayedRoute } from '../../store/displayedRoute';
 import { useAppSelector } from '../../store/hooks';
-import { formatTimesNote } from '../../store/itinerary/itineraryText';
-import { selectNetwork } from '../../store/selectNetwork';
-import { selectLanguage } from '../../store/settings/language';
-import { selectPacePercent } from '../../store/settings/settingsSlice';
-import { useStyles } from '../../theme/theme';
-import { DirectionOption } from './DirectionOption';
-import { SectionActions } from './SectionActions';
-import { createStyles } from './styles';
+import { styles } from './styles';
 
 const PICTURE_HEIGHT = 150;
 const CHART_HEIGHT = 160;
-
-/** Returns both directions, the requested one first unless it is forbidden. */
-function listDirections(section: Section, isForward: boolean, pacePercent: number): Traversal[] {
-    const isForwardFirst = isForward || Boolean(section.isOneWay);
-    return [isForwardFirst, !isForwardFirst]
-        .map((direction) => createTraversal(section, direction))
-        .map((traversal) => ({ ...traversal, timeMin: applyPace(traversal.timeMin, pacePercent) }));
-}
 
 function useOverline(stepIndex: number | undefined): string {
     const { t } = useTranslation();
@@ -48,26 +28,15 @@ function useOverline(stepIndex: number | undefined): string {
         : t('routeDetail.section.stepOverline', { number: stepIndex + 1, total: stepCount });
 }
 
-export function SectionDetailScreen({ route }: ScreenProps<'SectionDetail'>): ReactElement {
+export function SectionDetailScreen({
+    route,
+    navigation,
+}: ScreenProps<'SectionDetail'>): ReactElement {
     const { sectionId, isForward, stepIndex } = route.params;
-    const styles = useStyles(createStyles);
     const contentPadding = useContentPadding();
     const isCompact = useIsCompact();
-    const network = useAppSelector(selectNetwork);
-    const language = useAppSelector(selectLanguage);
-    const pacePercent = useAppSelector(selectPacePercent);
     const overline = useOverline(stepIndex);
-    const [directionIndex, setDirectionIndex] = useState(0);
-
-    const section = getSection(network, sectionId);
-    const directions = useMemo(
-        () => listDirections(section, isForward, pacePercent),
-        [section, isForward, pacePercent],
-    );
-    const traversal = directions[directionIndex];
-    const steps = useMemo(() => [traversal], [traversal]);
-    const getName = (pointId: string): string => getPointName(getPoint(network, pointId), language);
-    const hasEstimates = directions.some((direction) => direction.isTimeEstimated);
+    const directions = useSectionDirections(sectionId, isForward);
 
     return (
         <Screen>
@@ -77,38 +46,22 @@ export function SectionDetailScreen({ route }: ScreenProps<'SectionDetail'>): Re
                         {overline}
                     </AppText>
                     <AppText variant={isCompact ? 'heading' : 'title'} role="heading">
-                        {getName(traversal.fromPointId)} – {getName(traversal.toPointId)}
+                        {directions.title}
                     </AppText>
-                    <View style={styles.facts}>
-                        <TrailMarks markColors={getSectionColors(section)} />
-                        <AppText variant="bodyStrong">
-                            {formatDuration(traversal.timeMin, traversal.isTimeEstimated)}
-                        </AppText>
-                        <DifficultyDots difficulty={section.difficulty} hasLabel />
-                        <SectionTags traversal={traversal} />
-                    </View>
+                    <SectionFacts traversal={directions.selectedTraversal} />
                 </View>
                 <ProfileCard
-                    steps={steps}
+                    steps={directions.steps}
                     pictureHeight={PICTURE_HEIGHT}
                     chartHeight={CHART_HEIGHT}
                 />
-                <Card role="radiogroup" style={styles.directions}>
-                    {directions.map((direction, index) => (
-                        <DirectionOption
-                            key={index}
-                            traversal={direction}
-                            destinationName={getName(direction.toPointId)}
-                            isSelected={index === directionIndex}
-                            onSelect={() => setDirectionIndex(index)}
-                        />
-                    ))}
+                <Card style={styles.directions}>
+                    <DirectionChoice directions={directions} />
                 </Card>
-                <SectionActions sectionId={sectionId} />
-                <Footnote
-                    icon="information-outline"
-                    text={formatTimesNote(hasEstimates, pacePercent)}
-                />
+                <Card style={styles.actions}>
+                    <SectionActions sectionId={sectionId} onClose={() => navigation.goBack()} />
+                </Card>
+                <TimesNote traversals={directions.traversals} />
             </ScrollView>
         </Screen>
     );

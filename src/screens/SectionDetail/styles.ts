@@ -1,35 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import type { ThemeColors } from '../../theme/colors';
-import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
-export function createStyles(colors: ThemeColors) {
-    return StyleSheet.create({
-        content: { gap: spacing.lg },
-        facts: {
-            flexDirection: 'row',
-            flexWrap: 'wrap',
-            alignItems: 'center',
-            columnGap: spacing.md,
-            rowGap: spacing.sm,
-            marginTop: spacing.sm,
-        },
-        directions: { padding: spacing.xs, gap: 0 },
-        direction: {
-            minHeight: TOUCH_TARGET_SIZE,
-            flexDirection: 'row',
-            gap: spacing.md,
-            padding: spacing.md,
-            borderRadius: radius.card - spacing.xs,
-        },
-        selectedDirection: { backgroundColor: colors.selectedSurface },
-        directionContent: { flex: 1, gap: spacing.xs },
-        directionFigures: {
-            flexDirection: 'row',
-            flexWrap: 'wrap',
-            alignItems: 'center',
-            columnGap: spacing.md,
-        },
-        actions: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg, gap: 0 },
-    });
-}
+export const styles = StyleSheet.create({
+    content: { gap: spacing.lg },
+    directions: { padding: spacing.xs },
+    actions: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+});

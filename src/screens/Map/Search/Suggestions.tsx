@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { PointRow } from '../../../components/PointRow';
 import { Touchable } from '../../../components/Touchable';
 import type { Point } from '../../../domain/network/types';
+import { getSearchIndex } from '../../../domain/search/searchIndex';
 import { suggestPoints } from '../../../domain/search/suggestPoints';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
@@ -34,6 +35,12 @@ export function Suggestions({ onSelect, onOpenIdeas }: SuggestionsProps): ReactE
     const recentPointIds = useAppSelector(selectRecentPointIds);
     const searchMode = useAppSelector(selectSearchMode);
     const { recentPoints, notablePoints } = suggestPoints(network, recentPointIds, searchMode);
+
+    // Builds the index while the keyboard slides in, so that the first keystroke does not wait.
+    useEffect(() => {
+        const timer = setTimeout(() => getSearchIndex(network), 0);
+        return () => clearTimeout(timer);
+    }, [network]);
 
     return (
         <ScrollCard>

@@ -2,35 +2,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Tag } from '../../components/Tag';
-import { Touchable } from '../../components/Touchable';
-import { TraversalFigures } from '../../components/TraversalFigures';
-import { useRouteStats } from '../../components/useRouteStats';
 import { isTraversalAllowed, type Traversal } from '../../domain/network/traversal';
 import { computeRouteTotals } from '../../domain/routing/routeTotals';
 import { useStyles } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Tag } from '../Tag';
+import { Touchable } from '../Touchable';
+import { TraversalFigures } from '../TraversalFigures';
+import { usePointName } from '../usePointName';
+import { useRouteStats } from '../useRouteStats';
 import { createStyles } from './styles';
+import type { SectionDirections } from './useSectionDirections';
 
 interface DirectionOptionProps {
     traversal: Traversal;
-    destinationName: string;
     isSelected: boolean;
     onSelect(): void;
 }
 
 /** The figures of one direction. A forbidden direction shows the ban in place of a time. */
-export function DirectionOption({
-    traversal,
-    destinationName,
-    isSelected,
-    onSelect,
-}: DirectionOptionProps): ReactElement {
+function DirectionOption({ traversal, isSelected, onSelect }: DirectionOptionProps): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
+    const getName = usePointName();
     const { time, distance, ascent, descent } = useRouteStats(computeRouteTotals([traversal]));
-    const title = t('routeDetail.section.toward', { name: destinationName });
+    const title = t('routeDetail.section.toward', { name: getName(traversal.toPointId) });
 
     if (!isTraversalAllowed(traversal)) {
         return (
@@ -65,5 +62,21 @@ export function DirectionOption({
                 </View>
             </View>
         </Touchable>
+    );
+}
+
+/** Both directions of a section with their figures, for a `surface` background. */
+export function DirectionChoice({ directions }: { directions: SectionDirections }): ReactElement {
+    return (
+        <View role="radiogroup">
+            {directions.traversals.map((traversal, index) => (
+                <DirectionOption
+                    key={traversal.toPointId}
+                    traversal={traversal}
+                    isSelected={traversal === directions.selectedTraversal}
+                    onSelect={() => directions.setSelectedIndex(index)}
+                />
+            ))}
+        </View>
     );
 }

@@ -1,0 +1,52 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { useIsCompact } from '../../../components/useIsCompact';
+import { formatElevation } from '../../../domain/format/quantities';
+import { getPoint } from '../../../domain/network/lookup';
+import { getPointName } from '../../../domain/network/pointName';
+import { getPointSide } from '../../../domain/network/pointSide';
+import { isTrailPoint } from '../../../domain/network/traversal';
+import { useAppSelector } from '../../../store/hooks';
+import { selectNetwork } from '../../../store/selectNetwork';
+import { selectLanguage } from '../../../store/settings/language';
+import { describePoint } from './describePoint';
+import { OffTrailInfo } from './OffTrailInfo';
+import { PointActions } from './PointActions';
+import { SheetHeader } from './SheetHeader';
+import { TrailList } from './TrailList';
+
+export function PointDetails({ pointId }: { pointId: string }): ReactElement {
+    const { t } = useTranslation();
+    const isCompact = useIsCompact();
+    const network = useAppSelector(selectNetwork);
+    const language = useAppSelector(selectLanguage);
+    const point = getPoint(network, pointId);
+    const description = useMemo(
+        () => describePoint(network, point, language),
+        [network, point, language],
+    );
+
+    const type = t(`common.pointType.${point.type}`);
+    const side = t(`common.side.${getPointSide(point)}`);
+    const isOnTrail = isTrailPoint(network, pointId);
+    // In a compact layout the description would push the main action out of the resting sheet.
+    const areActionsFirst = isCompact && isOnTrail;
+
+    return (
+        <>
+            <SheetHeader
+                overline={`${type} · ${side}`}
+                title={getPointName(point, language)}
+                titleVariant={isCompact ? 'heading' : 'title'}
+                figure={formatElevation(point.elevationM)}
+            />
+            {areActionsFirst && <PointActions pointId={pointId} />}
+            <AppText variant={isCompact ? 'bodySmall' : 'body'}>{description}</AppText>
+            {!isOnTrail && <OffTrailInfo point={point} />}
+            {!areActionsFirst && <PointActions pointId={pointId} />}
+            {isOnTrail && <TrailList pointId={pointId} />}
+        </>
+    );
+}

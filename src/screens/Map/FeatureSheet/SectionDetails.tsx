@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ElevationChart } from '../../../components/ElevationProfile/ElevationChart';
+import { IconButton } from '../../../components/IconButton';
+import { DirectionChoice } from '../../../components/Section/DirectionChoice';
+import { SectionActions } from '../../../components/Section/SectionActions';
+import { SectionFacts } from '../../../components/Section/SectionFacts';
+import { TimesNote } from '../../../components/Section/TimesNote';
+import { useSectionDirections } from '../../../components/Section/useSectionDirections';
+import { useIsCompact } from '../../../components/useIsCompact';
+import { usePointName } from '../../../components/usePointName';
+import { getSection } from '../../../domain/network/lookup';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { closeTopSheet } from '../../../store/map/closeTopSheet';
+import { selectionCleared } from '../../../store/map/mapSlice';
+import { selectNetwork } from '../../../store/selectNetwork';
+import { SheetHeader } from './SheetHeader';
+
+const CHART_HEIGHT = 150;
+
+interface SectionDetailsProps {
+    sectionId: string;
+    /** The end of the section from whose sheet it was opened. */
+    fromPointId?: string;
+}
+
+export function SectionDetails({ sectionId, fromPointId }: SectionDetailsProps): ReactElement {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const getName = usePointName();
+    const isCompact = useIsCompact();
+    const section = getSection(useAppSelector(selectNetwork), sectionId);
+    const directions = useSectionDirections(sectionId, fromPointId !== section.toPointId);
+
+    return (
+        <>
+            <View>
+                <SheetHeader
+                    overline={t('routeDetail.section.overline')}
+                    title={directions.title}
+                    titleVariant={isCompact ? 'bodyStrong' : 'heading'}
+                >
+                    {fromPointId !== undefined && (
+                        <IconButton
+                            icon="arrow-left"
+                            label={t('places.backToPoint', { name: getName(fromPointId) })}
+                            background="surfaceMuted"
+                            onPress={() => dispatch(closeTopSheet())}
+                        />
+                    )}
+                </SheetHeader>
+                <SectionFacts traversal={directions.selectedTraversal} />
+            </View>
+            <DirectionChoice directions={directions} />
+            <ElevationChart steps={directions.steps} height={CHART_HEIGHT} />
+            <SectionActions sectionId={sectionId} onClose={() => dispatch(selectionCleared())} />
+            <TimesNote traversals={directions.traversals} />
+        </>
+    );
+}

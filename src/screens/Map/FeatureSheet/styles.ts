@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import type { ThemeColors } from '../../../theme/colors';
+import { FLOATING_SHADOW, radius, SCREEN_MARGIN, spacing } from '../../../theme/tokens';
+
+export const HANDLE_HEIGHT = 24;
+const ARROW_TIP_WIDTH = 18;
+
+export function createStyles(colors: ThemeColors) {
+    return StyleSheet.create({
+        overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+        background: {
+            borderTopLeftRadius: radius.sheet,
+            borderTopRightRadius: radius.sheet,
+            backgroundColor: colors.surface,
+            boxShadow: FLOATING_SHADOW,
+            pointerEvents: 'none',
+        },
+        handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
+        handleIndicator: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.border },
+        content: { paddingHorizontal: SCREEN_MARGIN, gap: spacing.md },
+        fill: { flex: 1 },
+        header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+        titleRow: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'baseline',
+            columnGap: spacing.sm,
+        },
+        title: { maxWidth: '100%' },
+        actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+        action: { flexGrow: 1, paddingHorizontal: spacing.md },
+        group: { gap: spacing.sm, marginTop: spacing.xs },
+        trailRow: { flexDirection: 'row' },
+        trailRowBody: {
+            flex: 1,
+            gap: spacing.xs,
+            padding: spacing.md,
+            paddingRight: spacing.xs,
+            borderTopLeftRadius: radius.card,
+            borderBottomLeftRadius: radius.card,
+            backgroundColor: colors.surfaceMuted,
+        },
+        // The overlap hides the antialiased seam between the body and the tip.
+        arrowTip: { width: ARROW_TIP_WIDTH, marginLeft: -1 },
+        trailHeadline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+        trailFigures: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'center',
+            justifyContent: 'space-between',
+            columnGap: spacing.sm,
+        },
+        trailTags: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'center',
+            columnGap: spacing.sm,
+            rowGap: spacing.xs,
+        },
+    });
+}
