@@ -1,5 +1,9 @@
-import { useState } from 'react';
-import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
+import { useMemo, useState } from 'react';
+import {
+    type PanGesture,
+    type PanGestureConfig,
+    usePanGesture,
+} from 'react-native-gesture-handler';
 
 import type { ChartLayout } from '../../domain/chart/chartLayout';
 import { unprojectDistance } from '../../domain/chart/chartScale';
@@ -19,25 +23,30 @@ export function useCursorGesture(
     const { haptics } = useServices();
     const [cursor, setCursor] = useState<RoutePosition | null>(null);
 
-    const changeCursor = (nextCursor: RoutePosition | null): void => {
-        setCursor(nextCursor);
-        onCursorChange?.(nextCursor);
-    };
-    const moveCursor = ({ x }: { x: number }): void => {
-        changeCursor(layout && getRoutePosition(layout.steps, unprojectDistance(x, layout.scale)));
-    };
+    // Without the memo, each move of the cursor would reconfigure the active native handler.
+    const config = useMemo((): PanGestureConfig => {
+        const changeCursor = (nextCursor: RoutePosition | null): void => {
+            setCursor(nextCursor);
+            onCursorChange?.(nextCursor);
+        };
+        const moveCursor = ({ x }: { x: number }): void => {
+            changeCursor(
+                layout && getRoutePosition(layout.steps, unprojectDistance(x, layout.scale)),
+            );
+        };
+        return {
+            testID: 'profile-cursor-gesture',
+            activateAfterLongPress: LONG_PRESS_DURATION_MS,
+            // The callbacks set React state, so they run on the JavaScript thread.
+            disableReanimated: true,
+            onActivate: (event) => {
+                haptics.playSelection();
+                moveCursor(event);
+            },
+            onUpdate: moveCursor,
+            onDeactivate: () => changeCursor(null),
+        };
+    }, [layout, onCursorChange, haptics]);
 
-    const gesture = usePanGesture({
-        testID: 'profile-cursor-gesture',
-        activateAfterLongPress: LONG_PRESS_DURATION_MS,
-        // The callbacks set React state, so they run on the JavaScript thread.
-        disableReanimated: true,
-        onActivate: (event) => {
-            haptics.playSelection();
-            moveCursor(event);
-        },
-        onUpdate: moveCursor,
-        onDeactivate: () => changeCursor(null),
-    });
-    return { gesture, cursor };
+    return { gesture: usePanGesture(config), cursor };
 }
