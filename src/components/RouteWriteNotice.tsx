@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-    BYTES_PER_MEGABYTE,
-    MAX_ROUTE_COUNT,
-    MAX_ROUTES_SIZE_BYTES,
-} from '../domain/savedRoutes/routeLimits';
+import { MAX_ROUTE_COUNT, MAX_ROUTES_SIZE_MB } from '../domain/savedRoutes/routeLimits';
 import type { RouteWriteError } from '../store/savedRoutes/updateSavedRoutes';
 import { Notice } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
@@ -16,7 +12,7 @@ export function RouteWriteNotice({ error }: { error: RouteWriteError }): ReactEl
     const title = t('savedRoutes.writeError.title');
     const message = t(`savedRoutes.writeError.${error}`, {
         limit: MAX_ROUTE_COUNT,
-        megabytes: MAX_ROUTES_SIZE_BYTES / BYTES_PER_MEGABYTE,
+        megabytes: MAX_ROUTES_SIZE_MB,
     });
     useAnnouncement(`${title}. ${message}`);
     return <Notice icon="alert-circle-outline" tone="danger" title={title} message={message} />;

@@ -5,23 +5,20 @@ import { savedRouteSchema, timestampSchema } from '../savedRoutes/savedRoute';
 
 const BACKUP_FORMAT = 'trail-routes-backup';
 const BACKUP_VERSION = 1;
-export const MAX_BACKUP_SIZE_BYTES = 5 * BYTES_PER_MEGABYTE;
+export const MAX_BACKUP_SIZE_MB = 5;
+export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * BYTES_PER_MEGABYTE;
 
 /** What a UTF-8 decoder emits for each invalid byte sequence. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-/** The fields that every version of the format has. */
 const headerSchema = z.object({
     format: z.literal(BACKUP_FORMAT),
-    version: z.unknown().optional(),
-});
-
-const backupFileSchema = headerSchema.extend({
     version: z.literal(BACKUP_VERSION),
     dataVersion: z.string(),
     exportedAt: timestampSchema,
-    routes: z.array(savedRouteSchema),
 });
+
+const backupFileSchema = headerSchema.extend({ routes: z.array(savedRouteSchema) });
 
 export type BackupFile = z.infer<typeof backupFileSchema>;
 
@@ -45,25 +42,31 @@ export function serializeBackupFile(content: Omit<BackupFile, 'format' | 'versio
     return `${JSON.stringify(backup, null, 2).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd')}\n`;
 }
 
-function describeInvalidPath([field, routeIndex, routeField]: PropertyKey[]): BackupError {
-    return routeField === undefined
-        ? { cause: 'invalidField', field: String(field) }
-        : { cause: 'invalidRoute', routeNumber: Number(routeIndex) + 1, field: String(routeField) };
+/** Stops at the first error. `safeParse` would collect millions of them from a 5 MB file. */
+function findInvalidField({ shape }: z.ZodObject, json: unknown): string | undefined {
+    const fields: Record<string, unknown> = Object(json);
+    return Object.keys(shape).find((field) => !z.validate(shape[field], fields[field]));
 }
 
-function validateBackupJson(json: unknown): BackupResult {
-    const header = headerSchema.safeParse(json);
-    if (!header.success) {
-        return rejectBackup({ cause: 'otherFormat' });
+function findBackupError(json: unknown): BackupError | null {
+    const { format, version, routes }: Record<string, unknown> = Object(json);
+    if (format !== BACKUP_FORMAT) {
+        return { cause: 'otherFormat' };
     }
-    const { version } = header.data;
     if (typeof version === 'number' && version > BACKUP_VERSION) {
-        return rejectBackup({ cause: 'newerVersion', version });
+        return { cause: 'newerVersion', version };
     }
-    const result = backupFileSchema.safeParse(json);
-    return result.success
-        ? { status: 'valid', backup: result.data }
-        : rejectBackup(describeInvalidPath(result.error.issues[0].path));
+    const headerField = findInvalidField(headerSchema, json);
+    if (headerField || !Array.isArray(routes)) {
+        return { cause: 'invalidField', field: headerField ?? 'routes' };
+    }
+    for (const [routeIndex, route] of routes.entries()) {
+        const field = findInvalidField(savedRouteSchema, route);
+        if (field) {
+            return { cause: 'invalidRoute', routeNumber: routeIndex + 1, field };
+        }
+    }
+    return null;
 }
 
 /** `fileText` is the file's content, decoded as UTF-8. */
@@ -82,5 +85,6 @@ export function parseBackupFile(fileText: string): BackupResult {
     } catch {
         return rejectBackup({ cause: text.includes(BACKUP_FORMAT) ? 'malformed' : 'otherFormat' });
     }
-    return validateBackupJson(json);
+    const error = findBackupError(json);
+    return error ? rejectBackup(error) : { status: 'valid', backup: backupFileSchema.parse(json) };
 }

@@ -3,7 +3,7 @@ import type { SavedRoute } from './savedRoute';
 export const BYTES_PER_MEGABYTE = 1_000_000;
 export const MAX_ROUTE_COUNT = 500;
 /** Android cannot read an AsyncStorage value above about 2 MB. */
-export const MAX_ROUTES_SIZE_BYTES = BYTES_PER_MEGABYTE;
+export const MAX_ROUTES_SIZE_MB = 1;
 
 export type RouteLimitError = 'tooManyRoutes' | 'routesTooLarge';
 
@@ -12,5 +12,5 @@ export function findRouteLimitError(routes: readonly SavedRoute[]): RouteLimitEr
         return 'tooManyRoutes';
     }
     const { byteLength } = new TextEncoder().encode(JSON.stringify(routes));
-    return byteLength > MAX_ROUTES_SIZE_BYTES ? 'routesTooLarge' : null;
+    return byteLength > MAX_ROUTES_SIZE_MB * BYTES_PER_MEGABYTE ? 'routesTooLarge' : null;
 }

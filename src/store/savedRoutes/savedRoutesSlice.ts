@@ -5,9 +5,11 @@ import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
 interface SavedRoutesState {
     /** Always equal to the stored value: a change is dispatched only after it is written. */
     routes: SavedRoute[];
+    /** False while the stored value is unreadable. */
+    isLoaded: boolean;
 }
 
-const initialState: SavedRoutesState = { routes: [] };
+const initialState: SavedRoutesState = { routes: [], isLoaded: false };
 
 export const savedRoutesSlice = createSlice({
     name: 'savedRoutes',
@@ -15,9 +17,11 @@ export const savedRoutesSlice = createSlice({
     reducers: {
         savedRoutesChanged: (_state, { payload: routes }: PayloadAction<SavedRoute[]>) => ({
             routes,
+            isLoaded: true,
         }),
     },
     selectors: {
+        selectAreSavedRoutesLoaded: (state) => state.isLoaded,
         selectSavedRoutes: (state) => state.routes,
         selectSavedRouteCount: (state) => state.routes.length,
         selectSavedRouteById: (state, routeId: string | null) =>
@@ -26,5 +30,9 @@ export const savedRoutesSlice = createSlice({
 });
 
 export const { savedRoutesChanged } = savedRoutesSlice.actions;
-export const { selectSavedRoutes, selectSavedRouteCount, selectSavedRouteById } =
-    savedRoutesSlice.selectors;
+export const {
+    selectAreSavedRoutesLoaded,
+    selectSavedRoutes,
+    selectSavedRouteCount,
+    selectSavedRouteById,
+} = savedRoutesSlice.selectors;
