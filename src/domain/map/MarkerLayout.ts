@@ -72,13 +72,13 @@ export class MarkerLayout {
     }
 
     /** Returns whether there was room for the label beside a symbol of `symbolSize`. */
-    tryAddLabel(point: Point, symbolSize: Size): boolean {
+    tryAddLabel(point: Point, symbolSize: Size, costLimit = Infinity): boolean {
         if (this.labels.length + this.badges.length >= MAX_TEXT_COUNT) {
             return false;
         }
         const text = getLabelText(point, this.language);
         const pixel = projectToPixels(point, this.area.zoom);
-        const placement = findLabelPlacement(this.space, pixel, symbolSize, text);
+        const placement = findLabelPlacement(this.space, pixel, symbolSize, text, costLimit);
         if (!placement) {
             return false;
         }

@@ -34,16 +34,17 @@ export interface LabelPlacement extends Pick<MapLabel, 'offset' | 'textAnchor'> 
     box: Box;
 }
 
-/** Returns null when every direction is taken or cut by the screen's edge. */
+/** Returns null when every direction is taken, cut by the screen's edge, or costs `costLimit`. */
 export function findLabelPlacement(
     { screenBox, placed, costs }: LayoutSpace,
     pixel: PixelPoint,
     symbolSize: Size,
     { width, height }: Size,
+    costLimit: number,
 ): LabelPlacement | null {
     const isOnScreen = isPixelInBox(pixel, screenBox);
     let bestPlacement: LabelPlacement | null = null;
-    let bestCost = Infinity;
+    let bestCost = costLimit;
     for (const direction of DIRECTIONS) {
         if (direction.cost >= bestCost) {
             break;

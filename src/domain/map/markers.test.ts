@@ -1,6 +1,9 @@
+import { range } from 'd3-array';
+
 import { createStraightSection, createViewport } from '../../../test/fixtures/map';
 import { createNetwork, createPoint } from '../../../test/fixtures/network';
 import { computeTestRoute } from '../../../test/fixtures/routing';
+import type { Vertex } from '../geo/geometry';
 import type { Point, Section } from '../network/types';
 import { LABEL_HALO_COLORS } from './mapColors';
 import { computeMarkers, type MarkerOptions } from './markers';
@@ -14,6 +17,13 @@ const summit = createPoint('summit', {
 });
 /** One kilometre due east of the summit. */
 const junction = createPoint('junction', { lon: 20.0137, importanceScore: 30 });
+
+/** Switchbacks that fill the space between the two points. */
+const ZIGZAG_GEOMETRY = range(15).map((index): Vertex => [
+    index % 2 ? 49.195 : 49.205,
+    20 + index / 1000,
+    1000,
+]);
 
 function createTrail(overrides: Partial<Section> = {}, extraPoints: Point[] = []) {
     return createNetwork(
@@ -125,6 +135,15 @@ describe('route markers', () => {
         const { symbols } = computeAtZoom(14, { routeSteps }, network);
 
         expect(symbols.find((symbol) => symbol.name === 'routeArrow')?.rotationDeg).toBe(270);
+    });
+
+    it('leave out a lesser name that would hide the route', () => {
+        const crag = createPoint('crag', { type: 'sight', lon: 20.007, importanceScore: 20 });
+        const network = createTrail({ geometry: ZIGZAG_GEOMETRY }, [crag]);
+        const routeSteps = computeTestRoute(network, ['junction', 'summit']).steps;
+
+        expect(getSymbolNames(14, {}, createTrail({}, [crag]))).toContain('sight');
+        expect(getSymbolNames(14, { routeSteps }, network)).not.toContain('sight');
     });
 
     it('give a point that is visited twice one badge with both numbers', () => {

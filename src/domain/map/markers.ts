@@ -20,14 +20,15 @@ import { CLOSE_BAND, OVERVIEW_BAND, VALLEY_BAND } from './zoomBands';
 
 const MAX_CANDIDATE_COUNT = 110;
 const POINT_CLEARANCE = 1;
-const ARROW_CLEARANCE = 3;
 const MIN_ARROW_DISTANCE = 44;
 /** From this zoom, a point that a route can use is shown even when its name has no room. */
 const UNLABELLED_POINT_MIN_ZOOM = 12;
 /** From this zoom, symbols may overlap, so that every point can be seen and pressed. */
 const OVERLAP_MIN_ZOOM = MAX_ZOOM - 0.5;
-/** How bad it is for a label to hide each of these. */
-const HIDING_COSTS = { trail: 1, route: 4, symbol: 12 };
+/** How bad it is for a label to hide one raster cell of each of these. */
+const HIDING_COSTS = { trail: 1, symbol: 8, route: 12 };
+/** A lesser point goes without its name rather than hide this much. */
+const LESSER_LABEL_COST_LIMIT = 24;
 
 export interface MarkerOptions {
     viewport: Viewport;
@@ -78,11 +79,16 @@ function addUserPoints(
     }
 }
 
+function tryAddPointLabel(layout: MarkerLayout, point: Point): boolean {
+    const costLimit = isLandmark(point) ? Infinity : LESSER_LABEL_COST_LIMIT;
+    return layout.tryAddLabel(point, getSymbolSize(point.type), costLimit);
+}
+
 function addPointIfRoom(layout: MarkerLayout, point: Point, isLabelRequired: boolean): void {
     const symbol = createPointSymbol(point);
     const isAlwaysShown = layout.area.zoom >= OVERLAP_MIN_ZOOM;
     if (isAlwaysShown || layout.hasRoomFor(symbol, POINT_CLEARANCE)) {
-        const hasLabel = layout.tryAddLabel(point, getSymbolSize(point.type));
+        const hasLabel = tryAddPointLabel(layout, point);
         if (hasLabel || !isLabelRequired || isAlwaysShown) {
             layout.addSymbol(symbol);
         }
@@ -125,7 +131,7 @@ function addCloseZoomDetails(
         }
     }
     addTrailSymbols(layout, sections);
-    shownTrailPoints.forEach((point) => layout.tryAddLabel(point, getSymbolSize(point.type)));
+    shownTrailPoints.forEach((point) => tryAddPointLabel(layout, point));
     const offTrailPoints = lesserPoints.filter(({ id }) => !isTrailPoint(network, id));
     addPointsByImportance(layout, network, offTrailPoints);
 }
@@ -135,7 +141,7 @@ function addRouteArrows(layout: MarkerLayout, steps: readonly RouteStep[]): void
     const arrowGrid = new CollisionGrid();
     for (const arrow of createRouteArrows(steps, layout.area)) {
         const box = layout.createBoxAt(arrow.position, MIN_ARROW_DISTANCE);
-        if (arrowGrid.isFree(box) && layout.hasRoomFor(arrow, ARROW_CLEARANCE)) {
+        if (arrowGrid.isFree(box) && layout.hasRoomFor(arrow, 0)) {
             arrowGrid.insertBox(box);
             layout.addSymbol(arrow);
         }
