@@ -6,9 +6,8 @@ import { listRoutePoints, type RoutePoint } from '../../domain/itinerary/routePo
 import type { Language } from '../../domain/language';
 import type { ComputedRoute } from '../../domain/routing/types';
 import { i18n } from '../../i18n/i18n';
-import { selectDisplayedRoute, selectWalkedDistanceM } from '../displayedRoute';
-import { selectToday } from '../environment/environmentSlice';
-import { selectPlanSavedRouteId } from '../planning/planningSlice';
+import { selectDisplayedRoute, selectDisplayedSavedRouteId } from '../displayedRoute';
+import { selectIsHiking } from '../hike/hikeSlice';
 import { selectPlannedSchedule, selectTripDate } from '../planning/routeSelectors';
 import { selectSavedRouteById } from '../savedRoutes/savedRoutesSlice';
 import { selectNetwork } from '../selectNetwork';
@@ -35,23 +34,14 @@ function nameMidSectionPoint(routePoint: RoutePoint, language: Language): RouteP
     return { ...routePoint, point: { ...routePoint.point, name } };
 }
 
-function selectIsHike(state: RootState): boolean {
-    return selectWalkedDistanceM(state) !== null;
-}
-
 function selectSavedName(state: RootState): string | undefined {
-    return selectSavedRouteById(state, selectPlanSavedRouteId(state))?.name;
+    return selectSavedRouteById(state, selectDisplayedSavedRouteId(state))?.name;
 }
 
-/** A hike takes place today, and need not have started at the planned time. */
+/** A hike suspends the plan, so its date is today and it has no schedule. */
 const selectTiming = createSelector(
-    [selectIsHike, selectToday, selectTripDate, selectPlannedSchedule, selectPacePercent],
-    (isHike, today, tripDate, schedule, pacePercent) => ({
-        isHike,
-        tripDate: isHike ? today : tripDate,
-        schedule: isHike ? null : schedule,
-        pacePercent,
-    }),
+    [selectIsHiking, selectTripDate, selectPlannedSchedule, selectPacePercent],
+    (isHike, tripDate, schedule, pacePercent) => ({ isHike, tripDate, schedule, pacePercent }),
 );
 
 export const selectItinerary = createSelector(
