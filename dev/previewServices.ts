@@ -9,6 +9,7 @@ import { createBrowserBackButton } from './browserBackButton';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { PreviewLocationService } from './location/PreviewLocationService';
 import { LeafletMapView } from './map/LeafletMapView';
 import { BrowserReliefTileStore } from './relief/BrowserReliefTileStore';
 
@@ -23,15 +24,17 @@ function createShiftedClock(startTime: string): Clock {
 /** The URL parameter `now` sets the time at which the app's clock starts. */
 export function createPreviewServices(urlParameters: URLSearchParams): Services {
     const startTime = urlParameters.get('now');
+    const clock = startTime ? createShiftedClock(startTime) : deviceClock;
     return {
         DateTimePicker: BrowserDateTimePicker,
         MapView: LeafletMapView,
         appLifecycle: deviceAppLifecycle,
         backButton: createBrowserBackButton(),
-        clock: startTime ? createShiftedClock(startTime) : deviceClock,
+        clock,
         connectivity: browserConnectivity,
         files: browserFiles,
         haptics: { playSelection() {}, playWarning() {} },
+        location: new PreviewLocationService(urlParameters, clock),
         reliefTiles: new BrowserReliefTileStore(),
         storage: new JsonStorage(AsyncStorage),
         system: {

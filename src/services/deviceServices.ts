@@ -8,6 +8,7 @@ import { createDeviceConnectivity } from './connectivity';
 import { NativeDateTimePicker } from './dateTimePicker/NativeDateTimePicker';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
+import { deviceLocation } from './location/deviceLocation';
 import { NativeMapView } from './map/NativeMapView';
 import { DeviceReliefTileStore } from './reliefTiles/DeviceReliefTileStore';
 import type { Services } from './services';
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
         connectivity: createDeviceConnectivity(),
         files: deviceFiles,
         haptics: deviceHaptics,
+        location: deviceLocation,
         reliefTiles: new DeviceReliefTileStore(),
         storage: new JsonStorage(AsyncStorage),
         system: deviceSystem,

@@ -8,6 +8,7 @@ import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker/dateTimePicker';
 import type { FileService } from './files';
 import type { Haptics } from './haptics';
+import type { LocationService } from './location/locationService';
 import type { MapViewProps } from './map/mapView';
 import type { ReliefTileStore } from './reliefTiles/reliefTileStore';
 import type { SystemService } from './system';
@@ -22,6 +23,7 @@ export interface Services {
     connectivity: Connectivity;
     files: FileService;
     haptics: Haptics;
+    location: LocationService;
     reliefTiles: ReliefTileStore;
     storage: JsonStorage;
     system: SystemService;

@@ -1,6 +1,7 @@
 import type { Services } from '../services/services';
 import { combineSubscriptions, type Unsubscribe } from '../services/subscription';
 import { watchEnvironment } from './environment/watchEnvironment';
+import { watchLocation } from './location/watchLocation';
 import { restoreStoredValues } from './persistence/restoreStoredValues';
 import { watchAutosavedValues } from './persistence/watchAutosavedValues';
 import { watchPlanUndo } from './planning/planUndo';
@@ -9,7 +10,13 @@ import { watchLanguage } from './settings/language';
 import type { AppStore, AppThunk } from './types';
 import type { Watcher } from './watchState';
 
-const WATCHERS: Watcher[] = [watchEnvironment, watchLanguage, watchAutosavedValues, watchPlanUndo];
+const WATCHERS: Watcher[] = [
+    watchEnvironment,
+    watchLanguage,
+    watchAutosavedValues,
+    watchPlanUndo,
+    watchLocation,
+];
 
 /** Loads the stored values and starts the watchers. The first frame waits for this. */
 export async function initializeStore(store: AppStore, services: Services): Promise<Unsubscribe> {

@@ -1,6 +1,7 @@
 import { JsonStorage } from '../../src/storage/JsonStorage';
 import { FakeClock, SUMMER_MORNING } from './FakeClock';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeLocationService } from './FakeLocationService';
 import { FakeReliefTileStore } from './FakeReliefTileStore';
 import { FakeConnectivity, FakeSignal } from './FakeSignal';
 
@@ -22,6 +23,7 @@ export function createFakeServices({
             pickFile: jest.fn().mockResolvedValue(null),
         },
         haptics: { playSelection: jest.fn(), playWarning: jest.fn() },
+        location: new FakeLocationService(),
         reliefTiles: new FakeReliefTileStore(),
         storage: new JsonStorage(keyValueStore),
         system: {

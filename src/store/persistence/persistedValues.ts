@@ -1,3 +1,4 @@
+import { persistedHike } from '../hike/persistedHike';
 import { persistedPlan } from '../planning/persistedPlan';
 import { persistedRecentPoints } from '../recentPoints/persistedRecentPoints';
 import { persistedRoutes } from '../savedRoutes/persistedRoutes';
@@ -9,4 +10,5 @@ export const PERSISTED_VALUES: PersistedValue<unknown>[] = [
     persistedPlan,
     persistedRoutes,
     persistedRecentPoints,
+    persistedHike,
 ];
