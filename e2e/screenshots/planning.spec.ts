@@ -17,6 +17,10 @@ test('picking points', async ({ app, page }) => {
     await tapMapPoint(page, 'rysy', { zoom: 12 });
     await app.captureScreenshot('planning-route');
 
+    await app.pressButton(app.t('planning.exit'));
+    await app.captureScreenshot('planning-discard');
+
+    await app.pressButton(app.t('common.action.cancel'));
     await app.pressDeviceBack();
     await app.captureScreenshot('planning-undo');
 });

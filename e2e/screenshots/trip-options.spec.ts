@@ -48,4 +48,8 @@ test('trip options', async ({ app, page }) => {
     await app.pressButton(t('tripOptions.pace.slower'));
     await scrollToCard(app, t('tripOptions.pace.title'));
     await app.captureScreenshot('trip-options-pace');
+
+    await app.pressButton(t('tripOptions.stops.insertBefore'));
+    await app.pressButton(t('tripOptions.addStop.pickOnMap'));
+    await app.captureScreenshot('planning-insert');
 });

@@ -4,7 +4,7 @@ import { planOptionsSchema } from '../domain/plan/routePlan';
 import { MAX_WAYPOINT_COUNT } from '../domain/routing/types';
 import { createValueEntry } from './storageEntry';
 
-const planDraftSchema = z.object({
+export const planDraftSchema = z.object({
     pointIds: z.array(z.string()).max(MAX_WAYPOINT_COUNT),
     options: planOptionsSchema,
     /** The saved route that this plan was opened from or last saved as. */

@@ -1,6 +1,7 @@
 import { computeBounds } from '../../domain/geo/geometry';
 import { isSamePlan } from '../../domain/plan/routePlan';
 import { getRoutePlan } from '../../domain/savedRoutes/savedRoute';
+import { selectIsHiking } from '../hike/hikeSlice';
 import { cameraRequested, selectionCleared } from '../map/mapSlice';
 import { selectSavedRouteById } from '../savedRoutes/savedRoutesSlice';
 import { settingsChanged } from '../settings/settingsSlice';
@@ -53,10 +54,10 @@ function loadPlan({ pointIds, goal, options, savedRouteId }: PlanRequest): AppTh
     };
 }
 
-/** Loads a plan and fits the camera to it. Over an unsaved route, the map screen asks first. */
+/** Loads a plan and fits the camera to it. Over a hike or an unsaved route, the map asks first. */
 export function requestPlan(request: PlanRequest): AppThunk {
     return (dispatch, getState) => {
-        if (selectHasUnsavedRoute(getState())) {
+        if (selectIsHiking(getState()) || selectHasUnsavedRoute(getState())) {
             dispatch(discardRequested({ type: 'replace', request }));
         } else {
             dispatch(loadPlan(request));

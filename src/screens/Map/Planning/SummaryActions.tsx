@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsCompact } from '../../../components/useIsCompact';
+import { startHike } from '../../../store/hike/hikeLifecycle';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectPlanSavedRouteId } from '../../../store/planning/planningSlice';
 import { selectCurrentPlan, selectGoalAlternative } from '../../../store/planning/routeSelectors';
 import { useStyles } from '../../../theme/theme';
 import { SaveRouteDialog } from '../SaveRoute/SaveRouteDialog';
@@ -17,6 +19,7 @@ export function SummaryActions(): ReactElement {
     const dispatch = useAppDispatch();
     const isCompact = useIsCompact();
     const plan = useAppSelector(selectCurrentPlan);
+    const savedRouteId = useAppSelector(selectPlanSavedRouteId);
     const alternative = useAppSelector(selectGoalAlternative);
     const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
     const hasAlternative = alternative !== null;
@@ -36,7 +39,7 @@ export function SummaryActions(): ReactElement {
                 label={t('planning.summary.start')}
                 isIconOnly={isCompact && hasAlternative}
                 isPrimary
-                onPress={() => undefined}
+                onPress={() => dispatch(startHike(plan, savedRouteId))}
             />
             {isSaveDialogOpen && <SaveRouteDialog onDismiss={() => setIsSaveDialogOpen(false)} />}
         </View>
