@@ -5,6 +5,9 @@ import { App } from '../src/App';
 import { DesktopFrame, MIN_DESKTOP_WIDTH } from './DesktopFrame';
 import { createPreviewServices } from './previewServices';
 
+// A phone draws no focus outline around a text input.
+document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+
 if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
     registerRootComponent(DesktopFrame);
 } else {
