@@ -1,0 +1,14 @@
+import Constants from 'expo-constants';
+
+import { resolveApiUrl } from './apiUrl';
+import type { FeedbackGateway } from './feedbackGateway';
+import { createHttpFeedbackGateway } from './httpFeedbackGateway';
+
+export function createDeviceFeedbackGateway(): FeedbackGateway {
+    const apiUrl = resolveApiUrl({
+        configuredUrl: Constants.expoConfig?.extra?.apiUrl,
+        hostUri: Constants.expoConfig?.hostUri,
+        isDevelopment: __DEV__,
+    });
+    return createHttpFeedbackGateway(apiUrl);
+}
