@@ -1,14 +1,16 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { type CSSProperties, type ReactElement, useRef } from 'react';
 
 import { lightColors } from '../src/theme/colors';
+import { SimulationControls } from './location/SimulationControls';
 
 export const MIN_DESKTOP_WIDTH = 600;
 
 /** Loads the preview again in an iframe, so that the app's window has a phone's dimensions. */
 export function DesktopFrame(): ReactElement {
+    const frameRef = useRef<HTMLIFrameElement>(null);
     return (
         <main style={styles.page}>
-            <iframe title="Limba" src={window.location.href} style={styles.phone} />
+            <iframe ref={frameRef} title="Limba" src={window.location.href} style={styles.phone} />
             <aside style={styles.notes}>
                 <h1>Limba</h1>
                 <p>A browser preview of the phone app. Escape acts as the device Back button.</p>
@@ -16,6 +18,7 @@ export function DesktopFrame(): ReactElement {
                     The trail map and satellite backgrounds come from the phone, so they are blank
                     here.
                 </p>
+                <SimulationControls frameRef={frameRef} />
             </aside>
         </main>
     );

@@ -13,6 +13,8 @@ export interface HikeGuidance {
     nextStep: RouteStep | undefined;
     toNextPoint: Remainder;
     toFinish: Remainder & { ascentM: number };
+    /** True when the current step or a later one is seasonally closed. */
+    isClosureAhead: boolean;
 }
 
 export interface ArrivalEstimate {
@@ -27,10 +29,12 @@ export function computeGuidance(
     walkedDistanceM: number,
 ): HikeGuidance {
     const { stepIndex, distanceM, timeMin, ascentM } = getRoutePosition(steps, walkedDistanceM);
-    const currentStep = steps[stepIndex];
+    const remainingSteps = steps.slice(stepIndex);
+    const [currentStep] = remainingSteps;
     return {
         currentStep,
-        nextStep: steps.at(stepIndex + 1),
+        nextStep: remainingSteps.at(1),
+        isClosureAhead: remainingSteps.some((step) => step.isClosed),
         toNextPoint: {
             timeMin: Math.round(currentStep.startTimeMin + currentStep.timeMin - timeMin),
             isTimeEstimated: currentStep.isTimeEstimated,
@@ -38,7 +42,7 @@ export function computeGuidance(
         },
         toFinish: {
             timeMin: Math.round(totals.timeMin - timeMin),
-            isTimeEstimated: steps.slice(stepIndex).some((step) => step.isTimeEstimated),
+            isTimeEstimated: remainingSteps.some((step) => step.isTimeEstimated),
             distanceM: totals.distanceM - distanceM,
             ascentM: totals.ascentM - ascentM,
         },

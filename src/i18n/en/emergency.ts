@@ -4,7 +4,6 @@ export const emergency = {
     title: 'Emergency',
     position: {
         title: 'Your position',
-        lastKnownTitle: 'Last known position',
         accuracy: 'Accuracy',
         age: 'Measured',
         at: 'At {{name}}',

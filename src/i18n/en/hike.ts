@@ -1,11 +1,5 @@
 export const hike = {
-    next: {
-        point: 'Next point',
-        finish: 'Finish',
-        follow: 'Then follow',
-        change: 'Then change to',
-        announcement: 'Next point: {{name}}',
-    },
+    next: { onward: 'Then', announcement: 'Next point: {{name}}' },
     remaining: {
         time: 'Time left',
         label: 'Route details. {{figures}}',
@@ -27,7 +21,7 @@ export const hike = {
         message: 'Limba stops following your progress along the route.',
         confirm: 'End',
     },
-    finish: { title: 'You have arrived', subtitle: '{{name}}, {{time}}', done: 'Done' },
+    finish: { title: 'You have arrived', done: 'Done' },
     routeReplaced: 'You are following a new route',
     fromHere: {
         button: 'Routes from my position',
@@ -40,7 +34,7 @@ export const hike = {
         remainingStops: 'Through the remaining stops',
         finish: 'Straight to the finish',
         easier: 'Easier way',
-        start: 'Start',
+        start: 'Start the hike to {{name}}',
         alreadyThere: 'You are already there.',
         noPath: 'No trail leads there from here.',
         constraintsIgnored: 'Outside your trip options',

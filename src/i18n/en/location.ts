@@ -1,6 +1,7 @@
 export const location = {
     button: 'Show my location',
     openSettings: 'Open settings',
+    dismiss: 'Hide location message',
     status: {
         undetermined: {
             title: 'Position unknown',

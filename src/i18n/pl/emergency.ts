@@ -4,7 +4,6 @@ export const emergency = {
     title: 'Wezwij pomoc',
     position: {
         title: 'Twoja pozycja',
-        lastKnownTitle: 'Ostatnia znana pozycja',
         accuracy: 'Dokładność',
         age: 'Pomiar',
         at: 'W punkcie {{name}}',

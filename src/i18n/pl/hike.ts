@@ -1,11 +1,5 @@
 export const hike = {
-    next: {
-        point: 'Następny punkt',
-        finish: 'Cel',
-        follow: 'Dalej',
-        change: 'Dalej zmiana na',
-        announcement: 'Następny punkt: {{name}}',
-    },
+    next: { onward: 'Dalej', announcement: 'Następny punkt: {{name}}' },
     remaining: {
         time: 'Zostało',
         label: 'Szczegóły trasy. {{figures}}',
@@ -27,7 +21,7 @@ export const hike = {
         message: 'Limba przestanie śledzić Twój postęp na trasie.',
         confirm: 'Zakończ',
     },
-    finish: { title: 'Jesteś u celu', subtitle: '{{name}}, {{time}}', done: 'Gotowe' },
+    finish: { title: 'Jesteś u celu', done: 'Gotowe' },
     routeReplaced: 'Idziesz nową trasą',
     fromHere: {
         button: 'Trasy z mojej pozycji',
@@ -40,7 +34,7 @@ export const hike = {
         remainingStops: 'Przez pozostałe punkty trasy',
         finish: 'Prosto do celu',
         easier: 'Łatwiejszy wariant',
-        start: 'Start',
+        start: 'Ruszaj, cel: {{name}}',
         alreadyThere: 'Już tu jesteś.',
         noPath: 'Stąd nie prowadzi tam żaden szlak.',
         constraintsIgnored: 'Wbrew opcjom wycieczki',

@@ -1,6 +1,7 @@
 export const location = {
     button: 'Pokaż moje położenie',
     openSettings: 'Otwórz ustawienia',
+    dismiss: 'Ukryj komunikat o lokalizacji',
     status: {
         undetermined: {
             title: 'Położenie nieznane',

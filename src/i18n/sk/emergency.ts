@@ -4,7 +4,6 @@ export const emergency = {
     title: 'Privolať pomoc',
     position: {
         title: 'Vaša poloha',
-        lastKnownTitle: 'Posledná známa poloha',
         accuracy: 'Presnosť',
         age: 'Zmerané',
         at: 'Na mieste {{name}}',

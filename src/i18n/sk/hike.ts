@@ -1,11 +1,5 @@
 export const hike = {
-    next: {
-        point: 'Ďalší bod',
-        finish: 'Cieľ',
-        follow: 'Ďalej',
-        change: 'Ďalej zmena',
-        announcement: 'Ďalší bod: {{name}}',
-    },
+    next: { onward: 'Ďalej', announcement: 'Ďalší bod: {{name}}' },
     remaining: {
         time: 'Zostáva',
         label: 'Podrobnosti trasy. {{figures}}',
@@ -27,7 +21,7 @@ export const hike = {
         message: 'Limba prestane sledovať váš postup po trase.',
         confirm: 'Ukončiť',
     },
-    finish: { title: 'Ste v cieli', subtitle: '{{name}}, {{time}}', done: 'Hotovo' },
+    finish: { title: 'Ste v cieli', done: 'Hotovo' },
     routeReplaced: 'Idete po novej trase',
     fromHere: {
         button: 'Trasy z mojej polohy',
@@ -40,7 +34,7 @@ export const hike = {
         remainingStops: 'Cez zostávajúce body trasy',
         finish: 'Priamo do cieľa',
         easier: 'Ľahší variant',
-        start: 'Štart',
+        start: 'Vyraziť, cieľ: {{name}}',
         alreadyThere: 'Už ste na mieste.',
         noPath: 'Odtiaľto tam nevedie žiadny chodník.',
         constraintsIgnored: 'Mimo možností túry',

@@ -1,6 +1,7 @@
 export const location = {
     button: 'Ukázať moju polohu',
     openSettings: 'Otvoriť nastavenia',
+    dismiss: 'Skryť správu o polohe',
     status: {
         undetermined: {
             title: 'Poloha nie je známa',

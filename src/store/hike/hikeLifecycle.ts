@@ -1,6 +1,6 @@
+import { resolveTripDate } from '../../domain/calendar/tripDate';
 import { getRoutePath } from '../../domain/hike/hikePath';
 import { INITIAL_PROGRESS } from '../../domain/hike/hikeProgress';
-import { resolveTripDate } from '../../domain/calendar/tripDate';
 import type { RoutePlan } from '../../domain/plan/routePlan';
 import { computeRoute } from '../../domain/routing/computeRoute';
 import { i18n } from '../../i18n/i18n';
@@ -8,7 +8,13 @@ import type { Hike } from '../../storage/hikeEntry';
 import { selectToday } from '../environment/environmentSlice';
 import { followLocation } from '../location/followLocation';
 import { selectionCleared } from '../map/mapSlice';
-import { draftRestored, planningExited, selectPlanDraft } from '../planning/planningSlice';
+import { requestPlan } from '../planning/planLifecycle';
+import {
+    draftRestored,
+    planningExited,
+    selectPendingDiscard,
+    selectPlanDraft,
+} from '../planning/planningSlice';
 import { selectNetwork } from '../selectNetwork';
 import { snackbarDismissed, snackbarShown } from '../snackbar/snackbarSlice';
 import type { AppThunk } from '../types';
@@ -56,14 +62,22 @@ export function startHike(plan: RoutePlan, savedRouteId: string | null = null): 
     };
 }
 
-/** Leaves hike mode, and reopens the plan that was open when the hike started. */
+/**
+ * Leaves hike mode, and reopens the plan that was open when the hike started. A plan that was
+ * requested during the hike is then requested again.
+ */
 export function endHike(): AppThunk {
     return (dispatch, getState) => {
         const hike = selectHike(getState());
-        if (hike) {
-            dispatch(snackbarDismissed());
-            dispatch(draftRestored(hike.suspendedDraft));
-            dispatch(hikeChanged(null));
+        const pendingDiscard = selectPendingDiscard(getState());
+        if (!hike) {
+            return;
+        }
+        dispatch(snackbarDismissed());
+        dispatch(draftRestored(hike.suspendedDraft));
+        dispatch(hikeChanged(null));
+        if (pendingDiscard?.type === 'replace') {
+            dispatch(requestPlan(pendingDiscard.request));
         }
     };
 }

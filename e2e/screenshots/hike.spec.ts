@@ -1,0 +1,51 @@
+import { openHike, sendSimulationCommand, walkRoute } from '../support/location';
+import { expect, test } from '../support/test';
+
+const RYSY_RETURN = ['palenica-bialczanska', 'rysy', 'palenica-bialczanska'];
+
+test('on the route, off it and replanning', async ({ app, page }) => {
+    await openHike(app, RYSY_RETURN, 0.37);
+    await expect(app.getButton(app.t('hike.leg.later'))).toBeVisible();
+    await app.captureScreenshot('hike-on-route');
+
+    await app.pressButton(app.t('hike.stop.button'));
+    await app.captureScreenshot('hike-stop');
+    await app.pressDeviceBack();
+
+    await page
+        .getByRole('button', { name: app.t('hike.remaining.label', { figures: '' }) })
+        .click();
+    await app.captureScreenshot('hike-listing');
+    await app.pressButton(app.t('common.action.back'));
+
+    await sendSimulationCommand(page, { type: 'shift', northM: 60, eastM: 190 });
+    await expect(page.getByText(app.t('hike.offRoute.title'))).toBeVisible();
+    await app.captureScreenshot('hike-off-route');
+
+    await app.pressButton(app.t('hike.offRoute.replan'));
+    await app.captureScreenshot('hike-replan');
+
+    await page.getByRole('dialog').getByRole('button').first().click();
+    await app.captureScreenshot('hike-replanned');
+});
+
+test('closed, chained and after sunset', async ({ app }) => {
+    await openHike(app, ['strbske-pleso', 'rysy', 'strbske-pleso'], 0.41, {
+        now: '2027-01-08T13:00:00+01:00',
+    });
+    await app.captureScreenshot('hike-warnings');
+});
+
+test('finish', async ({ app, page }) => {
+    await openHike(app, ['karb', 'murowaniec'], 0);
+    await walkRoute(page, 1);
+    await expect(page.getByText(app.t('hike.finish.title'))).toBeVisible();
+    await app.captureScreenshot('hike-finished');
+});
+
+for (const location of ['undetermined', 'denied', 'approximate', 'waiting', 'stale']) {
+    test(`hike with location ${location}`, async ({ app }) => {
+        await openHike(app, RYSY_RETURN, 0.02, { location });
+        await app.captureScreenshot(`hike-${location}`);
+    });
+}

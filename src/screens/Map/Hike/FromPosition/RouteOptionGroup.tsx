@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../../components/AppText';
+import { Tag } from '../../../../components/Tag';
+import { findRouteChoices } from '../../../../domain/hike/routeChoices';
+import type {
+    Destination,
+    PositionRoute,
+    TrailPosition,
+} from '../../../../domain/hike/routeFromPosition';
+import type { Hike } from '../../../../storage/hikeEntry';
+import { selectToday } from '../../../../store/environment/environmentSlice';
+import { startHikeOnPath } from '../../../../store/hike/hikeLifecycle';
+import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
+import { selectNetwork } from '../../../../store/selectNetwork';
+import { selectPacePercent } from '../../../../store/settings/settingsSlice';
+import { useStyles } from '../../../../theme/theme';
+import { RouteOption } from './RouteOption';
+import { createStyles } from './styles';
+
+export interface RouteQuery {
+    title: string;
+    destination: Destination;
+    options: Omit<Hike['options'], 'tripDate'>;
+}
+
+interface RouteOptionGroupProps {
+    query: RouteQuery;
+    position: TrailPosition;
+    onStarted(): void;
+}
+
+/** Routes once, on mount, so that an option never changes under the user's finger. */
+export function RouteOptionGroup({
+    query,
+    position,
+    onStarted,
+}: RouteOptionGroupProps): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const dispatch = useAppDispatch();
+    const network = useAppSelector(selectNetwork);
+    const pacePercent = useAppSelector(selectPacePercent);
+    const options = { ...query.options, tripDate: useAppSelector(selectToday) };
+    const [choices] = useState(() =>
+        findRouteChoices(network, position, query.destination, { ...options, pacePercent }),
+    );
+
+    function renderOption({ path, route }: PositionRoute, isEasier: boolean): ReactElement {
+        function startRoute(): void {
+            onStarted();
+            dispatch(startHikeOnPath({ path, options, savedRouteId: null }));
+        }
+        return <RouteOption route={route} isEasier={isEasier} onPress={startRoute} />;
+    }
+
+    return (
+        <View style={styles.group}>
+            <AppText variant="label" color="textMuted" role="heading">
+                {query.title}
+            </AppText>
+            {choices.status === 'found' ? (
+                <>
+                    {choices.areConstraintsIgnored && (
+                        <Tag
+                            icon="alert-outline"
+                            tone="warning"
+                            label={t('hike.fromHere.constraintsIgnored')}
+                        />
+                    )}
+                    {renderOption(choices.best, false)}
+                    {choices.easier && renderOption(choices.easier, true)}
+                </>
+            ) : (
+                <AppText variant="bodyMedium">{t(`hike.fromHere.${choices.status}`)}</AppText>
+            )}
+        </View>
+    );
+}

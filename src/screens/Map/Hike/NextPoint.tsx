@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Tag } from '../../../components/Tag';
+import { TrailMarks } from '../../../components/TrailMarks';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useIsCompact } from '../../../components/useIsCompact';
+import { usePointName } from '../../../components/usePointName';
+import { formatDuration, formatShortDistance } from '../../../domain/format/quantities';
+import { getSectionColors } from '../../../domain/network/traversal';
+import type { RouteStep } from '../../../domain/routing/types';
+import { selectHikeGuidance } from '../../../store/hike/hikeSelectors';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLocationStatus } from '../../../store/location/locationSelectors';
+import { selectLanguage } from '../../../store/settings/language';
+import { useStyles } from '../../../theme/theme';
+import { createStyles } from './styles';
+
+/** The marking to follow from the next point, and the point to which it leads. */
+function OnwardTrail({ step }: { step: RouteStep }): ReactElement {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const getPointName = usePointName();
+    return (
+        <View style={styles.onwardRow}>
+            <AppText variant="label" color="textMuted">
+                {t('hike.next.onward')}
+            </AppText>
+            <TrailMarks markColors={getSectionColors(step.section)} size={21} />
+            <AppText variant="bodyMedium" numberOfLines={1} style={styles.fill}>
+                {getPointName(step.toPointId)}
+            </AppText>
+        </View>
+    );
+}
+
+/** The figures turn grey while there is no current fix to confirm them. */
+export function NextPoint(): ReactElement | null {
+    const { t } = useTranslation();
+    const styles = useStyles(createStyles);
+    const isCompact = useIsCompact();
+    const getPointName = usePointName();
+    const language = useAppSelector(selectLanguage);
+    const guidance = useAppSelector(selectHikeGuidance);
+    const isCurrent = useAppSelector(selectLocationStatus) === 'current';
+    const name = guidance ? getPointName(guidance.currentStep.toPointId) : undefined;
+    useAnnouncement(name && t('hike.next.announcement', { name }));
+    if (!guidance) {
+        return null;
+    }
+    const { currentStep, nextStep, toNextPoint, isClosureAhead } = guidance;
+    const figureProps = {
+        variant: isCompact ? 'title' : 'display',
+        color: isCurrent ? 'text' : 'textMuted',
+    } as const;
+    return (
+        <>
+            <View>
+                <View style={styles.tightRow}>
+                    <TrailMarks markColors={getSectionColors(currentStep.section)} size={21} />
+                    <AppText
+                        variant={isCompact ? 'bodyStrong' : 'heading'}
+                        role="heading"
+                        numberOfLines={2}
+                        style={styles.fill}
+                    >
+                        {name}
+                    </AppText>
+                </View>
+                <View style={styles.nextFigures}>
+                    <AppText {...figureProps}>
+                        {formatShortDistance(toNextPoint.distanceM, language)}
+                    </AppText>
+                    <AppText {...figureProps}>
+                        {formatDuration(toNextPoint.timeMin, toNextPoint.isTimeEstimated)} h
+                    </AppText>
+                    {currentStep.section.hasChains && (
+                        <View>
+                            <Tag
+                                icon="link-variant"
+                                tone="warning"
+                                label={t('routeDetail.tag.chains')}
+                            />
+                        </View>
+                    )}
+                </View>
+            </View>
+            {isClosureAhead && (
+                <Tag icon="calendar-remove" tone="danger" label={t('hike.closedAhead')} />
+            )}
+            {nextStep && <OnwardTrail step={nextStep} />}
+        </>
+    );
+}

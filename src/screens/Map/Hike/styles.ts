@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+
+import type { ThemeColors } from '../../../theme/colors';
+import { FLOATING_SHADOW, radius, spacing, SQUARE_BUTTON_SIZE } from '../../../theme/tokens';
+
+export function createStyles(colors: ThemeColors) {
+    return StyleSheet.create({
+        fill: { flex: 1 },
+        shrink: { flexShrink: 1 },
+        row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+        tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+        panels: { gap: spacing.xs, pointerEvents: 'box-none' },
+        card: {
+            borderRadius: radius.card,
+            backgroundColor: colors.surface,
+            boxShadow: FLOATING_SHADOW,
+        },
+        cardContent: {
+            gap: spacing.sm,
+            paddingHorizontal: spacing.lg,
+            paddingVertical: spacing.md,
+        },
+        cardNotice: {
+            paddingHorizontal: spacing.lg,
+            paddingVertical: spacing.sm,
+            borderTopLeftRadius: 0,
+            borderTopRightRadius: 0,
+        },
+        nextFigures: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'center',
+            columnGap: spacing.lg,
+        },
+        onwardRow: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: spacing.sm,
+            paddingTop: spacing.sm,
+            borderTopWidth: StyleSheet.hairlineWidth,
+            borderColor: colors.border,
+        },
+        symbol: {
+            width: SQUARE_BUTTON_SIZE,
+            height: SQUARE_BUTTON_SIZE,
+            alignItems: 'center',
+            justifyContent: 'center',
+            borderRadius: radius.pill,
+        },
+        offRouteSymbol: { backgroundColor: colors.dangerSurface },
+        finishSymbol: { backgroundColor: colors.selectedSurface },
+        legButton: {
+            alignSelf: 'flex-start',
+            maxWidth: '78%',
+            marginTop: spacing.xs,
+            paddingHorizontal: spacing.md,
+            backgroundColor: colors.surface,
+            boxShadow: FLOATING_SHADOW,
+        },
+        progressTrack: {
+            height: 6,
+            borderRadius: radius.pill,
+            overflow: 'hidden',
+            backgroundColor: colors.primaryRaised,
+        },
+        progressFill: { height: '100%', backgroundColor: colors.highlight },
+        remainingFigures: {
+            flex: 1,
+            minHeight: SQUARE_BUTTON_SIZE,
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: spacing.xs,
+        },
+    });
+}

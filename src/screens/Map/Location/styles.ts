@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { lightColors } from '../../../theme/colors';
+import { FLOATING_SHADOW, radius, spacing, SQUARE_BUTTON_SIZE } from '../../../theme/tokens';
+
+const BUTTON_PITCH = SQUARE_BUTTON_SIZE + spacing.sm;
+
+export const styles = StyleSheet.create({
+    controls: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        justifyContent: 'flex-end',
+        gap: spacing.sm,
+        pointerEvents: 'box-none',
+    },
+    buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
+    button: { boxShadow: FLOATING_SHADOW },
+    // The notice lies above the side panel's handle and the scale.
+    notice: {
+        flex: 1,
+        marginLeft: -BUTTON_PITCH,
+        marginBottom: BUTTON_PITCH,
+        boxShadow: FLOATING_SHADOW,
+    },
+    // The map is light in both themes, so this button takes no theme colour.
+    emergencyButton: {
+        width: SQUARE_BUTTON_SIZE,
+        height: SQUARE_BUTTON_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.card,
+        backgroundColor: lightColors.surface,
+        boxShadow: FLOATING_SHADOW,
+    },
+    emergencyLabel: { color: lightColors.dangerText },
+});
