@@ -11,6 +11,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { PreviewLocationService } from './location/PreviewLocationService';
 import { LeafletMapView } from './map/LeafletMapView';
+import { createPreviewFeedbackGateway } from './previewFeedbackGateway';
 import { BrowserReliefTileStore } from './relief/BrowserReliefTileStore';
 
 function createShiftedClock(startTime: string): Clock {
@@ -32,6 +33,7 @@ export function createPreviewServices(urlParameters: URLSearchParams): Services 
         backButton: createBrowserBackButton(),
         clock,
         connectivity: browserConnectivity,
+        feedbackGateway: createPreviewFeedbackGateway(urlParameters),
         files: browserFiles,
         haptics: { playSelection() {}, playWarning() {} },
         location: new PreviewLocationService(urlParameters, clock),

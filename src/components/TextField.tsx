@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentRef, type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useColors } from '../theme/theme';
@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+    ref?: Ref<ComponentRef<typeof TextInput>>;
     label: string;
     error?: string;
     /** Shown under the field on the right, such as "12 / 60". */

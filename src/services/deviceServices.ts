@@ -6,6 +6,7 @@ import { deviceBackButton } from './backButton';
 import { deviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
 import { NativeDateTimePicker } from './dateTimePicker/NativeDateTimePicker';
+import { createDeviceFeedbackGateway } from './feedback/deviceFeedbackGateway';
 import { deviceFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { deviceLocation } from './location/deviceLocation';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
         backButton: deviceBackButton,
         clock: deviceClock,
         connectivity: createDeviceConnectivity(),
+        feedbackGateway: createDeviceFeedbackGateway(),
         files: deviceFiles,
         haptics: deviceHaptics,
         location: deviceLocation,

@@ -6,6 +6,7 @@ import type { BackButton } from './backButton';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker/dateTimePicker';
+import type { FeedbackGateway } from './feedback/feedbackGateway';
 import type { FileService } from './files';
 import type { Haptics } from './haptics';
 import type { LocationService } from './location/locationService';
@@ -21,6 +22,7 @@ export interface Services {
     backButton: BackButton;
     clock: Clock;
     connectivity: Connectivity;
+    feedbackGateway: FeedbackGateway;
     files: FileService;
     haptics: Haptics;
     location: LocationService;

@@ -1,6 +1,7 @@
 import type { Services } from '../services/services';
 import { combineSubscriptions, type Unsubscribe } from '../services/subscription';
 import { watchEnvironment } from './environment/watchEnvironment';
+import { sendQueuedFeedback } from './feedback/sendQueuedFeedback';
 import { watchLocation } from './location/watchLocation';
 import { restoreStoredValues } from './persistence/restoreStoredValues';
 import { watchAutosavedValues } from './persistence/watchAutosavedValues';
@@ -28,5 +29,6 @@ export async function initializeStore(store: AppStore, services: Services): Prom
 export function runDeferredStartup(): AppThunk {
     return (dispatch) => {
         void dispatch(installReliefTiles());
+        void dispatch(sendQueuedFeedback());
     };
 }

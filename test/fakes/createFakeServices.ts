@@ -1,5 +1,6 @@
 import { JsonStorage } from '../../src/storage/JsonStorage';
 import { FakeClock, SUMMER_MORNING } from './FakeClock';
+import { FakeFeedbackGateway } from './FakeFeedbackGateway';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationService } from './FakeLocationService';
 import { FakeReliefTileStore } from './FakeReliefTileStore';
@@ -18,6 +19,7 @@ export function createFakeServices({
         appLifecycle: new FakeSignal(true),
         clock: new FakeClock(now),
         connectivity: new FakeConnectivity(isOnline),
+        feedbackGateway: new FakeFeedbackGateway(),
         files: {
             shareFile: jest.fn().mockResolvedValue(undefined),
             pickFile: jest.fn().mockResolvedValue(null),

@@ -1,3 +1,4 @@
+import { persistedFeedback } from '../feedback/persistedFeedback';
 import { persistedHike } from '../hike/persistedHike';
 import { persistedPlan } from '../planning/persistedPlan';
 import { persistedRecentPoints } from '../recentPoints/persistedRecentPoints';
@@ -11,4 +12,5 @@ export const PERSISTED_VALUES: PersistedValue<unknown>[] = [
     persistedRoutes,
     persistedRecentPoints,
     persistedHike,
+    persistedFeedback,
 ];
