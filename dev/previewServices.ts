@@ -3,12 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceAppLifecycle } from '../src/services/appLifecycle';
 import { type Clock, deviceClock } from '../src/services/clock';
 import type { Services } from '../src/services/services';
-import { deviceSystem } from '../src/services/system';
 import { JsonStorage } from '../src/storage/JsonStorage';
 import { createBrowserBackButton } from './browserBackButton';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { browserSystem } from './browserSystem';
 import { PreviewLocationService } from './location/PreviewLocationService';
 import { LeafletMapView } from './map/LeafletMapView';
 import { createPreviewFeedbackGateway } from './previewFeedbackGateway';
@@ -39,15 +39,6 @@ export function createPreviewServices(urlParameters: URLSearchParams): Services 
         location: new PreviewLocationService(urlParameters, clock),
         reliefTiles: new BrowserReliefTileStore(),
         storage: new JsonStorage(AsyncStorage),
-        system: {
-            ...deviceSystem,
-            shareText: (text) =>
-                browserFiles.shareFile({
-                    name: 'limba.txt',
-                    mimeType: 'text/plain',
-                    uti: 'public.plain-text',
-                    text,
-                }),
-        },
+        system: browserSystem,
     };
 }
