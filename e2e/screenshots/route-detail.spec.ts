@@ -1,3 +1,6 @@
+import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
+import { createHikeInProgress } from '../../test/fixtures/hikeInProgress';
+import { computeTestRoute } from '../../test/fixtures/routing';
 import {
     getChart,
     openPlannedRouteDetail,
@@ -61,4 +64,16 @@ test('a closed route, and no route once its last section is avoided', async ({ a
 
     await app.pressButton(app.t('routeDetail.section.avoid'));
     await app.captureScreenshot('route-detail-empty');
+});
+
+test('a hike in progress', async ({ app, page }) => {
+    const route = computeTestRoute(loadBundledNetwork(), ['kuznice', 'murowaniec', 'swinica']);
+    await app.open({ stored: { hike: createHikeInProgress(route, 6000) } });
+    await page
+        .getByRole('button', { name: app.t('hike.remaining.label', { figures: '' }) })
+        .click();
+    await app.captureScreenshot('route-detail-hike-listing');
+
+    await openProfileTab(app);
+    await app.captureScreenshot('route-detail-hike-profile');
 });

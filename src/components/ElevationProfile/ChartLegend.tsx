@@ -6,6 +6,7 @@ import type { ChartLayout } from '../../domain/chart/chartLayout';
 import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { usePositionLabel } from '../usePositionLabel';
 import { WaypointBadge } from '../WaypointBadge';
 import { HutSymbol, PositionSymbol } from './chartSymbols';
 import { createStyles, DOT_SIZE } from './styles';
@@ -33,11 +34,12 @@ export const ChartLegend = memo(function ChartLegend({
     hasPosition,
 }: ChartLegendProps): ReactElement {
     const { t } = useTranslation();
+    const positionLabel = usePositionLabel();
     const styles = useStyles(createStyles);
     return (
         <View aria-hidden testID="profile-legend" style={styles.legend}>
             {hasPosition && (
-                <LegendItem label={t('routeDetail.listing.current')}>
+                <LegendItem label={positionLabel}>
                     <PositionSymbol />
                 </LegendItem>
             )}

@@ -5,8 +5,8 @@ import { ScrollView } from 'react-native';
 import { ProfileCard } from '../../components/ElevationProfile/ProfileCard';
 import { useContentPadding } from '../../components/Screen';
 import type { RouteStep } from '../../domain/routing/types';
-import { selectWalkedDistanceM } from '../../store/displayedRoute';
 import { useAppSelector } from '../../store/hooks';
+import { selectMatchedDistanceM } from '../../store/itinerary/hikerPosition';
 import { useStyles } from '../../theme/theme';
 import { createStyles } from './styles';
 
@@ -23,7 +23,7 @@ export const ProfilePage = memo(function ProfilePage({
     const styles = useStyles(createStyles);
     const navigation = useNavigation();
     const contentPadding = useContentPadding();
-    const walkedDistanceM = useAppSelector(selectWalkedDistanceM);
+    const walkedDistanceM = useAppSelector(selectMatchedDistanceM);
     const [pageHeight, setPageHeight] = useState(0);
 
     const setIsSwipeLocked = useCallback(

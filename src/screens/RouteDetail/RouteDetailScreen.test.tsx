@@ -99,7 +99,7 @@ describe('listing', () => {
 });
 
 describe('listing during a hike', () => {
-    async function renderHike(walkedDistanceM: number, startOffsetM = 0) {
+    async function renderHike(walkedDistanceM: number | null, startOffsetM = 0) {
         const { store } = await renderDetail();
         const route = computeTestRoute(NETWORK, ['A', 'C']);
         await act(() =>
@@ -107,11 +107,17 @@ describe('listing during a hike', () => {
         );
     }
 
-    it('ticks off the walked section and marks the current one', async () => {
+    it('ticks off the walked section and marks the last known position', async () => {
         await renderHike(1500);
 
         expect(await findRow('A')).toHaveAccessibleName(/Walked/);
-        expect(await findRow('B')).toHaveAccessibleName(/You are here/);
+        expect(await findRow('B')).toHaveAccessibleName(/Last known position/);
+    });
+
+    it('marks no position before the first fix', async () => {
+        await renderHike(null);
+
+        expect(await findRow('A')).toHaveAccessibleName(/^A to B, Red trail/);
     });
 
     it('ticks off the last section at the finish', async () => {

@@ -10,6 +10,7 @@ import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { TrailMarks } from '../../../components/TrailMarks';
 import { TraversalFigures } from '../../../components/TraversalFigures';
+import { usePositionLabel } from '../../../components/usePositionLabel';
 import { formatDuration } from '../../../domain/format/quantities';
 import { getSectionColors } from '../../../domain/network/traversal';
 import { useAppNavigation } from '../../../navigation/types';
@@ -38,6 +39,7 @@ export const StepRow = memo(function StepRow({
     const styles = useStyles(createStyles);
     const navigation = useAppNavigation();
     const label = useStepLabel(itinerary, stepIndex, progress);
+    const positionLabel = usePositionLabel();
     const start = itinerary.points[stepIndex];
     const step = itinerary.steps[stepIndex];
     const { section, isForward } = step;
@@ -70,11 +72,7 @@ export const StepRow = memo(function StepRow({
                 <View style={styles.section}>
                     <View style={styles.sectionContent}>
                         {progress === 'current' && (
-                            <Tag
-                                icon="hiking"
-                                tone="success"
-                                label={t('routeDetail.listing.current')}
-                            />
+                            <Tag icon="hiking" tone="success" label={positionLabel} />
                         )}
                         <View style={styles.sectionHeadline}>
                             <TrailMarks markColors={getSectionColors(section)} size={15} />

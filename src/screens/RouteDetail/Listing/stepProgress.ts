@@ -1,14 +1,15 @@
-import { selectDisplayedRoute, selectWalkedDistanceM } from '../../../store/displayedRoute';
+import { selectDisplayedRoute } from '../../../store/displayedRoute';
+import { selectMatchedDistanceM } from '../../../store/itinerary/hikerPosition';
 import type { RootState } from '../../../store/types';
 
 export type StepProgress = 'walked' | 'current' | 'ahead';
 
 /**
  * Returns the index of the step that the hiker is on, the step count at the finish, and null
- * outside a hike. It changes only at a point, so a location fix does not re-render the listing.
+ * without a position. It changes only at a point, so a fix does not re-render the listing.
  */
 export function selectCurrentStepIndex(state: RootState): number | null {
-    const walkedDistanceM = selectWalkedDistanceM(state);
+    const walkedDistanceM = selectMatchedDistanceM(state);
     const steps = selectDisplayedRoute(state)?.steps;
     if (walkedDistanceM === null || !steps) {
         return null;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSectionTags } from '../../../components/SectionTags';
+import { usePositionLabel } from '../../../components/usePositionLabel';
 import { useRouteStats } from '../../../components/useRouteStats';
 import { getPointName } from '../../../domain/network/pointName';
 import { getSectionColors } from '../../../domain/network/traversal';
@@ -23,6 +24,7 @@ export function useStepLabel(
     const [start, end] = itinerary.points.slice(stepIndex, stepIndex + 2);
     const { time, distance, ascent, descent } = useRouteStats(computeRouteTotals([step]));
     const tags = useSectionTags(step, true);
+    const positionLabel = usePositionLabel();
     const arrivalTime = formatArrivalTime(itinerary, end);
     const level = step.section.difficulty;
 
@@ -32,7 +34,8 @@ export function useStepLabel(
             to: getPointName(end.point, language),
         }),
         end.waypointNumber && t('routeDetail.listing.waypoint', { number: end.waypointNumber }),
-        progress !== 'ahead' && t(`routeDetail.listing.${progress}`),
+        progress === 'walked' && t('routeDetail.listing.walked'),
+        progress === 'current' && positionLabel,
         ...getSectionColors(step.section).map((markColor) => t(`common.trailMark.${markColor}`)),
         ...[time, distance, ascent, descent].map(({ caption, value }) => `${caption}: ${value}`),
         t('common.difficultyRating', { level, label: t(`common.difficulty.level${level}`) }),
