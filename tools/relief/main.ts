@@ -10,7 +10,7 @@ import { type BuildOptions, parseOptions } from './options';
 import { renderCrop } from './renderCrop';
 import { renderInParallel } from './renderInParallel';
 import { readReliefSources, type ReliefSources } from './sources';
-import { listBlankTiles, listFullCoverageTiles, listMountainTrailTiles } from './tileSelection';
+import { listBlankTiles, listFullCoverageTiles, listMountainTiles } from './tileSelection';
 
 function formatSummary(tileCount: number, byteCount: number): string {
     return `${tileCount} tiles, ${(byteCount / 1e6).toFixed(2)} MB`;
@@ -28,7 +28,7 @@ async function writeArchive(sources: ReliefSources, options: BuildOptions): Prom
     const { sourceDirectory, outputDirectory } = options;
     const metatiles = groupIntoMetatiles([
         ...listFullCoverageTiles(),
-        ...listMountainTrailTiles(sources),
+        ...listMountainTiles(sources),
     ]);
     console.log(`Rendering ${metatiles.length} metatiles. This takes several minutes.`);
     const renderedTiles = await renderInParallel({ sourceDirectory, metatiles });

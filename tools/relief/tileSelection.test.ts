@@ -1,6 +1,6 @@
-import { formatTilePath } from '../../src/domain/relief/tiles';
+import { findTile, formatTilePath } from '../../src/domain/relief/tiles';
 import { createLineFeature, createReliefSources } from '../../test/fixtures/reliefSources';
-import { listBlankTiles, listFullCoverageTiles, listMountainTrailTiles } from './tileSelection';
+import { listBlankTiles, listFullCoverageTiles, listMountainTiles } from './tileSelection';
 
 /** Both vertices lie in tile 14/9102/5612. */
 const trail = createLineFeature({ route: 'hiking' }, [
@@ -8,9 +8,9 @@ const trail = createLineFeature({ route: 'hiking' }, [
     { lat: 49.1996, lon: 20.001 },
 ]);
 
-describe('listMountainTrailTiles', () => {
+describe('listMountainTiles', () => {
     it('returns all four children of the tile of a mountain trail', () => {
-        const tiles = listMountainTrailTiles(createReliefSources([trail], () => 1500));
+        const tiles = listMountainTiles(createReliefSources([trail], () => 1100));
 
         expect(tiles.map(formatTilePath)).toEqual([
             '15/18204/11224',
@@ -20,8 +20,15 @@ describe('listMountainTrailTiles', () => {
         ]);
     });
 
+    it('returns the tiles of high ground that no trail reaches', () => {
+        const summit = { lat: 49.164, lon: 20.134 };
+        const sources = createReliefSources([trail], ({ lon }) => (lon > 20.1 ? 2400 : 700));
+
+        expect(listMountainTiles(sources)).toContainEqual(findTile(summit, 15));
+    });
+
     it('returns no tile for a trail in the foothills', () => {
-        expect(listMountainTrailTiles(createReliefSources([trail], () => 700))).toEqual([]);
+        expect(listMountainTiles(createReliefSources([trail], () => 700))).toEqual([]);
     });
 });
 

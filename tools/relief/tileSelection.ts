@@ -1,5 +1,7 @@
 import { cross, extent, range } from 'd3-array';
 
+import type { LatLon } from '../../src/domain/geo/geometry';
+import { TILE_SIZE_PX, unprojectFromPixels } from '../../src/domain/geo/webMercator';
 import {
     RELIEF_BOUNDS,
     RELIEF_FULL_COVERAGE_ZOOM,
@@ -16,6 +18,7 @@ import { toLatLon } from '../trail-data/sources/geoJson';
 import type { ReliefSources } from './sources';
 
 const MOUNTAIN_TRAIL_MIN_ELEVATION_M = 1000;
+const HIGH_GROUND_MIN_ELEVATION_M = 1300;
 
 /**
  * The map view enlarges a lower zoom level where a tile is missing, so margins at two levels
@@ -32,6 +35,10 @@ export function listFullCoverageTiles(): TileCoordinates[] {
     );
 }
 
+function getTileCenter({ z, x, y }: TileCoordinates): LatLon {
+    return unprojectFromPixels({ x: (x + 0.5) * TILE_SIZE_PX, y: (y + 0.5) * TILE_SIZE_PX }, z);
+}
+
 function listChildTiles({ z, x, y }: TileCoordinates): TileCoordinates[] {
     return cross([0, 1], [0, 1], (column, row) => ({
         z: z + 1,
@@ -41,17 +48,22 @@ function listChildTiles({ z, x, y }: TileCoordinates): TileCoordinates[] {
 }
 
 /**
- * Subdivides each tile of `RELIEF_FULL_COVERAGE_ZOOM` that a mountain trail crosses. Android's
- * `doubleTileSize` uses the next zoom level only where all four children of a tile exist.
+ * Subdivides each tile of `RELIEF_FULL_COVERAGE_ZOOM` that a mountain trail crosses or whose centre
+ * is high ground. Android's `doubleTileSize` uses the next zoom level only where all four children
+ * of a tile exist.
  */
-export function listMountainTrailTiles(sources: ReliefSources): TileCoordinates[] {
+export function listMountainTiles(sources: ReliefSources): TileCoordinates[] {
     const getElevationM = createElevationSampler(sources.elevationGrid);
-    const tiles = sources.features
+    const trailTiles = sources.features
         .findShapes('trail', RELIEF_BOUNDS)
         .flat(2)
         .map(toLatLon)
         .filter((position) => getElevationM(position) >= MOUNTAIN_TRAIL_MIN_ELEVATION_M)
         .map((position) => findTile(position, RELIEF_FULL_COVERAGE_ZOOM));
+    const highGroundTiles = listTilesInBounds(RELIEF_BOUNDS, RELIEF_FULL_COVERAGE_ZOOM).filter(
+        (tile) => getElevationM(getTileCenter(tile)) >= HIGH_GROUND_MIN_ELEVATION_M,
+    );
+    const tiles = [...trailTiles, ...highGroundTiles];
     const tileByPath = new Map(tiles.map((tile) => [formatTilePath(tile), tile]));
     return [...tileByPath.values()].flatMap(listChildTiles);
 }
