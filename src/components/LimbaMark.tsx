@@ -1,28 +1,25 @@
 import type { ReactElement } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { LIMBA_MARK_PATH, LIMBA_MARK_SIZE } from '../theme/limbaMark';
+import { LIMBA_MARK_LAYERS, LIMBA_MARK_SIZE } from '../theme/limbaMark';
 import { useColors } from '../theme/theme';
-
-const CORNER_RADIUS = 24;
+import { radius } from '../theme/tokens';
 
 /** The app icon. Decorative: the app's name stands beside it. */
 export function LimbaMark({ size }: { size: number }): ReactElement {
     const colors = useColors();
     return (
-        <Svg
-            aria-hidden
-            width={size}
-            height={size}
-            viewBox={`0 0 ${LIMBA_MARK_SIZE} ${LIMBA_MARK_SIZE}`}
-        >
-            <Rect
-                width={LIMBA_MARK_SIZE}
-                height={LIMBA_MARK_SIZE}
-                rx={CORNER_RADIUS}
-                fill={colors.primary}
-            />
-            <Path d={LIMBA_MARK_PATH} fill={colors.highlight} />
-        </Svg>
+        <View aria-hidden style={[styles.tile, { backgroundColor: colors.primary }]}>
+            <Svg width={size} height={size} viewBox={`0 0 ${LIMBA_MARK_SIZE} ${LIMBA_MARK_SIZE}`}>
+                {LIMBA_MARK_LAYERS.map(({ path, opacity }) => (
+                    <Path key={path} d={path} fill={colors.highlight} fillOpacity={opacity} />
+                ))}
+            </Svg>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    tile: { borderRadius: radius.card, overflow: 'hidden' },
+});
