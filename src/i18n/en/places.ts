@@ -19,15 +19,5 @@ export const places = {
         sentence: '{{type}} {{side}}.',
         sentenceWithLandmark: '{{type}} {{side}}, {{distance}} {{direction}} of {{landmark}}.',
         side: { PL: 'in Poland', SK: 'in Slovakia', border: 'on the Polish-Slovak border' },
-        direction: {
-            N: 'north',
-            NE: 'north-east',
-            E: 'east',
-            SE: 'south-east',
-            S: 'south',
-            SW: 'south-west',
-            W: 'west',
-            NW: 'north-west',
-        },
     },
 };

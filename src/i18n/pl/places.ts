@@ -20,15 +20,5 @@ export const places = {
         sentenceWithLandmark:
             '{{type}} {{side}}, {{distance}} na {{direction}} od szczytu {{landmark}}.',
         side: { PL: 'w Polsce', SK: 'na Słowacji', border: 'na granicy polsko-słowackiej' },
-        direction: {
-            N: 'północ',
-            NE: 'północny wschód',
-            E: 'wschód',
-            SE: 'południowy wschód',
-            S: 'południe',
-            SW: 'południowy zachód',
-            W: 'zachód',
-            NW: 'północny zachód',
-        },
     },
 };

@@ -20,15 +20,5 @@ export const places = {
         sentenceWithLandmark:
             '{{type}} {{side}}, {{distance}} na {{direction}} od vrcholu {{landmark}}.',
         side: { PL: 'v Poľsku', SK: 'na Slovensku', border: 'na slovensko-poľskej hranici' },
-        direction: {
-            N: 'sever',
-            NE: 'severovýchod',
-            E: 'východ',
-            SE: 'juhovýchod',
-            S: 'juh',
-            SW: 'juhozápad',
-            W: 'západ',
-            NW: 'severozápad',
-        },
     },
 };

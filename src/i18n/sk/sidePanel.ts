@@ -10,7 +10,7 @@ export const sidePanel = {
     link: {
         HikeIdeas: 'Tipy na túry',
         SavedRoutes: 'Uložené trasy',
-        Backup: 'Záloha a obnovenie',
+        Backup: 'Záloha a obnova',
         Feedback: 'Spätná väzba',
         About: 'O údajoch',
         Emergency: 'Privolať pomoc',

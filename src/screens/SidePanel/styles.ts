@@ -30,6 +30,7 @@ export function createStyles(colors: ThemeColors) {
         thumbnail: { height: 64, borderRadius: radius.card, overflow: 'hidden' },
         centeredLabel: { flexShrink: 1, textAlign: 'center' },
         goalSwitch: {
+            marginTop: spacing.xs,
             flexDirection: 'row',
             borderRadius: radius.card,
             backgroundColor: colors.surface,

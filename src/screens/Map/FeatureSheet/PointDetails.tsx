@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
+import { ReportLink } from '../../../components/ReportLink';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { formatElevation } from '../../../domain/format/quantities';
 import { getPoint } from '../../../domain/network/lookup';
@@ -13,7 +14,7 @@ import { selectNetwork } from '../../../store/selectNetwork';
 import { selectLanguage } from '../../../store/settings/language';
 import { describePoint } from './describePoint';
 import { OffTrailInfo } from './OffTrailInfo';
-import { PointActions } from './PointActions';
+import { RouteActions } from './RouteActions';
 import { SheetHeader } from './SheetHeader';
 import { TrailList } from './TrailList';
 
@@ -31,9 +32,9 @@ export function PointDetails({ pointId }: { pointId: string }): ReactElement {
     const type = t(`common.pointType.${point.type}`);
     const side = t(`common.side.${getPointSide(point)}`);
     const isOnTrail = isTrailPoint(network, pointId);
-    // In a compact layout the description would push the main action out of the resting sheet.
-    const areActionsFirst = isCompact && isOnTrail;
+    const actions = isOnTrail && <RouteActions pointId={pointId} />;
 
+    // In a compact layout the description would push the actions out of the resting sheet.
     return (
         <>
             <SheetHeader
@@ -42,11 +43,11 @@ export function PointDetails({ pointId }: { pointId: string }): ReactElement {
                 titleVariant={isCompact ? 'heading' : 'title'}
                 figure={formatElevation(point.elevationM)}
             />
-            {areActionsFirst && <PointActions pointId={pointId} />}
+            {isCompact && actions}
             <AppText variant={isCompact ? 'bodySmall' : 'body'}>{description}</AppText>
-            {!isOnTrail && <OffTrailInfo point={point} />}
-            {!areActionsFirst && <PointActions pointId={pointId} />}
-            {isOnTrail && <TrailList pointId={pointId} />}
+            {!isCompact && actions}
+            {isOnTrail ? <TrailList pointId={pointId} /> : <OffTrailInfo point={point} />}
+            <ReportLink attachment={{ pointId }} />
         </>
     );
 }

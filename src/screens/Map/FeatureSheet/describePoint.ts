@@ -1,5 +1,5 @@
 import { formatShortDistance } from '../../../domain/format/quantities';
-import { getCompassDirection } from '../../../domain/geo/compassDirection';
+import { computeDisplacement } from '../../../domain/geo/compass';
 import type { Language } from '../../../domain/language';
 import { findNearestLandmark } from '../../../domain/network/nearestPoint';
 import { getPointName } from '../../../domain/network/pointName';
@@ -16,11 +16,12 @@ function composeDescription(network: TrailNetwork, point: Point, language: Langu
     if (!landmark) {
         return t('places.description.sentence', { type, side });
     }
+    const { distanceM, direction } = computeDisplacement(landmark.point, point);
     return t('places.description.sentenceWithLandmark', {
         type,
         side,
-        distance: formatShortDistance(landmark.distanceM, language),
-        direction: t(`places.description.direction.${getCompassDirection(landmark.point, point)}`),
+        distance: formatShortDistance(distanceM, language),
+        direction: t(`location.direction.${direction}`),
         landmark: getPointName(landmark.point, language),
     });
 }

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -50,12 +51,14 @@ export function SearchPanel({ top }: { top: number }): ReactElement {
         <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-safeArea.bottom}
+            aria-modal={isOpen}
             testID="search-panel"
             style={styles.panel}
             onAccessibilityEscape={closeSearch}
         >
             {isOpen && (
                 <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
+                    <StatusBar style="light" />
                     <Pressable
                         accessible={false}
                         style={StyleSheet.absoluteFill}

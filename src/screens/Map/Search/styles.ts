@@ -79,6 +79,9 @@ export function createStyles(colors: ThemeColors) {
             borderRadius: radius.card,
             backgroundColor: colors.selectedSurface,
         },
+        noMatches: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.md },
+        noMatchesRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl + spacing.xs },
+        noMatchesText: { flex: 1, gap: spacing.xs },
         groupHeader: {
             minHeight: 36,
             flexDirection: 'row',
