@@ -65,9 +65,9 @@ pub struct Config {
     #[arg(long, env, value_delimiter = ',', value_parser = parse_network)]
     pub trusted_proxies: Vec<IpNet>,
 
-    /// Browser origin that may call the API; the phone app needs none
-    #[arg(long, env, value_parser = parse_origin)]
-    pub cors_allowed_origin: Option<HeaderValue>,
+    /// Comma-separated browser origins that may call the API; the phone app needs none
+    #[arg(long, env, value_delimiter = ',', value_parser = parse_origin)]
+    pub cors_allowed_origins: Vec<HeaderValue>,
 }
 
 /// Parses a URL that may contain a password. clap's own parsers quote an invalid value in the
@@ -123,6 +123,6 @@ fn parse_origin(text: &str) -> Result<HeaderValue, BoxError> {
         Ok(url) if matches!(url.scheme(), "http" | "https") && url.path() == "/" => {
             Ok(url.origin().ascii_serialization().try_into()?)
         }
-        _ => Err("expected an origin such as http://localhost:8081".into()),
+        _ => Err("expected an origin such as http://localhost:8082".into()),
     }
 }

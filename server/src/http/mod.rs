@@ -38,9 +38,10 @@ pub fn build_router(config: &Config, pool: PgPool) -> Router {
         )
         .with_state(pool);
 
-    match config.cors_allowed_origin.clone() {
-        Some(origin) => router.layer(build_cors_layer(origin)),
-        None => router,
+    if config.cors_allowed_origins.is_empty() {
+        router
+    } else {
+        router.layer(build_cors_layer(config.cors_allowed_origins.clone()))
     }
 }
 
@@ -61,9 +62,9 @@ fn build_health_routes() -> OpenApiRouter<PgPool> {
     OpenApiRouter::new().routes(routes!(health::get_health))
 }
 
-fn build_cors_layer(origin: HeaderValue) -> CorsLayer {
+fn build_cors_layer(origins: Vec<HeaderValue>) -> CorsLayer {
     CorsLayer::new()
-        .allow_origin([origin])
+        .allow_origin(origins)
         .allow_methods([Method::GET, Method::POST])
         .allow_headers([header::CONTENT_TYPE])
 }

@@ -31,8 +31,8 @@ async fn names_the_variable_that_has_an_invalid_value() {
         ("MAIL_TO", "team"),
         ("RATE_LIMIT_PER_MINUTE", "0"),
         ("TRUSTED_PROXIES", "true"),
-        ("CORS_ALLOWED_ORIGIN", "*"),
-        ("CORS_ALLOWED_ORIGIN", "http://localhost/path"),
+        ("CORS_ALLOWED_ORIGINS", "*"),
+        ("CORS_ALLOWED_ORIGINS", "http://localhost/path"),
     ] {
         let output = capture_failure(build_command().env(name, value)).await;
 

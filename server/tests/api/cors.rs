@@ -5,7 +5,7 @@ use sqlx::PgPool;
 use crate::support::{TestServer, build_item};
 
 const ORIGIN: &str = "http://localhost:8081";
-const ALLOWED_ORIGIN: (&str, &str) = ("CORS_ALLOWED_ORIGIN", ORIGIN);
+const ALLOWED_ORIGIN: (&str, &str) = ("CORS_ALLOWED_ORIGINS", ORIGIN);
 
 #[sqlx::test]
 async fn allows_no_origin_by_default(pool: PgPool) {
@@ -27,6 +27,19 @@ async fn allows_json_requests_from_the_configured_origin(pool: PgPool) {
         headers[header::ACCESS_CONTROL_ALLOW_HEADERS],
         "content-type"
     );
+}
+
+#[sqlx::test]
+async fn allows_each_origin_of_a_list(pool: PgPool) {
+    let origins = [ORIGIN, "http://127.0.0.1:8081"];
+    let origin_list = origins.join(",");
+    let server = TestServer::start_with(&pool, &[("CORS_ALLOWED_ORIGINS", &origin_list)]).await;
+
+    for origin in origins {
+        let headers = send_preflight(&server, origin).await;
+
+        assert_eq!(headers[header::ACCESS_CONTROL_ALLOW_ORIGIN], origin);
+    }
 }
 
 #[sqlx::test]
