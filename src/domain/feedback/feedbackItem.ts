@@ -26,15 +26,15 @@ export function getMessageLength(text: string): number {
 export const feedbackDraftSchema = z.object({
     category: z.enum(FEEDBACK_CATEGORIES),
     message: z.string().overwrite(normalizeMessage).min(MIN_MESSAGE_LENGTH).max(MAX_MESSAGE_LENGTH),
-    pointId: z.string().optional(),
-    sectionId: z.string().optional(),
 });
 
+/** A stored item. The form has already normalized and validated its message. */
 export const feedbackItemSchema = z.object({
     id: z.guid(),
-    ...feedbackDraftSchema.shape,
-    /** Validated once, by the form: start-up does not normalize every stored message again. */
+    category: z.enum(FEEDBACK_CATEGORIES),
     message: z.string(),
+    pointId: z.string().optional(),
+    sectionId: z.string().optional(),
     appVersion: z.string(),
     dataVersion: z.string(),
     createdAt: z.iso.datetime({ offset: true }),
@@ -43,6 +43,6 @@ export const feedbackItemSchema = z.object({
 });
 
 export type FeedbackDraft = z.infer<typeof feedbackDraftSchema>;
-export type FeedbackAttachment = Pick<FeedbackDraft, 'pointId' | 'sectionId'>;
 export type FeedbackItem = z.infer<typeof feedbackItemSchema>;
+export type FeedbackAttachment = Pick<FeedbackItem, 'pointId' | 'sectionId'>;
 export type FeedbackStatus = FeedbackItem['status'];

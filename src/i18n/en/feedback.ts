@@ -18,8 +18,8 @@ export const feedback = {
         tooLong: 'Use at most {{limit}} characters',
     },
     attachment: {
-        label: 'Attached',
-        section: 'Trail section',
+        point: 'About this place',
+        section: 'About this section',
         remove: 'Remove attachment: {{name}}',
     },
     send: 'Send',

@@ -18,8 +18,8 @@ export const feedback = {
         tooLong: 'Wpisz najwyżej {{limit}} znaków',
     },
     attachment: {
-        label: 'Dotyczy',
-        section: 'Odcinek szlaku',
+        point: 'Dotyczy miejsca',
+        section: 'Dotyczy odcinka',
         remove: 'Usuń ze zgłoszenia: {{name}}',
     },
     send: 'Wyślij',

@@ -18,8 +18,8 @@ export const feedback = {
         tooLong: 'Napíšte najviac {{limit}} znakov',
     },
     attachment: {
-        label: 'Týka sa',
-        section: 'Úsek chodníka',
+        point: 'Týka sa miesta',
+        section: 'Týka sa úseku',
         remove: 'Odobrať z podnetu: {{name}}',
     },
     send: 'Odoslať',

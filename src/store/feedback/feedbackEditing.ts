@@ -1,4 +1,4 @@
-import type { FeedbackDraft } from '../../domain/feedback/feedbackItem';
+import type { FeedbackAttachment, FeedbackDraft } from '../../domain/feedback/feedbackItem';
 import { requeueItem } from '../../domain/feedback/feedbackQueue';
 import { i18n } from '../../i18n/i18n';
 import { selectNetwork } from '../selectNetwork';
@@ -23,7 +23,7 @@ function sendAndShowOutcome(itemId: string): AppThunk<Promise<void>> {
 }
 
 /** Resolves as soon as the item is stored. The request continues in the background. */
-export function submitFeedback(draft: FeedbackDraft): FeedbackWriteThunk {
+export function submitFeedback(draft: FeedbackDraft & FeedbackAttachment): FeedbackWriteThunk {
     return async (dispatch, getState, { clock, system }) => {
         const itemId = system.createUuid();
         const error = await dispatch(

@@ -1,6 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { FeedbackItem } from '../../domain/feedback/feedbackItem';
+import { isQueueFull } from '../../domain/feedback/feedbackQueue';
 
 interface FeedbackState {
     /** Oldest first. Always equal to the stored value: a change is written before it is dispatched. */
@@ -33,6 +34,7 @@ export const feedbackSlice = createSlice({
         selectFeedbackItems: (state) => state.items,
         selectFeedbackItemById: (state, itemId: string) =>
             state.items.find((item) => item.id === itemId),
+        selectIsFeedbackQueueFull: (state) => isQueueFull(state.items),
         selectIsSending: (state, itemId: string) => state.sendingIds.includes(itemId),
     },
 });
@@ -42,6 +44,7 @@ export const {
     selectIsFeedbackLoaded,
     selectFeedbackItems,
     selectFeedbackItemById,
+    selectIsFeedbackQueueFull,
     selectIsSending,
 } = feedbackSlice.selectors;
 
