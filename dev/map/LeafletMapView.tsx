@@ -54,7 +54,10 @@ function convertToLatLon({ lat, lng }: LatLng): LatLon {
 }
 
 function setCamera(map: LeafletMap, { center, zoom }: Camera): void {
-    map.invalidateSize({ pan: false });
+    // While another screen covers the map, its element has no size.
+    if (map.getContainer().clientWidth > 0) {
+        map.invalidateSize({ pan: false });
+    }
     map.setView([center.lat, center.lon], zoom, { animate: false });
 }
 

@@ -145,6 +145,7 @@ describe('the map of the bundled network', () => {
                 'krivan',
                 'gerlachovsky-stit',
                 'murowaniec',
+                'morskie-oko',
                 'zakopane',
                 'strbske-pleso',
             ]),

@@ -23,21 +23,20 @@ export class CostRaster {
         const { area, bounds, costs, columnCount, rowCount } = this;
         const columnsPerDegree = (area.right - area.left) / CELL_SIZE / (bounds.east - bounds.west);
         const rowsPerDegree = (area.bottom - area.top) / CELL_SIZE / (bounds.north - bounds.south);
+        let x = (vertices[0][1] - bounds.west) * columnsPerDegree;
+        let y = (bounds.north - vertices[0][0]) * rowsPerDegree;
         for (let index = 1; index < vertices.length; index++) {
-            const from = vertices[index - 1];
-            const x = (from[1] - bounds.west) * columnsPerDegree;
-            const y = (bounds.north - from[0]) * rowsPerDegree;
-            const deltaX = (vertices[index][1] - from[1]) * columnsPerDegree;
-            const deltaY = (from[0] - vertices[index][0]) * rowsPerDegree;
-            const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-            const isNearArea =
-                x > -length && y > -length && x < columnCount + length && y < rowCount + length;
-            for (let step = 0; isNearArea && step < length; step++) {
-                const column = Math.floor(x + (deltaX * step) / length);
-                const row = Math.floor(y + (deltaY * step) / length);
-                if (column >= 0 && column < columnCount && row >= 0 && row < rowCount) {
-                    costs[row * columnCount + column] = cost;
+            const deltaX = (vertices[index][1] - bounds.west) * columnsPerDegree - x;
+            const deltaY = (bounds.north - vertices[index][0]) * rowsPerDegree - y;
+            const stepCount = Math.round(Math.sqrt(deltaX * deltaX + deltaY * deltaY));
+            const stepX = deltaX / stepCount;
+            const stepY = deltaY / stepCount;
+            for (let step = 0; step < stepCount; step++) {
+                if (x >= 0 && x < columnCount && y >= 0 && y < rowCount) {
+                    costs[Math.floor(y) * columnCount + Math.floor(x)] = cost;
                 }
+                x += stepX;
+                y += stepY;
             }
         }
     }

@@ -11,12 +11,19 @@ import {
     type Viewport,
 } from './camera';
 
-/** From Giewont to Lomnický štít. The full length would be a thin strip on an upright phone. */
-export const OPENING_BOUNDS: GeoBounds = { south: 49.12, west: 19.934, north: 49.3, east: 20.213 };
+/** With its margins, from Giewont to Gerlach. The whole range is a thin strip on an upright phone. */
+export const OPENING_BOUNDS: GeoBounds = {
+    south: 49.119,
+    west: 19.955,
+    north: 49.311,
+    east: 20.12,
+};
 
 const MAX_FIT_ZOOM = 15;
 /** Keeps badges and symbols at the edge of a fitted area whole. */
-const FIT_MARGIN = 36;
+const VERTICAL_MARGIN = 36;
+/** Also clears the map's buttons. */
+const SIDE_MARGIN = 64;
 const MIN_FREE_HEIGHT = 48;
 
 /** Returns the part of the map view that no panel covers, less a margin. */
@@ -24,12 +31,12 @@ function getFreeBox({ width, height }: Size, insets: MapInsets): Box {
     const centerY = (insets.top + height - insets.bottom) / 2;
     const freeHeight = Math.max(
         MIN_FREE_HEIGHT,
-        height - insets.top - insets.bottom - 2 * FIT_MARGIN,
+        height - insets.top - insets.bottom - 2 * VERTICAL_MARGIN,
     );
     return {
-        left: FIT_MARGIN,
+        left: SIDE_MARGIN,
         top: centerY - freeHeight / 2,
-        right: width - FIT_MARGIN,
+        right: width - SIDE_MARGIN,
         bottom: centerY + freeHeight / 2,
     };
 }

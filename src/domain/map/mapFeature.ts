@@ -1,3 +1,5 @@
 /** What a press on the map takes. */
 export type MapFeature =
-    { type: 'point'; pointId: string } | { type: 'section'; sectionId: string };
+    | { type: 'point'; pointId: string }
+    /** `fromPointId` is set when the section was opened from that point's sheet. */
+    | { type: 'section'; sectionId: string; fromPointId?: string };

@@ -16,7 +16,7 @@ import { getSectionSimplifier } from './mergeSections';
 import { splitStepsByProgress } from './routeLayers';
 import { SYMBOLS, type SymbolName } from './symbols';
 import { findCandidatePoints, isLandmark } from './visiblePoints';
-import { CLOSE_BAND, OVERVIEW_BAND, VALLEY_BAND } from './zoomBands';
+import { CLOSE_BAND, VALLEY_BAND } from './zoomBands';
 
 const MAX_CANDIDATE_COUNT = 110;
 const POINT_CLEARANCE = 1;
@@ -29,6 +29,12 @@ const OVERLAP_MIN_ZOOM = MAX_ZOOM - 0.5;
 const HIDING_COSTS = { trail: 1, symbol: 8, route: 12 };
 /** A lesser point goes without its name rather than hide this much. */
 const LESSER_LABEL_COST_LIMIT = 24;
+
+/** Labels avoid a coarser line than the drawn one: a vertex every two raster cells is enough. */
+const RASTER_DETAILS = [
+    { maxZoom: 12.5, minVertexSpacingM: 450 },
+    { maxZoom: 14.25, minVertexSpacingM: 150 },
+];
 
 export interface MarkerOptions {
     viewport: Viewport;
@@ -50,9 +56,8 @@ function getSymbolSize(name: SymbolName): Size {
 }
 
 function avoidSections(layout: MarkerLayout, sections: readonly Section[], cost: number): void {
-    // The geometry of the next band out is precise enough, and has far fewer vertices.
-    const band = layout.area.zoom >= CLOSE_BAND.minZoom ? VALLEY_BAND : OVERVIEW_BAND;
-    const simplifySection = getSectionSimplifier(band);
+    const detail = RASTER_DETAILS.find(({ maxZoom }) => layout.area.zoom < maxZoom) ?? VALLEY_BAND;
+    const simplifySection = getSectionSimplifier(detail);
     sections.forEach((section) => layout.avoidLine(simplifySection(section), cost));
 }
 

@@ -20,16 +20,12 @@ interface MapPress {
     position: LatLon;
 }
 
-function createFeatureGoal(
-    network: TrailNetwork,
-    feature: MapFeature,
-    fallbackPosition?: LatLon,
-): CameraGoal {
+function createFeatureGoal(network: TrailNetwork, feature: MapFeature): CameraGoal {
     const bounds =
         feature.type === 'point'
             ? createPositionBounds(getPoint(network, feature.pointId))
             : computeBounds(getSection(network, feature.sectionId).geometry);
-    return { type: 'reveal', bounds, fallbackPosition };
+    return { type: 'reveal', bounds };
 }
 
 /**
@@ -72,10 +68,8 @@ export function useCameraGoals(
     useEffect(() => revealRoute(), [route]);
 
     const revealSelection = useEffectEvent(() => {
-        const press = lastPressRef.current;
         if (selectedFeature) {
-            const pressedPosition = press?.feature === selectedFeature ? press.position : undefined;
-            setGoal(createFeatureGoal(network, selectedFeature, pressedPosition));
+            setGoal(createFeatureGoal(network, selectedFeature));
         }
     });
     useEffect(() => revealSelection(), [selectedFeature]);
