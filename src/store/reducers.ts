@@ -2,6 +2,7 @@ import { backupSlice } from './backup/backupSlice';
 import { environmentSlice } from './environment/environmentSlice';
 import { feedbackSlice } from './feedback/feedbackSlice';
 import { hikeSlice } from './hike/hikeSlice';
+import { ideasSlice } from './ideas/ideasSlice';
 import { locationSlice } from './location/locationSlice';
 import { mapSlice } from './map/mapSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
@@ -17,6 +18,7 @@ export const sliceReducers = {
     environment: environmentSlice.reducer,
     feedback: feedbackSlice.reducer,
     hike: hikeSlice.reducer,
+    ideas: ideasSlice.reducer,
     location: locationSlice.reducer,
     map: mapSlice.reducer,
     persistence: persistenceSlice.reducer,

@@ -1,5 +1,6 @@
 export { about } from './about';
 export { backup } from './backup';
+export { classics } from './classics';
 export { common } from './common';
 export { emergency } from './emergency';
 export { feedback } from './feedback';
