@@ -9,11 +9,12 @@ import type { RouteNameForm } from './useRouteNameForm';
 
 interface RouteNameFieldProps {
     form: RouteNameForm;
+    autoFocus?: boolean;
     /** Called for the keyboard's return key. */
     onSubmit?(): void;
 }
 
-export function RouteNameField({ form, onSubmit }: RouteNameFieldProps): ReactElement {
+export function RouteNameField({ form, autoFocus, onSubmit }: RouteNameFieldProps): ReactElement {
     const { t } = useTranslation();
     const {
         field: { value, onChange, onBlur },
@@ -31,7 +32,7 @@ export function RouteNameField({ form, onSubmit }: RouteNameFieldProps): ReactEl
                 value={value}
                 error={error && errorMessage}
                 counter={`${[...value.trim()].length} / ${MAX_ROUTE_NAME_LENGTH}`}
-                autoFocus
+                autoFocus={autoFocus}
                 selectTextOnFocus
                 autoCorrect={false}
                 returnKeyType="done"

@@ -30,8 +30,15 @@ describe('savedRouteSchema', () => {
         expect(isValidRoute(overrides)).toBe(false);
     });
 
-    it('trims the name', () => {
-        expect(savedRouteSchema.parse(createSavedRoute(1, { name: ' Rysy ' })).name).toBe('Rysy');
+    it.each([
+        ['name', ' Rysy ', 'Rysy'],
+        ['name', 'Rysy\r\nin July\0', 'Rysy in July'],
+        ['createdAt', '2027-01-02 10:00:00Z', '2027-01-02T10:00:00Z'],
+        ['createdAt', '2027-01-02T10:00:00+0100', '2027-01-02T10:00:00+01:00'],
+    ])('normalizes the %s %j to %j', (field, value, expectedValue) => {
+        const route = savedRouteSchema.parse(createSavedRoute(1, { [field]: value }));
+
+        expect(route).toHaveProperty(field, expectedValue);
     });
 });
 

@@ -9,14 +9,28 @@ import { MAX_WAYPOINT_COUNT, ROUTE_GOALS } from '../routing/types';
 /** In Unicode code points, after trimming. */
 export const MAX_ROUTE_NAME_LENGTH = 60;
 
+const CONTROL_CHARACTERS = /[\x00-\x1f\x7f]+/g;
+
+/** Converts a space separator to `T`, and an offset such as `+0200` to `+02:00`. */
+function normalizeTimestamp(timestamp: string): string {
+    return timestamp.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+function normalizeName(name: string): string {
+    return name.replace(CONTROL_CHARACTERS, ' ').trim();
+}
+
 /** ISO 8601, in UTC, with an offset or with no time zone. */
-export const timestampSchema = z.iso.datetime({ offset: true, local: true });
+export const timestampSchema = z
+    .string()
+    .overwrite(normalizeTimestamp)
+    .check(z.iso.datetime({ offset: true, local: true }));
 
 /** Validates a route in storage and in a backup file. The name form picks `name` from it. */
 export const savedRouteSchema = z.object({
     /** A UUID of any version. */
     id: z.guid(),
-    name: z.string().trim().min(1).max(MAX_ROUTE_NAME_LENGTH),
+    name: z.string().overwrite(normalizeName).min(1).max(MAX_ROUTE_NAME_LENGTH),
     goal: z.enum(ROUTE_GOALS),
     pointIds: z.array(z.string()).min(2).max(MAX_WAYPOINT_COUNT),
     createdAt: timestampSchema,

@@ -12,7 +12,10 @@ import {
 import { exportBackup } from '../../store/backup/exportBackup';
 import { pickBackupFile } from '../../store/backup/importBackup';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectSavedRouteCount } from '../../store/savedRoutes/savedRoutesSlice';
+import {
+    selectAreSavedRoutesLoaded,
+    selectSavedRouteCount,
+} from '../../store/savedRoutes/savedRoutesSlice';
 import { BackupCard } from './BackupCard';
 import { ImportDialog } from './ImportDialog';
 import { InvalidBackupDialog } from './InvalidBackupDialog';
@@ -24,7 +27,9 @@ export function BackupScreen(): ReactElement {
     const operation = useAppSelector(selectBackupOperation);
     const preview = useAppSelector(selectImportPreview);
     const fileError = useAppSelector(selectBackupFileError);
+    const isLoaded = useAppSelector(selectAreSavedRoutesLoaded);
     const hasRoutes = routeCount > 0;
+    const noRoutesText = t(isLoaded ? 'backup.export.noRoutes' : 'savedRoutes.unreadable.title');
 
     return (
         <ScrollScreen overline={t('backup.overline')} title={t('backup.title')}>
@@ -32,9 +37,7 @@ export function BackupScreen(): ReactElement {
                 icon="tray-arrow-up"
                 title={t('backup.export.title')}
                 subtitle={
-                    hasRoutes
-                        ? t('savedRoutes.routeCount', { count: routeCount })
-                        : t('backup.export.noRoutes')
+                    hasRoutes ? t('savedRoutes.routeCount', { count: routeCount }) : noRoutesText
                 }
                 message={t('backup.export.message')}
             >

@@ -18,7 +18,10 @@ export function createStyles(colors: ThemeColors) {
         countRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
         countTile: {
             flexGrow: 1,
-            padding: spacing.md,
+            minWidth: '30%',
+            alignItems: 'center',
+            paddingHorizontal: spacing.xs,
+            paddingVertical: spacing.md,
             borderRadius: radius.card,
             backgroundColor: colors.surfaceMuted,
         },

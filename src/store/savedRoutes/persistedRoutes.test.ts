@@ -3,9 +3,9 @@ import { createRouteId, createSavedRoutes, ROUTES_KEY } from '../../../test/fixt
 import { createServicesWithRoutes, readStoredRoutes } from '../../../test/support/savedRoutes';
 import { startStore } from '../../../test/support/startStore';
 import { readFailuresDismissed, selectRecoveredNames } from '../persistence/persistenceSlice';
+import { reloadStoredValue } from '../persistence/reloadStoredValue';
 import { resetUnreadableValues } from '../persistence/restoreStoredValues';
 import { planningStarted } from '../planning/planningSlice';
-import { reloadSavedRoutes } from './reloadSavedRoutes';
 import { saveCurrentPlan } from './routeEditing';
 import { selectAreSavedRoutesLoaded, selectSavedRoutes } from './savedRoutesSlice';
 
@@ -58,7 +58,7 @@ describe('unreadable stored routes', () => {
         store.dispatch(readFailuresDismissed());
         services.keyValueStore.unreadableKeys.clear();
 
-        await store.dispatch(reloadSavedRoutes());
+        await store.dispatch(reloadStoredValue('routes'));
 
         expect(selectSavedRoutes(store.getState())).toEqual(ROUTES);
     });

@@ -62,6 +62,17 @@ describe('saveCurrentPlan', () => {
         expect(selectPlanSavedRouteId(store.getState())).toBe(ROUTE_ID);
     });
 
+    it('does not link a plan that is loaded during the write', async () => {
+        const store = await startRoutesStore();
+        store.dispatch(planningStarted({ pointIds: POINT_IDS }));
+
+        const pendingSave = store.dispatch(saveCurrentPlan(ROUTE_ID, 'Hut'));
+        store.dispatch(planningStarted({ pointIds: ['kuznice', 'giewont'] }));
+        await pendingSave;
+
+        expect(selectPlanSavedRouteId(store.getState())).toBeNull();
+    });
+
     it('allows a duplicate name', async () => {
         const store = await startRoutesStore([createSavedRoute(2, { name: 'Hut' })]);
         store.dispatch(planningStarted({ pointIds: POINT_IDS }));

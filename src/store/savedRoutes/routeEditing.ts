@@ -1,3 +1,4 @@
+import { isSamePlan } from '../../domain/plan/routePlan';
 import { upsertRoute } from '../../domain/savedRoutes/routeList';
 import { getRoutePlan, type SavedRoute } from '../../domain/savedRoutes/savedRoute';
 import { i18n } from '../../i18n/i18n';
@@ -16,11 +17,15 @@ export function saveCurrentPlan(routeId: string, name: string): RouteWriteThunk 
         const error = await dispatch(
             updateSavedRoutes((routes) => upsertRoute(routes, namedPlan, timestamp)),
         );
-        if (!error) {
-            dispatch(planSaved(routeId));
-            dispatch(snackbarShown({ message: i18n.t('savedRoutes.save.done') }));
+        if (error) {
+            return error;
         }
-        return error;
+        // A plan that was loaded during the write must not be linked to this route.
+        if (isSamePlan(namedPlan.plan, selectCurrentPlan(getState()))) {
+            dispatch(planSaved(routeId));
+        }
+        dispatch(snackbarShown({ message: i18n.t('savedRoutes.save.done') }));
+        return null;
     };
 }
 

@@ -1,9 +1,10 @@
 import { createSavedRoute, createSavedRoutes } from '../../../test/fixtures/savedRoutes';
 import { startRoutesStore } from '../../../test/support/savedRoutes';
+import { waypointsChanged } from '../planning/planningSlice';
 import { selectRouteResult } from '../planning/routeSelectors';
 import { settingsChanged } from '../settings/settingsSlice';
 import { openSavedRoute, renameSavedRoute } from './routeEditing';
-import { selectSavedRouteResult } from './savedRouteSelectors';
+import { selectSavedRouteResult, selectSuggestedRouteName } from './savedRouteSelectors';
 
 describe('selectSavedRouteResult', () => {
     it.each([
@@ -34,5 +35,20 @@ describe('selectSavedRouteResult', () => {
         await store.dispatch(renameSavedRoute(store.getRoutes()[1].id, 'Renamed'));
 
         expect(selectFirstResult()).toBe(previousResult);
+    });
+});
+
+describe('selectSuggestedRouteName after the destination changes', () => {
+    it.each([
+        ['Sunday', 'Sunday'],
+        ['Kuźnice – Giewont', 'Kuźnice – Zawrat'],
+    ])('for the saved name "%s" returns "%s"', async (name, expectedName) => {
+        const route = createSavedRoute(1, { name });
+        const store = await startRoutesStore([route]);
+        store.dispatch(openSavedRoute(route));
+
+        store.dispatch(waypointsChanged(['kuznice', 'zawrat']));
+
+        expect(selectSuggestedRouteName(store.getState())).toBe(expectedName);
     });
 });

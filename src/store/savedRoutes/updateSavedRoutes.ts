@@ -2,8 +2,8 @@ import { subset } from 'd3-array';
 
 import { findRouteLimitError, type RouteLimitError } from '../../domain/savedRoutes/routeLimits';
 import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
-import type { JsonStorage } from '../../storage/JsonStorage';
 import { routesEntry } from '../../storage/routesEntry';
+import { serializeUpdate } from '../persistence/serializeUpdate';
 import { writeStoredValue } from '../persistence/writeStoredValue';
 import type { AppThunk } from '../types';
 import { savedRoutesChanged, selectSavedRoutes } from './savedRoutesSlice';
@@ -14,8 +14,6 @@ export type RouteWriteError = RouteLimitError | 'writeFailed';
 export type RouteWriteThunk = AppThunk<Promise<RouteWriteError | null>>;
 
 type RoutesTransform = (routes: SavedRoute[]) => SavedRoute[];
-
-const lastUpdateByStorage = new WeakMap<JsonStorage, Promise<unknown>>();
 
 function writeRoutes(transformRoutes: RoutesTransform): RouteWriteThunk {
     return async (dispatch, getState) => {
@@ -36,11 +34,5 @@ function writeRoutes(transformRoutes: RoutesTransform): RouteWriteThunk {
 
 /** Updates run one at a time, so `transformRoutes` receives the result of the previous one. */
 export function updateSavedRoutes(transformRoutes: RoutesTransform): RouteWriteThunk {
-    return (dispatch, _getState, { storage }) => {
-        const update = Promise.allSettled([lastUpdateByStorage.get(storage)]).then(() =>
-            dispatch(writeRoutes(transformRoutes)),
-        );
-        lastUpdateByStorage.set(storage, update);
-        return update;
-    };
+    return serializeUpdate(writeRoutes(transformRoutes));
 }

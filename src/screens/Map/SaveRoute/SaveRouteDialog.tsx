@@ -5,33 +5,24 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { RouteNameField } from '../../../components/RouteNameForm/RouteNameField';
 import { useRouteNameForm } from '../../../components/RouteNameForm/useRouteNameForm';
-import { createDefaultRouteName } from '../../../domain/savedRoutes/defaultName';
 import { useServices } from '../../../providers/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
-import { selectPlanSavedRouteId, selectWaypointIds } from '../../../store/planning/planningSlice';
 import { saveCurrentPlan } from '../../../store/savedRoutes/routeEditing';
-import { selectSavedRouteById } from '../../../store/savedRoutes/savedRoutesSlice';
-import { selectNetwork } from '../../../store/selectNetwork';
-import { selectLanguage } from '../../../store/settings/language';
+import {
+    selectOpenedRoute,
+    selectSuggestedRouteName,
+} from '../../../store/savedRoutes/savedRouteSelectors';
 
 /** Saves the route being planned. Calls `onDismiss` when cancelled, and once the route is stored. */
 export function SaveRouteDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
     const { t } = useTranslation();
     const { system } = useServices();
-    const linkedRoute = useAppSelector((state) =>
-        selectSavedRouteById(state, selectPlanSavedRouteId(state)),
-    );
-    const defaultName = useAppSelector((state) =>
-        createDefaultRouteName(
-            selectNetwork(state),
-            selectWaypointIds(state),
-            selectLanguage(state),
-        ),
-    );
+    const linkedRoute = useAppSelector(selectOpenedRoute);
+    const suggestedName = useAppSelector(selectSuggestedRouteName);
     // Both are fixed at mount: saving links the plan to a route, and a double tap must reuse the id.
     const [openedRoute] = useState(linkedRoute);
     const [newRouteId] = useState(() => system.createUuid());
-    const form = useRouteNameForm(openedRoute?.name ?? defaultName, onDismiss);
+    const form = useRouteNameForm(suggestedName, onDismiss);
 
     function saveRoute(routeId: string): void {
         form.submitName((name) => saveCurrentPlan(routeId, name));
