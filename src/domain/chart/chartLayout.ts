@@ -1,6 +1,7 @@
 import { listRoutePoints } from '../itinerary/routePoints';
 import type { Traversal } from '../network/traversal';
 import type { TrailNetwork } from '../network/types';
+import { sampleElevationProfile } from '../profile/elevationProfile';
 import { getRoutePosition } from '../profile/routePosition';
 import { computeRouteTotals } from '../routing/routeTotals';
 import { type ChartAxes, type ChartOptions, layOutChartAxes } from './chartAxes';
@@ -23,7 +24,7 @@ export function layOutChart(
 ): ChartLayout {
     const axes = layOutChartAxes(computeRouteTotals(steps), options);
     const { scale } = axes;
-    const line = createChartLine(steps, scale);
+    const line = createChartLine(sampleElevationProfile(steps), scale);
 
     const points = listRoutePoints(network, steps).map((routePoint) => ({
         ...routePoint,

@@ -3,6 +3,7 @@ import { extent, range } from 'd3-array';
 import { createSection } from '../../../test/fixtures/network';
 import { createStraightGeometry } from '../../../test/fixtures/straightGeometry';
 import { createTraversal } from '../network/traversal';
+import { sampleElevationProfile } from '../profile/elevationProfile';
 import { createChartLine, formatChartPaths, formatRangePaths } from './chartLine';
 import { layOutSparkline } from './sparklineLayout';
 
@@ -18,9 +19,13 @@ function createSteps(elevationsByDistanceM: Record<number, number>) {
     return [createTraversal(createSection('a', 'b', { distanceM: 100_000, geometry }), true)];
 }
 
+function createLine(steps) {
+    return createChartLine(sampleElevationProfile(steps), SCALE);
+}
+
 describe('createChartLine', () => {
     it('spans the plot from edge to edge', () => {
-        const line = createChartLine(createSteps({ 0: 1000, 100_000: 2000 }), SCALE);
+        const line = createLine(createSteps({ 0: 1000, 100_000: 2000 }));
 
         expect([line[0], line.at(-1)]).toEqual([
             { x: 0, y: 100 },
@@ -38,13 +43,13 @@ describe('createChartLine', () => {
             100_000: 1500,
         });
 
-        expect(extent(createChartLine(steps, SCALE), ({ y }) => y)).toEqual([0, 100]);
+        expect(extent(createLine(steps), ({ y }) => y)).toEqual([0, 100]);
     });
 
     it('has at most two points a pixel column, besides its ends', () => {
         const zigzag = range(5001).map((index) => [index * 20, 1500 + (index % 7)]);
 
-        const line = createChartLine(createSteps(Object.fromEntries(zigzag)), SCALE);
+        const line = createLine(createSteps(Object.fromEntries(zigzag)));
 
         expect(line.length).toBeLessThanOrEqual(202);
     });
@@ -68,7 +73,7 @@ describe('paths', () => {
 
     it('cuts a range exactly at its two distances', () => {
         const steps = createSteps({ 0: 1000, 100_000: 2000 });
-        const profile = { steps, scale: SCALE, line: createChartLine(steps, SCALE) };
+        const profile = { steps, scale: SCALE, line: createLine(steps) };
 
         const paths = formatRangePaths(profile, { fromDistanceM: 20_500, toDistanceM: 60_500 });
 
@@ -82,7 +87,7 @@ describe('layOutSparkline', () => {
     it('fills the height with a long climb', () => {
         const paths = layOutSparkline(createSteps({ 0: 1000, 100_000: 2000 }), size);
 
-        expect(paths.linePath).toMatch(/^M2\.0 42\.0L.*L102\.0 2\.0$/);
+        expect(paths.linePath).toBe('M2.0 42.0L102.0 2.0');
     });
 
     it('keeps a valley walk low', () => {

@@ -1,6 +1,5 @@
 import type { PixelPoint } from '../geo/webMercator';
 import type { Traversal } from '../network/traversal';
-import { sampleElevationProfile } from '../profile/elevationProfile';
 import { getRoutePosition } from '../profile/routePosition';
 import { type ChartScale, type ProfilePoint, projectProfilePoint } from './chartScale';
 import type { DistanceRange } from './profileFeatures';
@@ -24,10 +23,14 @@ function decimateSamples(samples: readonly ProfilePoint[], bucketLengthM: number
     return [...keptSamples.add(samples[samples.length - 1])];
 }
 
-/** Returns the profile with at most two points for each pixel column, its extremes included. */
-export function createChartLine(steps: readonly Traversal[], scale: ChartScale): PixelPoint[] {
+/** Returns at most two points for each `columnWidth` pixels, the extremes included. */
+export function createChartLine(
+    samples: readonly ProfilePoint[],
+    scale: ChartScale,
+    columnWidth = 1,
+): PixelPoint[] {
     const metersPerPixel = scale.totalDistanceM / (scale.plot.right - scale.plot.left);
-    return decimateSamples(sampleElevationProfile(steps), metersPerPixel).map((sample) =>
+    return decimateSamples(samples, columnWidth * metersPerPixel).map((sample) =>
         projectProfilePoint(sample, scale),
     );
 }
