@@ -1,6 +1,7 @@
 import { computeDaylight } from '../calendar/daylight';
 import { computeArrivalMs, SUNSET_MARGIN_MS } from '../calendar/daySchedule';
 import { getTatraDate } from '../calendar/tatraTime';
+import { addDays } from '../calendar/tripDate';
 import { getRoutePosition } from '../profile/routePosition';
 import type { ComputedRoute, RouteStep, RouteTotals } from '../routing/types';
 
@@ -51,7 +52,9 @@ export function computeGuidance(
 
 export function estimateArrival(nowMs: number, remainingTimeMin: number): ArrivalEstimate {
     const arrivalMs = computeArrivalMs(nowMs, remainingTimeMin);
-    const { sunsetMs } = computeDaylight(getTatraDate(nowMs));
+    const today = getTatraDate(nowMs);
+    const isBeforeSunrise = arrivalMs < computeDaylight(today).sunriseMs;
+    const { sunsetMs } = computeDaylight(isBeforeSunrise ? addDays(today, -1) : today);
     if (arrivalMs > sunsetMs) {
         return { arrivalMs, sunsetMs, status: 'afterSunset' };
     }

@@ -14,6 +14,7 @@ const TIMING_TOLERANCE_MIN = 5;
 /** A longer gap probably includes a night, so it does not predict the distance walked. */
 const MAX_TIMED_GAP_MIN = 8 * 60;
 const REST_RADIUS_M = 50;
+const DEPARTURE_DISTANCE_M = 500;
 
 /** A position on the route at which the hiker may be. */
 export const candidateSchema = z.object({
@@ -36,9 +37,6 @@ export interface Observation {
 }
 
 function computeTimingCost(walkingTimeMin: number, elapsedMin: number): number {
-    if (elapsedMin > MAX_TIMED_GAP_MIN) {
-        return 0;
-    }
     const excessMin = Math.max(0, Math.abs(walkingTimeMin - elapsedMin) - TIMING_TOLERANCE_MIN);
     return (TIMING_COST * excessMin) / Math.max(elapsedMin, TIMING_TOLERANCE_MIN);
 }
@@ -55,12 +53,18 @@ function computeMoveCost(
     if (advanceM <= REST_RADIUS_M) {
         return 0;
     }
-    const isPassSkipped = projections.some(
+    const skippedPass = projections.find(
         ({ distanceM }) =>
             distanceM >= from.distanceM - REST_RADIUS_M && distanceM < to.distanceM - REST_RADIUS_M,
     );
+    const skipCost = skippedPass ? SKIPPED_PASS_COST : 0;
+    if (elapsedMin > MAX_TIMED_GAP_MIN) {
+        const hasJustDeparted =
+            skippedPass && skippedPass.distanceM - from.distanceM <= DEPARTURE_DISTANCE_M;
+        return hasJustDeparted ? MAX_FORWARD_COST : skipCost;
+    }
     const timingCost = computeTimingCost(to.timeMin - from.timeMin, elapsedMin);
-    return Math.min(timingCost + (isPassSkipped ? SKIPPED_PASS_COST : 0), MAX_FORWARD_COST);
+    return Math.min(skipCost + timingCost, MAX_FORWARD_COST);
 }
 
 /** Returns one candidate for each projection of `observation`, the best one first. */

@@ -8,6 +8,9 @@ import {
     type TrailPosition,
 } from './routeFromPosition';
 
+/** A longer detour is no longer the safer way. */
+const MAX_EASIER_DETOUR_MIN = 4 * 60;
+
 export type RouteChoices =
     | {
           status: 'found';
@@ -27,6 +30,9 @@ function countTechnicalSteps({ steps }: ComputedRoute): number {
 }
 
 function isRouteEasier(route: ComputedRoute, reference: ComputedRoute): boolean {
+    if (route.totals.timeMin > reference.totals.timeMin + MAX_EASIER_DETOUR_MIN) {
+        return false;
+    }
     const difficultyDifference = route.totals.difficulty - reference.totals.difficulty;
     return difficultyDifference === 0
         ? countTechnicalSteps(route) < countTechnicalSteps(reference)

@@ -1,7 +1,12 @@
-import { ascending, least, pairs } from 'd3-array';
+import { ascending, minIndex, pairs } from 'd3-array';
 import Flatbush from 'flatbush';
 
-import { type LatLon, METERS_PER_DEGREE_LAT, METERS_PER_DEGREE_LON } from '../geo/geometry';
+import {
+    computeDistanceM,
+    type LatLon,
+    METERS_PER_DEGREE_LAT,
+    METERS_PER_DEGREE_LON,
+} from '../geo/geometry';
 import { projectOntoSegment } from '../geo/segmentProjection';
 import { memoizeByObject } from '../memoizeByObject';
 import type { Traversal } from '../network/traversal';
@@ -30,56 +35,49 @@ const getSegmentTree = memoizeByObject((steps: readonly Traversal[]) => {
     return tree;
 });
 
-function projectOntoRouteSegment(
-    steps: readonly Traversal[],
-    position: LatLon,
-    segmentIndex: number,
-): RouteProjection {
-    const vertices = getRouteGeometry(steps);
-    const from = vertices[segmentIndex];
-    const to = vertices[segmentIndex + 1];
-    const { distanceM: deviationM, fraction } = projectOntoSegment(position, from, to);
-    return {
-        distanceM: from.distanceM + fraction * (to.distanceM - from.distanceM),
-        timeMin: from.timeMin + fraction * (to.timeMin - from.timeMin),
-        deviationM,
-    };
-}
-
 /** Returns, in walking order, each local minimum of the deviation that is within `radiusM`. */
 export function findRouteProjections(
     steps: readonly Traversal[],
     position: LatLon,
     radiusM: number,
 ): RouteProjection[] {
+    const vertices = getRouteGeometry(steps);
     const [x, y] = convertToMeters(position);
-    const segmentIndexes = getSegmentTree(steps)
-        .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
-        .sort(ascending);
-    const projections = segmentIndexes.map((index) =>
-        projectOntoRouteSegment(steps, position, index),
+    const segmentIndexes = getSegmentTree(steps).search(
+        x - radiusM,
+        y - radiusM,
+        x + radiusM,
+        y + radiusM,
     );
-
-    function getAdjacentDeviationM(index: number, step: -1 | 1): number {
-        const isAdjacent = segmentIndexes[index + step] === segmentIndexes[index] + step;
-        return isAdjacent ? projections[index + step].deviationM : Infinity;
-    }
-
-    return projections.filter(
-        ({ deviationM }, index) =>
-            deviationM <= radiusM &&
-            deviationM < getAdjacentDeviationM(index, -1) &&
-            deviationM <= getAdjacentDeviationM(index, 1),
-    );
+    return segmentIndexes.sort(ascending).flatMap((index) => {
+        const from = vertices[index];
+        const to = vertices[index + 1];
+        const next = vertices.at(index + 2);
+        const { distanceM: deviationM, fraction } = projectOntoSegment(position, from, to);
+        // A minimum at a vertex belongs to the segment that ends there.
+        const isMinimumBehind = fraction === 0 && index > 0;
+        const isMinimumAhead =
+            fraction === 1 &&
+            next !== undefined &&
+            projectOntoSegment(position, to, next).fraction > 0;
+        if (deviationM > radiusM || isMinimumBehind || isMinimumAhead) {
+            return [];
+        }
+        return {
+            distanceM: from.distanceM + fraction * (to.distanceM - from.distanceM),
+            timeMin: from.timeMin + fraction * (to.timeMin - from.timeMin),
+            deviationM,
+        };
+    });
 }
 
 export function findNearestProjection(
     steps: readonly Traversal[],
     position: LatLon,
 ): RouteProjection {
-    // The segment with the nearest bounding box gives an upper bound on the deviation.
+    // Any vertex gives an upper bound on the deviation. The added metre absorbs rounding errors.
     const [segmentIndex] = getSegmentTree(steps).neighbors(...convertToMeters(position), 1);
-    const upperBound = projectOntoRouteSegment(steps, position, segmentIndex);
-    const projections = findRouteProjections(steps, position, upperBound.deviationM);
-    return least(projections, (projection) => projection.deviationM) ?? upperBound;
+    const radiusM = computeDistanceM(position, getRouteGeometry(steps)[segmentIndex]) + 1;
+    const projections = findRouteProjections(steps, position, radiusM);
+    return projections[minIndex(projections, (projection) => projection.deviationM)];
 }

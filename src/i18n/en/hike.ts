@@ -8,7 +8,7 @@ export const hike = {
         nearSunset: 'close to sunset, {{time}}',
         afterSunset: 'after sunset, {{time}}',
     },
-    leg: { later: 'I’m on the way back', earlier: 'I’m on the way out' },
+    leg: { later: 'Switch to the way back', earlier: 'Switch to the way out' },
     offRoute: {
         title: 'Off route',
         message: 'The route is {{displacement}}.',
@@ -25,7 +25,7 @@ export const hike = {
     routeReplaced: 'You are following a new route',
     fromHere: {
         button: 'Routes from my position',
-        routeHere: 'Route here from my position',
+        routeHere: 'Take me there',
         title: 'From your position',
         hut: 'Quickest way to a hut',
         trailhead: 'Quickest way to a trailhead',

@@ -8,7 +8,7 @@ export const hike = {
         nearSunset: 'blisko zachodu, {{time}}',
         afterSunset: 'po zachodzie, {{time}}',
     },
-    leg: { later: 'Już wracam', earlier: 'Jeszcze nie wracam' },
+    leg: { later: 'Przełącz na powrót', earlier: 'Przełącz na drogę tam' },
     offRoute: {
         title: 'Poza trasą',
         message: 'Trasa jest {{displacement}}.',
@@ -25,7 +25,7 @@ export const hike = {
     routeReplaced: 'Idziesz nową trasą',
     fromHere: {
         button: 'Trasy z mojej pozycji',
-        routeHere: 'Prowadź tu z mojej pozycji',
+        routeHere: 'Prowadź',
         title: 'Z Twojej pozycji',
         hut: 'Najszybciej do schroniska',
         trailhead: 'Najszybciej do wyjścia ze szlaku',

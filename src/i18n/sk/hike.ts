@@ -8,7 +8,7 @@ export const hike = {
         nearSunset: 'blízko západu, {{time}}',
         afterSunset: 'po západe, {{time}}',
     },
-    leg: { later: 'Už sa vraciam', earlier: 'Ešte sa nevraciam' },
+    leg: { later: 'Prepnúť na návrat', earlier: 'Prepnúť na cestu tam' },
     offRoute: {
         title: 'Mimo trasy',
         message: 'Trasa je {{displacement}}.',
@@ -25,7 +25,7 @@ export const hike = {
     routeReplaced: 'Idete po novej trase',
     fromHere: {
         button: 'Trasy z mojej polohy',
-        routeHere: 'Trasa sem z mojej polohy',
+        routeHere: 'Navigovať',
         title: 'Z vašej polohy',
         hut: 'Najrýchlejšie na chatu',
         trailhead: 'Najrýchlejšie k východisku',

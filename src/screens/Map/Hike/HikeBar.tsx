@@ -48,30 +48,29 @@ function RemainingSummary({ totals, toFinish }: RemainingSummaryProps): ReactEle
     const walkedPercent = Math.round(100 * (1 - toFinish.distanceM / totals.distanceM));
     return (
         <>
+            <HikeFigures
+                stats={[{ ...time, caption: t('hike.remaining.time') }, distance, ascent]}
+            />
             <View style={styles.row}>
-                <HikeFigures
-                    stats={[{ ...time, caption: t('hike.remaining.time') }, distance, ascent]}
-                />
+                <View style={styles.progress}>
+                    <View style={styles.progressTrack}>
+                        <View style={[styles.progressFill, { width: `${walkedPercent}%` }]} />
+                    </View>
+                    <ArrivalRow />
+                </View>
                 <StopButton />
             </View>
-            <View style={styles.progressTrack}>
-                <View style={[styles.progressFill, { width: `${walkedPercent}%` }]} />
-            </View>
-            <ArrivalRow />
         </>
     );
 }
 
 function FinishSummary({ totals }: { totals: RouteTotals }): ReactElement {
     const { t } = useTranslation();
-    const styles = useStyles(createStyles);
     const dispatch = useAppDispatch();
     const { distance, ascent, descent } = useRouteStats(totals);
     return (
         <>
-            <View style={styles.row}>
-                <HikeFigures stats={[distance, ascent, descent]} />
-            </View>
+            <HikeFigures stats={[distance, ascent, descent]} />
             <Button
                 label={t('hike.finish.done')}
                 variant="highlight"

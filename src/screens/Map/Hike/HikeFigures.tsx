@@ -24,13 +24,11 @@ export function HikeFigures({ stats }: { stats: readonly Stat[] }): ReactElement
             onPress={() => navigation.navigate('RouteDetail')}
         >
             <View style={styles.fill}>
-                <StatRow
-                    stats={stats}
-                    valueVariant={isCompact ? 'bodyStrong' : 'title'}
-                    isOnPrimary
-                />
+                <StatRow stats={stats} valueVariant={isCompact ? 'heading' : 'title'} isOnPrimary />
             </View>
-            {!isCompact && <Icon name="chevron-right" size={20} color="onPrimaryMuted" />}
+            <View style={styles.chevron}>
+                <Icon name="chevron-right" color="onPrimaryMuted" />
+            </View>
         </Touchable>
     );
 }

@@ -73,6 +73,7 @@ export function NextPoint(): ReactElement | null {
                     <AppText {...figureProps}>
                         {formatShortDistance(toNextPoint.distanceM, language)}
                     </AppText>
+                    <View style={styles.figureDivider} />
                     <AppText {...figureProps}>
                         {formatDuration(toNextPoint.timeMin, toNextPoint.isTimeEstimated)} h
                     </AppText>

@@ -1,12 +1,18 @@
 import { StyleSheet } from 'react-native';
 
 import type { ThemeColors } from '../../../theme/colors';
-import { FLOATING_SHADOW, radius, spacing, SQUARE_BUTTON_SIZE } from '../../../theme/tokens';
+import {
+    FLOATING_SHADOW,
+    radius,
+    spacing,
+    SQUARE_BUTTON_SIZE,
+    TOUCH_TARGET_SIZE,
+} from '../../../theme/tokens';
 
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
         fill: { flex: 1 },
-        shrink: { flexShrink: 1 },
+
         row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
         tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
         panels: { gap: spacing.xs, pointerEvents: 'box-none' },
@@ -30,8 +36,9 @@ export function createStyles(colors: ThemeColors) {
             flexDirection: 'row',
             flexWrap: 'wrap',
             alignItems: 'center',
-            columnGap: spacing.lg,
+            columnGap: spacing.md,
         },
+        figureDivider: { width: 2, height: 22, backgroundColor: colors.border },
         onwardRow: {
             flexDirection: 'row',
             alignItems: 'center',
@@ -57,6 +64,7 @@ export function createStyles(colors: ThemeColors) {
             backgroundColor: colors.surface,
             boxShadow: FLOATING_SHADOW,
         },
+        progress: { flex: 1, gap: spacing.sm },
         progressTrack: {
             height: 6,
             borderRadius: radius.pill,
@@ -64,12 +72,13 @@ export function createStyles(colors: ThemeColors) {
             backgroundColor: colors.primaryRaised,
         },
         progressFill: { height: '100%', backgroundColor: colors.highlight },
-        remainingFigures: {
-            flex: 1,
-            minHeight: SQUARE_BUTTON_SIZE,
+        figures: {
+            minHeight: TOUCH_TARGET_SIZE,
             flexDirection: 'row',
             alignItems: 'center',
-            gap: spacing.xs,
+            gap: spacing.sm,
+            marginTop: -spacing.xs,
         },
+        chevron: { marginRight: -spacing.sm },
     });
 }

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../../store/hooks';
 import { selectLocationStatus } from '../../../../store/location/locationSelectors';
 import { selectSelectedFeature } from '../../../../store/map/mapSlice';
 import { selectWaypointIds } from '../../../../store/planning/planningSlice';
-import { selectRoutingOptions } from '../../../../store/planning/routeSelectors';
+import { selectCurrentPlan } from '../../../../store/planning/routeSelectors';
 import type { RootState } from '../../../../store/types';
 import { FromPositionDialog } from './FromPositionDialog';
 import type { RouteQuery } from './RouteOptionGroup';
@@ -23,8 +23,8 @@ function selectIsButtonShown(state: RootState): boolean {
 
 function useRouteQueries(): RouteQuery[] {
     const { t } = useTranslation();
-    const pointIds = useAppSelector(selectWaypointIds);
-    const { goal, maxDifficulty, avoidedSectionIds } = useAppSelector(selectRoutingOptions);
+    const { pointIds, goal, options } = useAppSelector(selectCurrentPlan);
+    const { maxDifficulty, avoidedSectionIds } = options;
     const planQuery: RouteQuery = {
         title: t(pointIds.length === 1 ? 'hike.fromHere.point' : 'hike.fromHere.plan'),
         destination: { type: 'waypoints', pointIds },

@@ -47,7 +47,7 @@ export function RouteOption({ route, isEasier = false, onPress }: RouteOptionPro
     const { time, distance, ascent } = useRouteStats(route.totals);
     const tags = useRouteTags(route, isEasier);
     const { difficulty } = route.totals;
-    const name = getPointName(route.pointIds[route.pointIds.length - 1]);
+    const name = route.legs.map((leg) => getPointName(leg.toPointId)).join(' – ');
     const accessibilityLabel = [
         t('hike.fromHere.start', { name }),
         ...[time, distance, ascent].map(({ caption, value }) => `${caption}: ${value}`),
@@ -59,7 +59,9 @@ export function RouteOption({ route, isEasier = false, onPress }: RouteOptionPro
         <Touchable aria-label={accessibilityLabel} style={styles.option} onPress={onPress}>
             <View style={styles.headline}>
                 <View style={styles.headlineText}>
-                    <AppText variant="bodyMedium">{name}</AppText>
+                    <AppText variant="bodyMedium" numberOfLines={3}>
+                        {name}
+                    </AppText>
                     <View style={styles.details}>
                         <AppText variant="title">{time.value} h</AppText>
                         <AppText variant="label" color="textMuted">

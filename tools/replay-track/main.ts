@@ -1,0 +1,65 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import type { LocationFix } from '../../src/domain/location/locationFix';
+import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
+import { computeRoute } from '../../src/domain/routing/computeRoute';
+import { readTable } from '../trail-data/readTable';
+import { labelTrack } from './labelTrack';
+import { type ReplayResult, replaySparseTrack, replayTrack } from './replayTrack';
+
+const USAGE = 'Usage: npm run replay:track -- TRACK.csv POINT_ID POINT_ID...';
+/** A recording has no accuracy column. */
+const ASSUMED_ACCURACY_M = 10;
+/** No seasonal closure applies on this date. */
+const SUMMER_DATE = '2027-07-15';
+
+const trackRowSchema = z.object({
+    elapsed_s: z.coerce.number(),
+    lat: z.coerce.number(),
+    lon: z.coerce.number(),
+});
+
+function readTrack(trackPath: string): LocationFix[] {
+    return readTable(path.resolve(trackPath), trackRowSchema).map((row) => ({
+        lat: row.lat,
+        lon: row.lon,
+        accuracyM: ASSUMED_ACCURACY_M,
+        altitudeM: null,
+        timestampMs: row.elapsed_s * 1000,
+    }));
+}
+
+function formatResult({ fixCount, correctLegCount, offRouteCount }: ReplayResult): string {
+    const correctPercent = ((100 * correctLegCount) / fixCount).toFixed(2);
+    return `${correctLegCount} of ${fixCount} on the right leg (${correctPercent}%), ${offRouteCount} falsely off route`;
+}
+
+function runReplay([trackPath, ...pointIds]: string[]): void {
+    if (pointIds.length < 2) {
+        throw new Error(USAGE);
+    }
+    const network = loadBundledNetwork();
+    const result = computeRoute(network, pointIds, { goal: 'quickest', tripDate: SUMMER_DATE });
+    if (result.status === 'failed') {
+        throw new Error(
+            `No route from "${result.failure.fromPointId}" to "${result.failure.toPointId}"`,
+        );
+    }
+    const { route } = result;
+    const track = labelTrack(network, route, readTrack(trackPath));
+    console.log(`Every fix: ${formatResult(replayTrack(route, track))}`);
+    for (const intervalMin of [30, 60]) {
+        console.log(
+            `Every ${intervalMin} min: ${formatResult(replaySparseTrack(route, track, intervalMin))}`,
+        );
+    }
+}
+
+try {
+    runReplay(process.argv.slice(2));
+} catch (error) {
+    console.error((error as Error).message);
+    process.exitCode = 1;
+}
