@@ -26,6 +26,7 @@ export function searchPoints(
     network: TrailNetwork,
     query: string,
     searchMode: SearchMode,
+    isCandidate: (point: Point) => boolean = () => true,
 ): SearchResult[] {
     const words = normalizeSearchText(query).match(/\S+/g);
     if (!words) {
@@ -48,7 +49,8 @@ export function searchPoints(
                 entry &&
                 !results.has(entry.result.point) &&
                 isInSearchMode(entry.result.point, searchMode) &&
-                patterns.every((pattern) => entry.line.includes(pattern))
+                patterns.every((pattern) => entry.line.includes(pattern)) &&
+                isCandidate(entry.result.point)
             ) {
                 results.set(entry.result.point, entry.result);
             }

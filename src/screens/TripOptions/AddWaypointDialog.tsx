@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { PointSearch } from '../../components/PointSearch';
 import { useTextContext } from '../../components/RouteNotices/textContext';
+import { isTrailPoint } from '../../domain/network/traversal';
 import { useAppNavigation } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -12,7 +14,6 @@ import {
 } from '../../store/planning/planningSlice';
 import { insertWaypoint } from '../../store/planning/waypointEditing';
 import { getWaypointName } from '../../store/planning/waypointName';
-import { WaypointSearch } from './WaypointSearch';
 
 interface AddWaypointDialogProps {
     /** The index that the new waypoint gets. */
@@ -54,7 +55,12 @@ export function AddWaypointDialog({ index, onDismiss }: AddWaypointDialogProps):
                 </>
             }
         >
-            <WaypointSearch onSelect={addPoint} />
+            <PointSearch
+                label={t('tripOptions.addStop.field')}
+                noMatchesMessage={t('tripOptions.addStop.noMatches')}
+                isCandidate={(point) => isTrailPoint(network, point.id)}
+                onSelect={addPoint}
+            />
         </Dialog>
     );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
+import { Stepper } from '../../components/Stepper';
 import {
     clampPacePercent,
     MAX_PACE_PERCENT,
@@ -13,12 +12,9 @@ import {
 } from '../../domain/plan/pace';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPacePercent, settingsChanged } from '../../store/settings/settingsSlice';
-import { useStyles } from '../../theme/theme';
-import { createStyles } from './styles';
 
 export function PaceCard(): ReactElement {
     const { t } = useTranslation();
-    const styles = useStyles(createStyles);
     const dispatch = useAppDispatch();
     const pacePercent = useAppSelector(selectPacePercent);
 
@@ -28,30 +24,20 @@ export function PaceCard(): ReactElement {
 
     return (
         <Card title={t('tripOptions.pace.title')}>
-            <View style={styles.row}>
-                <IconButton
-                    icon="minus"
-                    label={t('tripOptions.pace.faster')}
-                    background="surfaceMuted"
-                    disabled={pacePercent <= MIN_PACE_PERCENT}
-                    onPress={() => changePace(-PACE_STEP_PERCENT)}
-                />
-                <View accessible style={styles.fill}>
-                    <AppText variant="title" style={styles.centeredText}>
-                        {pacePercent}%
-                    </AppText>
-                    <AppText variant="caption" color="textMuted" style={styles.centeredText}>
-                        {t('tripOptions.pace.caption')}
-                    </AppText>
-                </View>
-                <IconButton
-                    icon="plus"
-                    label={t('tripOptions.pace.slower')}
-                    background="surfaceMuted"
-                    disabled={pacePercent >= MAX_PACE_PERCENT}
-                    onPress={() => changePace(PACE_STEP_PERCENT)}
-                />
-            </View>
+            <Stepper
+                valueText={`${pacePercent}%`}
+                caption={t('tripOptions.pace.caption')}
+                decrement={{
+                    label: t('tripOptions.pace.faster'),
+                    disabled: pacePercent <= MIN_PACE_PERCENT,
+                    onPress: () => changePace(-PACE_STEP_PERCENT),
+                }}
+                increment={{
+                    label: t('tripOptions.pace.slower'),
+                    disabled: pacePercent >= MAX_PACE_PERCENT,
+                    onPress: () => changePace(PACE_STEP_PERCENT),
+                }}
+            />
             <AppText variant="caption" color="textMuted">
                 {t('tripOptions.pace.hint')}
             </AppText>

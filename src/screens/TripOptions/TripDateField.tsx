@@ -4,27 +4,22 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PillGroup } from '../../components/PillGroup';
+import { TripDatePicker, useTripDateText } from '../../components/TripDatePicker';
 import { addDays } from '../../domain/calendar/tripDate';
-import { formatDate, formatMonthDay } from '../../domain/format/dates';
-import { useServices } from '../../providers/ServicesContext';
 import { selectToday } from '../../store/environment/environmentSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { planOptionsChanged } from '../../store/planning/planningSlice';
 import { selectTripDate } from '../../store/planning/routeSelectors';
-import { selectLanguage } from '../../store/settings/language';
 
 export function TripDateField(): ReactElement {
     const { t } = useTranslation();
-    const { DateTimePicker } = useServices();
     const dispatch = useAppDispatch();
-    const language = useAppSelector(selectLanguage);
     const today = useAppSelector(selectToday);
     const tripDate = useAppSelector(selectTripDate);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const tomorrow = addDays(today, 1);
     const isCustomDate = tripDate > tomorrow;
-    const isCurrentYear = tripDate.slice(0, 4) === today.slice(0, 4);
-    const dateText = (isCurrentYear ? formatMonthDay : formatDate)(tripDate, language);
+    const dateText = useTripDateText(tripDate);
 
     function setTripDate(date: string): void {
         setIsPickerOpen(false);
@@ -54,11 +49,8 @@ export function TripDateField(): ReactElement {
                 {t('tripOptions.day.dateHint')}
             </AppText>
             {isPickerOpen && (
-                <DateTimePicker
-                    mode="date"
-                    title={t('tripOptions.day.date')}
+                <TripDatePicker
                     initialValue={tripDate}
-                    minDate={today}
                     onConfirm={setTripDate}
                     onDismiss={() => setIsPickerOpen(false)}
                 />

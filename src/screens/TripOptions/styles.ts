@@ -14,7 +14,6 @@ export function createStyles(colors: ThemeColors) {
         fill: { flex: 1 },
         row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
         pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-        centeredText: { textAlign: 'center' },
         totals: {
             flex: 1,
             minHeight: SQUARE_BUTTON_SIZE,
@@ -25,7 +24,7 @@ export function createStyles(colors: ThemeColors) {
             justifyContent: 'space-between',
             columnGap: spacing.sm,
             paddingHorizontal: spacing.md,
-            paddingVertical: spacing.xs,
+            paddingVertical: spacing.sm,
             borderRadius: radius.card,
             backgroundColor: colors.primary,
         },

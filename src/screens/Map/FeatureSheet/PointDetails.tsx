@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
+import { describePoint } from '../../../components/describePoint';
 import { ReportLink } from '../../../components/ReportLink';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { formatElevation } from '../../../domain/format/quantities';
@@ -12,7 +13,6 @@ import { isTrailPoint } from '../../../domain/network/traversal';
 import { useAppSelector } from '../../../store/hooks';
 import { selectNetwork } from '../../../store/selectNetwork';
 import { selectLanguage } from '../../../store/settings/language';
-import { describePoint } from './describePoint';
 import { OffTrailInfo } from './OffTrailInfo';
 import { RouteActions } from './RouteActions';
 import { SheetHeader } from './SheetHeader';

@@ -1,11 +1,11 @@
-import { formatShortDistance } from '../../../domain/format/quantities';
-import { computeDisplacement } from '../../../domain/geo/compass';
-import type { Language } from '../../../domain/language';
-import { findNearestLandmark } from '../../../domain/network/nearestPoint';
-import { getPointName } from '../../../domain/network/pointName';
-import { getPointSide } from '../../../domain/network/pointSide';
-import type { Point, TrailNetwork } from '../../../domain/network/types';
-import { i18n } from '../../../i18n/i18n';
+import { formatShortDistance } from '../domain/format/quantities';
+import { computeDisplacement } from '../domain/geo/compass';
+import type { Language } from '../domain/language';
+import { findNearestLandmark } from '../domain/network/nearestPoint';
+import { getPointName } from '../domain/network/pointName';
+import { getPointSide } from '../domain/network/pointSide';
+import type { Point, TrailNetwork } from '../domain/network/types';
+import { i18n } from '../i18n/i18n';
 
 /** The landmark is always a peak, so Polish and Slovak decline that noun and not the name. */
 function composeDescription(network: TrailNetwork, point: Point, language: Language): string {
