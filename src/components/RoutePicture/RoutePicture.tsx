@@ -5,7 +5,9 @@ import { type StyleProp, Text, View, type ViewStyle } from 'react-native';
 import type { LatLon } from '../../domain/geo/geometry';
 import { projectToScreen, type Viewport } from '../../domain/map/camera';
 import type { Traversal } from '../../domain/network/traversal';
+import type { Point } from '../../domain/network/types';
 import { layOutRoutePicture } from '../../domain/relief/routePictureLayout';
+import { DestinationMark } from './DestinationMark';
 import { ReliefTiles } from './ReliefTiles';
 import { RouteLine } from './RouteLine';
 import { styles } from './styles';
@@ -15,6 +17,8 @@ interface RoutePictureProps {
     steps: readonly Traversal[];
     /** Moving it re-renders neither the tiles nor the line. */
     cursor?: LatLon | null;
+    /** A point of the route to mark with its type and elevation. */
+    destination?: Point;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -41,6 +45,7 @@ function CursorMarker({
 export const RoutePicture = memo(function RoutePicture({
     steps,
     cursor,
+    destination,
     style,
 }: RoutePictureProps): ReactElement {
     const { t } = useTranslation();
@@ -61,6 +66,7 @@ export const RoutePicture = memo(function RoutePicture({
                 <>
                     <ReliefTiles viewport={layout.viewport} />
                     <RouteLine layout={layout} />
+                    {destination && <DestinationMark point={destination} layout={layout} />}
                     {cursor && <CursorMarker position={cursor} viewport={layout.viewport} />}
                     <Text allowFontScaling={false} style={styles.attribution}>
                         {t('map.attribution')}

@@ -5,9 +5,11 @@ import { RELIEF_BACKGROUND_COLOR } from '../../domain/relief/coverage';
 import { fontFamily, radius, spacing } from '../../theme/tokens';
 
 export const MARK_OUTLINE_COLOR = '#FFFFFF';
+export const CALLOUT_SIZE = { width: 84, height: 26 };
 
 const CURSOR_HALO_SIZE = 32;
 const CURSOR_DOT_SIZE = 16;
+const DESTINATION_DOT_SIZE = 14;
 
 /** The relief is light in both themes, so nothing drawn on it takes a theme colour. */
 export const styles = StyleSheet.create({
@@ -38,6 +40,27 @@ export const styles = StyleSheet.create({
         borderColor: ROUTE_COLORS.casing,
         backgroundColor: MARK_OUTLINE_COLOR,
     },
+    destinationDot: {
+        position: 'absolute',
+        width: DESTINATION_DOT_SIZE,
+        height: DESTINATION_DOT_SIZE,
+        margin: -DESTINATION_DOT_SIZE / 2,
+        borderRadius: radius.pill,
+        borderWidth: 3,
+        borderColor: ROUTE_COLORS.casing,
+        backgroundColor: MARK_OUTLINE_COLOR,
+    },
+    callout: {
+        ...CALLOUT_SIZE,
+        position: 'absolute',
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.xs,
+        borderRadius: radius.pill,
+        backgroundColor: ROUTE_COLORS.casing,
+    },
+    calloutText: { color: MARK_OUTLINE_COLOR, fontFamily: fontFamily.bold, fontSize: 12 },
     attribution: {
         position: 'absolute',
         right: 0,

@@ -1,1 +1,74 @@
-export const ideas = {};
+export const ideas = {
+    overline: 'Where can I go?',
+    title: 'Hike ideas',
+    hikeCount_one: '{{count}} hike',
+    hikeCount_other: '{{count}} hikes',
+    loading: 'Finding hikes',
+    category: {
+        label: 'Kind of hike',
+        classics: 'Classic\nhikes',
+        suggestions: 'From\nmy start',
+        valleys: 'Family\nwalks',
+        lakes: 'Lakes\nand huts',
+        summits: 'Famous\nsummits',
+        ridges: 'Ridges\nand passes',
+    },
+    filter: {
+        open: 'Open',
+        any: 'Any',
+        side: 'Side',
+        duration: {
+            short: 'Up to {{short}} h',
+            medium: '{{short}}–{{medium}} h',
+            long: 'Over {{medium}} h',
+        },
+    },
+    start: {
+        title: 'Where do you start?',
+        hint: 'Limba finds hikes that fit your time and bring you back.',
+        label: 'Start and finish',
+        nearest: 'Nearest to me',
+        search: 'Search',
+        popular: 'Popular starts',
+        field: 'Trailhead or hut',
+        noMatches: 'No trailhead or hut matches',
+    },
+    budget: {
+        value: 'Up to {{hours}} h',
+        caption: 'of walking, without breaks',
+        decrease: 'One hour less',
+        increase: 'One hour more',
+    },
+    limitHint: 'Harder hikes are left out. For no chains, choose 3 or less.',
+    card: {
+        loop: 'Loop',
+        outAndBack: 'There and back',
+        pointToPoint: 'One way',
+        start: 'Start: {{start}}',
+        startAndFinish: 'Start: {{start}} · Finish: {{finish}}',
+        via: 'On the way: {{names}}',
+        open: 'No seasonal closure',
+        closed: 'Closed until {{date}}',
+        hint: 'Opens the hike on the map',
+    },
+    closedTitle: 'This hike is closed on {{date}}',
+    winter: {
+        title: 'Times and grades assume summer conditions',
+        classics: 'From November to May, expect snow, ice and avalanches.',
+        suggestions:
+            'Expect snow, ice and avalanches until the end of May. Low-level walks come first.',
+    },
+    footnote:
+        'Times are at your pace ({{percent}}%), without breaks. Limba knows only the seasonal closures, so check the park’s notices and the weather.',
+    noClassics: {
+        title: 'No hikes match',
+        message: 'No hike of this kind meets all your filters.',
+        action: 'Clear filters',
+    },
+    noSuggestions: {
+        title: 'No hike fits',
+        message: 'Try more time, a higher limit, another start or another date.',
+        addTime: 'Add an hour',
+        changeStart: 'Change the start',
+    },
+};

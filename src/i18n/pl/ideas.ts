@@ -1,1 +1,76 @@
-export const ideas = {};
+export const ideas = {
+    overline: 'Dokąd pójść?',
+    title: 'Pomysły na wycieczki',
+    hikeCount_one: '{{count}} wycieczka',
+    hikeCount_few: '{{count}} wycieczki',
+    hikeCount_many: '{{count}} wycieczek',
+    hikeCount_other: '{{count}} wycieczki',
+    loading: 'Szukanie wycieczek',
+    category: {
+        label: 'Rodzaj wycieczki',
+        classics: 'Klasyki\nTatr',
+        suggestions: 'Z mojego\nmiejsca',
+        valleys: 'Spacery\nrodzinne',
+        lakes: 'Stawy\ni schroniska',
+        summits: 'Słynne\nszczyty',
+        ridges: 'Granie\ni przełęcze',
+    },
+    filter: {
+        open: 'Otwarte',
+        any: 'Bez znaczenia',
+        side: 'Strona',
+        duration: {
+            short: 'Do {{short}} h',
+            medium: '{{short}}–{{medium}} h',
+            long: 'Ponad {{medium}} h',
+        },
+    },
+    start: {
+        title: 'Skąd wyruszasz?',
+        hint: 'Limba znajdzie wycieczki na Twój czas, z powrotem w to samo miejsce.',
+        label: 'Start i meta',
+        nearest: 'Najbliżej mnie',
+        search: 'Szukaj',
+        popular: 'Popularne miejsca startu',
+        field: 'Początek szlaku lub schronisko',
+        noMatches: 'Brak pasującego początku szlaku lub schroniska',
+    },
+    budget: {
+        value: 'Do {{hours}} h',
+        caption: 'marszu, bez postojów',
+        decrease: 'Godzinę mniej',
+        increase: 'Godzinę więcej',
+    },
+    limitHint: 'Trudniejsze wycieczki są pomijane. Aby uniknąć łańcuchów, wybierz najwyżej 3.',
+    card: {
+        loop: 'Pętla',
+        outAndBack: 'Tam i z powrotem',
+        pointToPoint: 'W jedną stronę',
+        start: 'Start: {{start}}',
+        startAndFinish: 'Start: {{start}} · Meta: {{finish}}',
+        via: 'Po drodze: {{names}}',
+        open: 'Bez zamknięć sezonowych',
+        closed: 'Zamknięta do {{date}}',
+        hint: 'Otwiera wycieczkę na mapie',
+    },
+    closedTitle: '{{date}} ta trasa jest zamknięta',
+    winter: {
+        title: 'Czasy i trudności dotyczą warunków letnich',
+        classics: 'Od listopada do maja licz się ze śniegiem, lodem i lawinami.',
+        suggestions:
+            'Do końca maja licz się ze śniegiem, lodem i lawinami. Najpierw trasy położone nisko.',
+    },
+    footnote:
+        'Czasy uwzględniają Twoje tempo ({{percent}}%), bez postojów. Limba zna tylko zamknięcia sezonowe, więc sprawdź komunikaty parku i pogodę.',
+    noClassics: {
+        title: 'Brak pasujących wycieczek',
+        message: 'Żadna wycieczka tego rodzaju nie spełnia wszystkich filtrów.',
+        action: 'Wyczyść filtry',
+    },
+    noSuggestions: {
+        title: 'Żadna wycieczka nie pasuje',
+        message: 'Wydłuż czas, podnieś limit albo zmień start lub datę.',
+        addTime: 'Dodaj godzinę',
+        changeStart: 'Zmień start',
+    },
+};

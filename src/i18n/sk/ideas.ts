@@ -1,1 +1,76 @@
-export const ideas = {};
+export const ideas = {
+    overline: 'Kam sa vybrať?',
+    title: 'Tipy na túry',
+    hikeCount_one: '{{count}} túra',
+    hikeCount_few: '{{count}} túry',
+    hikeCount_many: '{{count}} túry',
+    hikeCount_other: '{{count}} túr',
+    loading: 'Hľadajú sa túry',
+    category: {
+        label: 'Druh túry',
+        classics: 'Klasické\ntúry',
+        suggestions: 'Z môjho\nmiesta',
+        valleys: 'Rodinné\nvýlety',
+        lakes: 'Plesá\na chaty',
+        summits: 'Slávne\nštíty',
+        ridges: 'Hrebene\na sedlá',
+    },
+    filter: {
+        open: 'Otvorené',
+        any: 'Nezáleží',
+        side: 'Strana',
+        duration: {
+            short: 'Do {{short}} h',
+            medium: '{{short}}–{{medium}} h',
+            long: 'Nad {{medium}} h',
+        },
+    },
+    start: {
+        title: 'Odkiaľ vyrážate?',
+        hint: 'Limba nájde túry podľa vášho času, s návratom na to isté miesto.',
+        label: 'Štart a cieľ',
+        nearest: 'Najbližšie ku mne',
+        search: 'Hľadať',
+        popular: 'Obľúbené východiská',
+        field: 'Východisko alebo chata',
+        noMatches: 'Nenašlo sa žiadne východisko ani chata',
+    },
+    budget: {
+        value: 'Do {{hours}} h',
+        caption: 'chôdze, bez prestávok',
+        decrease: 'O hodinu menej',
+        increase: 'O hodinu viac',
+    },
+    limitHint: 'Ťažšie túry sa vynechajú. Ak nechcete reťaze, zvoľte najviac 3.',
+    card: {
+        loop: 'Okruh',
+        outAndBack: 'Tam a späť',
+        pointToPoint: 'Prechod',
+        start: 'Štart: {{start}}',
+        startAndFinish: 'Štart: {{start}} · Cieľ: {{finish}}',
+        via: 'Po ceste: {{names}}',
+        open: 'Bez sezónnej uzávery',
+        closed: 'Uzavretá do {{date}}',
+        hint: 'Otvorí túru na mape',
+    },
+    closedTitle: '{{date}} je táto túra uzavretá',
+    winter: {
+        title: 'Časy a náročnosť platia pre letné podmienky',
+        classics: 'Od novembra do mája rátajte so snehom, ľadom a lavínami.',
+        suggestions:
+            'Do konca mája rátajte so snehom, ľadom a lavínami. Nižšie položené túry sú prvé.',
+    },
+    footnote:
+        'Časy zodpovedajú vášmu tempu ({{percent}} %), bez prestávok. Limba pozná len sezónne uzávery, preto si overte oznamy parku a počasie.',
+    noClassics: {
+        title: 'Nenašla sa žiadna túra',
+        message: 'Žiadna túra tohto druhu nespĺňa všetky filtre.',
+        action: 'Zrušiť filtre',
+    },
+    noSuggestions: {
+        title: 'Žiadna túra nevyhovuje',
+        message: 'Skúste viac času, vyšší limit, iný štart alebo iný dátum.',
+        addTime: 'Pridať hodinu',
+        changeStart: 'Zmeniť štart',
+    },
+};

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { describeClosure } from '../../components/RouteNotices/describeClosure';
+import { useTextContext } from '../../components/RouteNotices/textContext';
+import { formatMonthDay } from '../../domain/format/dates';
+import type { HikeIdea } from '../../domain/ideas/hikeIdea';
+import { useAppSelector } from '../../store/hooks';
+import { selectIdeaDate } from '../../store/ideas/ideaSelectors';
+
+interface ClosedHikeDialogProps {
+    idea: HikeIdea;
+    onConfirm(): void;
+    onDismiss(): void;
+}
+
+/** Names the closed sections, and offers to plan the hike for its first open date. */
+export function ClosedHikeDialog({ idea, ...handlers }: ClosedHikeDialogProps): ReactElement {
+    const context = useTextContext();
+    const { t, language } = context;
+    const tripDate = useAppSelector(selectIdeaDate);
+    const openDate = idea.options.tripDate;
+    return (
+        <ConfirmDialog
+            title={t('ideas.closedTitle', { date: formatMonthDay(tripDate, language) })}
+            message={describeClosure(idea.closedSections, openDate, context).message}
+            confirmLabel={t('planning.notice.planForDate', {
+                date: formatMonthDay(openDate, language),
+            })}
+            {...handlers}
+        />
+    );
+}
