@@ -48,3 +48,21 @@ test('active options, a detour and a blocked route', async ({ app, page }) => {
     await expect(page.getByText(app.t('planning.blocked.title'))).toBeVisible();
     await app.captureScreenshot('planning-blocked');
 });
+
+test('a full route', async ({ app, page }) => {
+    const pointIds = Array(10).fill(['kuznice', 'murowaniec']).flat();
+    await app.open({ stored: { plan: createStoredPlan(pointIds) } });
+
+    await tapMapPoint(page, 'giewont', { zoom: 12 });
+    await expect(
+        page.getByText(app.t('planning.error.tooManyPoints', { limit: 20 })),
+    ).toBeVisible();
+    await app.captureScreenshot('planning-full');
+});
+
+test('a stored plan with a removed point', async ({ app, page }) => {
+    await app.open({ stored: { plan: createStoredPlan(['kuznice', 'removed-point', 'giewont']) } });
+
+    await expect(page.getByText(app.t('planning.error.noTrail'))).toBeVisible();
+    await app.captureScreenshot('planning-removed-point');
+});

@@ -78,7 +78,7 @@ export function useFailureNotice(): NoticeContent | null {
                 reasons.length > 1
                     ? t('planning.blocked.liftBoth')
                     : blockingOptions[0].actionLabel,
-            options: { maxDifficulty, avoidedSectionIds },
+            options: { maxDifficulty, avoidedSectionIds: avoidedSectionIds?.slice() },
         },
     };
 }

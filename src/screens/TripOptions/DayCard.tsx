@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '../../components/Card';
 import { describeDaylight } from '../../components/RouteNotices/describeDaylight';
+import { describeNotice } from '../../components/RouteNotices/describeNotice';
 import { PlanNotice } from '../../components/RouteNotices/PlanNotice';
 import { useTextContext } from '../../components/RouteNotices/textContext';
 import { useAppSelector } from '../../store/hooks';
@@ -13,11 +14,14 @@ import { TripDateField } from './TripDateField';
 export function DayCard(): ReactElement {
     const context = useTextContext();
     const schedule = useAppSelector(selectPlannedSchedule);
-    const warning = useAppSelector(selectRouteNotices).find((notice) => notice.kind === 'daylight');
-    const assessedSchedule = schedule ?? warning?.schedule;
+    const notices = useAppSelector(selectRouteNotices);
+    const closureWarning = notices.find((notice) => notice.kind === 'closed');
+    const daylightWarning = notices.find((notice) => notice.kind === 'daylight');
+    const assessedSchedule = schedule ?? daylightWarning?.schedule;
     return (
         <Card title={context.t('tripOptions.day.title')}>
             <TripDateField />
+            {closureWarning && <PlanNotice content={describeNotice(closureWarning, context)} />}
             <StartTimeField />
             <DaylightBar schedule={schedule} />
             {assessedSchedule && (

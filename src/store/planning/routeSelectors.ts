@@ -64,8 +64,11 @@ export function selectRouteFailure(state: RootState): RouteFailure | null {
 /** The options under which a failed route is found. Null when there are none, or no failure. */
 export const selectRelaxedOptions = createSelector(
     [selectNetwork, selectWaypointIds, selectRoutingOptions, selectRouteFailure],
-    (network, pointIds, options, failure) =>
-        failure && relaxConstraints(network, pointIds, options),
+    (network, pointIds, options, failure) => {
+        // Starting from the known requirement saves diagnosing the first failed leg twice.
+        const maxDifficulty = failure?.requiredDifficulty ?? options.maxDifficulty;
+        return failure && relaxConstraints(network, pointIds, { ...options, maxDifficulty });
+    },
 );
 
 /** Null without a route or a start time. */

@@ -71,7 +71,7 @@ export function ActiveOptions(): ReactElement | null {
             style={styles.activeOptions}
         >
             {options.map(({ icon, label, shortLabel = label }) => (
-                <View key={icon} style={styles.activeOption}>
+                <View key={icon} style={styles.iconLabel}>
                     <Icon name={icon} size={14} color="highlight" />
                     <AppText variant="caption" color="highlight">
                         {isCompact ? shortLabel : label}

@@ -30,15 +30,20 @@ export function GoalButton({ goal, totals }: GoalAlternative): ReactElement {
             style={styles.goalButton}
             onPress={() => dispatch(settingsChanged({ goal }))}
         >
-            {!isCompact && <Icon name="swap-horizontal" size={20} color="highlight" />}
-            <View style={styles.shrink}>
-                <AppText variant="caption" color="highlight">
+            <View style={styles.iconLabel}>
+                {!isCompact && <Icon name="swap-horizontal" size={16} color="highlight" />}
+                <AppText
+                    variant="caption"
+                    color="highlight"
+                    numberOfLines={1}
+                    style={styles.shrink}
+                >
                     {goalLabel}
                 </AppText>
-                <AppText variant="caption" color="onPrimary">
-                    {figures}
-                </AppText>
             </View>
+            <AppText variant="caption" color="onPrimary" style={styles.centeredText}>
+                {figures}
+            </AppText>
         </Touchable>
     );
 }

@@ -75,7 +75,7 @@ function ActivePlanningBanner(): ReactElement {
                 {prompt}
             </AppText>
             <IconButton
-                icon={isInserting ? 'close' : 'undo-variant'}
+                icon="undo-variant"
                 label={t(isInserting ? 'common.action.cancel' : 'planning.banner.undo')}
                 background="surfaceMuted"
                 style={styles.bannerButton}

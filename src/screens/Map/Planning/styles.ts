@@ -6,6 +6,7 @@ import { FLOATING_SHADOW, radius, spacing, TOUCH_TARGET_SIZE } from '../../../th
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
         fill: { flex: 1 },
+        centeredText: { textAlign: 'center' },
         shrink: { flexShrink: 1 },
         row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
         banner: {
@@ -63,16 +64,15 @@ export function createStyles(colors: ThemeColors) {
         warningChip: { backgroundColor: colors.warningOnPrimary },
         dangerChip: { backgroundColor: colors.dangerOnPrimary },
         activeOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
-        activeOption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-        action: { flexGrow: 1, paddingHorizontal: spacing.md },
+        iconLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+        action: { flexGrow: 1, gap: 6, paddingHorizontal: 6 },
         goalButton: {
-            flexGrow: 3,
+            flexGrow: 1,
             flexShrink: 1,
             minHeight: TOUCH_TARGET_SIZE,
-            flexDirection: 'row',
             alignItems: 'center',
-            gap: 6,
-            paddingHorizontal: spacing.sm,
+            justifyContent: 'center',
+            paddingHorizontal: spacing.xs,
             borderRadius: radius.card,
             backgroundColor: colors.primaryRaised,
         },
