@@ -26,7 +26,7 @@ export function MapControls({ bottomInset, children }: MapControlsProps): ReactE
     }));
 
     return (
-        <Animated.View style={[styles.controls, offsetStyle]}>
+        <Animated.View pointerEvents="box-none" style={[styles.controls, offsetStyle]}>
             <SquareButton
                 icon="menu"
                 label={t('common.sidePanel.open')}

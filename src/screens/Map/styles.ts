@@ -23,7 +23,6 @@ export const styles = StyleSheet.create({
         alignItems: 'flex-end',
         justifyContent: 'space-between',
         gap: spacing.sm,
-        pointerEvents: 'box-none',
     },
     control: { boxShadow: FLOATING_SHADOW },
 });
