@@ -17,7 +17,7 @@ const DETAIL_LEVELS: DetailLevel[] = [
     { minZoom: 13, minScore: 22 },
     { minZoom: 12, minScore: 27 },
     { minZoom: 11.25, minScore: 55 },
-    { minZoom: 10.75, minScore: 70 },
+    { minZoom: 10.75, minScore: 80 },
     { minZoom: 10, minScore: 88 },
 ];
 
