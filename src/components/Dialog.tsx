@@ -19,8 +19,8 @@ export interface DialogProps extends PropsWithChildren {
     actions: ReactNode;
     /** Called for device Back and for a tap on the backdrop. */
     onDismiss(): void;
-    /** False for a form, whose typed text a stray tap must not discard. */
-    isBackdropDismissible?: boolean;
+    /** A form ignores taps on the backdrop, and its actions scroll to leave room for the keyboard. */
+    isForm?: boolean;
 }
 
 /** Open while mounted. Children render in a portal, outside the caller's navigation context. */
@@ -29,7 +29,7 @@ export function Dialog({
     message,
     actions,
     onDismiss,
-    isBackdropDismissible = true,
+    isForm = false,
     children,
 }: DialogProps): ReactElement {
     const colors = useColors();
@@ -51,7 +51,7 @@ export function Dialog({
                 />
                 <Pressable
                     accessible={false}
-                    onPress={isBackdropDismissible ? onDismiss : undefined}
+                    onPress={isForm ? undefined : onDismiss}
                     style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
                 />
                 <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
@@ -65,6 +65,7 @@ export function Dialog({
                             entering={FadeInDown.duration(200)}
                             role="dialog"
                             aria-modal
+                            onAccessibilityEscape={onDismiss}
                             aria-label={title}
                             style={[styles.card, { backgroundColor: colors.surface }]}
                         >
@@ -80,8 +81,9 @@ export function Dialog({
                                     <AppText color="textMuted">{message}</AppText>
                                 )}
                                 {children}
-                                <View style={styles.actions}>{actions}</View>
+                                {isForm && <View style={styles.actions}>{actions}</View>}
                             </ScrollView>
+                            {!isForm && <View style={styles.pinnedActions}>{actions}</View>}
                         </Animated.View>
                     </View>
                 </KeyboardAvoidingView>
@@ -107,5 +109,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     content: { padding: spacing.xl, gap: spacing.md },
+    pinnedActions: { gap: spacing.sm, padding: spacing.xl, paddingTop: 0 },
     actions: { marginTop: spacing.sm, gap: spacing.sm },
 });

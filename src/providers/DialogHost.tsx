@@ -6,6 +6,7 @@ import {
     type PropsWithChildren,
     type ReactElement,
     type RefObject,
+    useEffect,
     useMemo,
     useRef,
     useState,
@@ -13,6 +14,8 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import type { Unsubscribe } from '../services/subscription';
+
+const DOUBLE_TAP_TIMEOUT_MS = 250;
 
 interface DialogHostValue {
     blurTargetRef?: RefObject<ComponentRef<typeof View> | null>;
@@ -29,16 +32,27 @@ export const DialogHostContext = createContext<DialogHostValue>({});
 export function DialogHost({ children }: PropsWithChildren): ReactElement {
     const blurTargetRef = useRef<ComponentRef<typeof View>>(null);
     const [dialogCount, setDialogCount] = useState(0);
+    const [isTouchBlocked, setIsTouchBlocked] = useState(false);
     const value = useMemo<DialogHostValue>(
         () => ({
             blurTargetRef,
             registerDialog() {
                 setDialogCount((count) => count + 1);
+                setIsTouchBlocked(true);
                 return () => setDialogCount((count) => count - 1);
             },
         }),
         [],
     );
+
+    // The second tap of a double tap on a dialog's button must not reach the screen below.
+    useEffect(() => {
+        if (dialogCount > 0 || !isTouchBlocked) {
+            return undefined;
+        }
+        const timer = setTimeout(() => setIsTouchBlocked(false), DOUBLE_TAP_TIMEOUT_MS);
+        return () => clearTimeout(timer);
+    }, [dialogCount, isTouchBlocked]);
 
     return (
         <DialogHostContext value={value}>
@@ -48,6 +62,7 @@ export function DialogHost({ children }: PropsWithChildren): ReactElement {
                         {children}
                     </View>
                 </BlurTargetView>
+                {isTouchBlocked && <View style={StyleSheet.absoluteFill} collapsable={false} />}
             </PortalProvider>
         </DialogHostContext>
     );
