@@ -21,20 +21,21 @@ const BUTTON_TIMEOUT_MS = 8000;
 interface SnackbarProps {
     /** The height that panels or the home bar cover at the bottom of the screen. */
     bottomInset: number;
+    /** The width of controls at the right edge that must stay uncovered. */
+    rightInset?: number;
 }
 
 /** Each screen mounts one, above its own bottom panels. Only the focused screen's is shown. */
-export function Snackbar({ bottomInset }: SnackbarProps): ReactElement | null {
+export function Snackbar(insets: SnackbarProps): ReactElement | null {
     const content = useAppSelector(selectSnackbarContent);
     const isFocused = useIsFocused();
-    return content && isFocused ? (
-        <SnackbarView content={content} bottomInset={bottomInset} />
-    ) : null;
+    return content && isFocused ? <SnackbarView content={content} {...insets} /> : null;
 }
 
 function SnackbarView({
     content,
     bottomInset,
+    rightInset = 0,
 }: SnackbarProps & { content: SnackbarContent }): ReactElement {
     const dispatch = useAppDispatch();
     const colors = useColors();
@@ -52,7 +53,11 @@ function SnackbarView({
             entering={FadeInDown.duration(180)}
             style={[
                 styles.snackbar,
-                { bottom: bottomInset + MAP_MARGIN, backgroundColor: colors.inverseSurface },
+                {
+                    bottom: bottomInset + MAP_MARGIN,
+                    right: rightInset + MAP_MARGIN,
+                    backgroundColor: colors.inverseSurface,
+                },
             ]}
         >
             <AppText variant="label" color="onPrimary" role="alert" style={styles.message}>
@@ -79,7 +84,6 @@ const styles = StyleSheet.create({
     snackbar: {
         position: 'absolute',
         left: MAP_MARGIN,
-        right: MAP_MARGIN,
         minHeight: SQUARE_BUTTON_SIZE,
         flexDirection: 'row',
         alignItems: 'center',

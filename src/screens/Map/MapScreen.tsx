@@ -21,6 +21,8 @@ import { SEARCH_FIELD_HEIGHT, SearchPanel } from './Search/SearchPanel';
 import { styles } from './styles';
 import { TrailMap } from './TrailMap/TrailMap';
 
+const CONTROL_INSET = MAP_MARGIN + SQUARE_BUTTON_SIZE;
+
 export function MapScreen(): ReactElement {
     const safeArea = useSafeAreaInsets();
     const isHiking = useAppSelector(selectIsHiking);
@@ -59,7 +61,7 @@ export function MapScreen(): ReactElement {
             </View>
             {!isHiking && <SearchPanel top={searchPanelTop} />}
             <FeatureSheet onHeightChange={setSheetHeight} />
-            <Snackbar bottomInset={bottom + MAP_MARGIN + SQUARE_BUTTON_SIZE} />
+            <Snackbar bottomInset={bottom + CONTROL_INSET} rightInset={CONTROL_INSET} />
         </View>
     );
 }
