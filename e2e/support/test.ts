@@ -94,9 +94,12 @@ export const test = baseTest.extend<{
         const devTools = await page.context().newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeArea });
 
-        await provideFixture(new AppDriver(page, locale, screenshotDirectory));
+        const app = new AppDriver(page, locale, screenshotDirectory);
+
+        await provideFixture(app);
 
         expect(pageErrors).toEqual([]);
+        await expect(page.getByText(app.t('common.crash.title'))).toBeHidden();
     },
 });
 
