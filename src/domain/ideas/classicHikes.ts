@@ -139,7 +139,7 @@ export const CLASSIC_HIKES = {
         ],
     },
     sarniaSkala: {
-        category: 'valleys',
+        category: 'summits',
         destinationId: 'sarnia-skala',
         pointIds: [
             'wylot-doliny-bialego',

@@ -1,6 +1,7 @@
 import type { Point, Section, TrailNetwork } from '../network/types';
-import { listRouteNotices, type RouteNotice } from '../plan/routeNotices';
+import { listDaylightWarnings, type RouteNotice } from '../plan/routeNotices';
 import { computeRoute } from '../routing/computeRoute';
+import { getRouteWarnings } from '../routing/routeWarnings';
 import type { ComputedRoute, RouteGoal, RoutingOptions } from '../routing/types';
 import type { ClassicId } from './classicHikes';
 
@@ -38,11 +39,15 @@ export function createHikeIdea(
 }
 
 /** Planning mode's winter and daylight warnings. A closed idea has none for the requested date. */
-export function listConditionWarnings(network: TrailNetwork, idea: HikeIdea): RouteNotice[] {
-    if (idea.closedSections.length > 0) {
+export function listConditionWarnings(
+    network: TrailNetwork,
+    { route, options, closedSections }: HikeIdea,
+): RouteNotice[] {
+    if (closedSections.length > 0) {
         return [];
     }
-    return listRouteNotices(network, idea.route, idea.options).filter(
-        ({ kind }) => kind === 'winter' || kind === 'daylight',
-    );
+    return [
+        ...getRouteWarnings(route, options.tripDate).filter((warning) => warning.kind === 'winter'),
+        ...listDaylightWarnings(network, route, options.tripDate),
+    ];
 }

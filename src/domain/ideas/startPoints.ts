@@ -5,9 +5,9 @@ import type { Point, TrailNetwork } from '../network/types';
 
 export const POPULAR_START_POINT_IDS = [
     'kuznice',
-    'palenica-bialczanska',
     'kiry',
     'strbske-pleso',
+    'palenica-bialczanska',
     'stary-smokovec',
     'chata-zverovka',
 ];

@@ -36,7 +36,7 @@ function listWarnings(
 }
 
 /** Without a `startTime`, assumes a start at sunrise: only a route longer than the day warns. */
-function listDaylightWarnings(
+export function listDaylightWarnings(
     network: TrailNetwork,
     route: ComputedRoute,
     tripDate: string,

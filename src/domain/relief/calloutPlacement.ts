@@ -21,6 +21,8 @@ export function placeCallout(
         { x: x - offsetX, y },
         { x, y: y - offsetY },
         { x, y: y + offsetY },
+        { x: x + width / 2, y: y - offsetY },
+        { x: x - width / 2, y: y - offsetY },
     ].map((center) => createBox(center, width, height));
     const pictureBox = {
         left: 0,

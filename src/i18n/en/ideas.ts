@@ -43,7 +43,7 @@ export const ideas = {
     card: {
         loop: 'Loop',
         outAndBack: 'There and back',
-        pointToPoint: 'One way',
+        pointToPoint: 'Point to point',
         start: 'Start: {{start}}',
         startAndFinish: 'Start: {{start}} · Finish: {{finish}}',
         via: 'On the way: {{names}}',
@@ -53,10 +53,9 @@ export const ideas = {
     },
     closedTitle: 'This hike is closed on {{date}}',
     winter: {
-        title: 'Times and grades assume summer conditions',
-        classics: 'From November to May, expect snow, ice and avalanches.',
-        suggestions:
-            'Expect snow, ice and avalanches until the end of May. Low-level walks come first.',
+        title: 'Expect snow, ice and avalanches',
+        classics: 'Times and grades assume summer conditions.',
+        suggestions: 'Times and grades assume summer conditions. Low-level walks come first.',
     },
     footnote:
         'Times are at your pace ({{percent}}%), without breaks. Limba knows only the seasonal closures, so check the park’s notices and the weather.',

@@ -55,10 +55,9 @@ export const ideas = {
     },
     closedTitle: '{{date}} ta trasa jest zamknięta',
     winter: {
-        title: 'Czasy i trudności dotyczą warunków letnich',
-        classics: 'Od listopada do maja licz się ze śniegiem, lodem i lawinami.',
-        suggestions:
-            'Do końca maja licz się ze śniegiem, lodem i lawinami. Najpierw trasy położone nisko.',
+        title: 'Licz się ze śniegiem i lawinami',
+        classics: 'Czasy i trudności dotyczą warunków letnich.',
+        suggestions: 'Czasy i trudności dotyczą warunków letnich. Najpierw trasy położone nisko.',
     },
     footnote:
         'Czasy uwzględniają Twoje tempo ({{percent}}%), bez postojów. Limba zna tylko zamknięcia sezonowe, więc sprawdź komunikaty parku i pogodę.',

@@ -55,10 +55,9 @@ export const ideas = {
     },
     closedTitle: '{{date}} je táto túra uzavretá',
     winter: {
-        title: 'Časy a náročnosť platia pre letné podmienky',
-        classics: 'Od novembra do mája rátajte so snehom, ľadom a lavínami.',
-        suggestions:
-            'Do konca mája rátajte so snehom, ľadom a lavínami. Nižšie položené túry sú prvé.',
+        title: 'Rátajte so snehom a lavínami',
+        classics: 'Časy a náročnosť platia pre letné podmienky.',
+        suggestions: 'Časy a náročnosť platia pre letné podmienky. Nižšie položené túry sú prvé.',
     },
     footnote:
         'Časy zodpovedajú vášmu tempu ({{percent}} %), bez prestávok. Limba pozná len sezónne uzávery, preto si overte oznamy parku a počasie.',

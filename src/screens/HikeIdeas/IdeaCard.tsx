@@ -2,12 +2,15 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { useTextContext } from '../../components/RouteNotices/textContext';
 import { RoutePicture } from '../../components/RoutePicture/RoutePicture';
 import { StatRow } from '../../components/StatRow';
 import { Touchable } from '../../components/Touchable';
 import { useIsCompact } from '../../components/useIsCompact';
 import { useRouteStats } from '../../components/useRouteStats';
+import { addDays } from '../../domain/calendar/tripDate';
+import { formatMonthDay } from '../../domain/format/dates';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
 import { useStyles } from '../../theme/theme';
 import { describeIdea } from './describeIdea';
@@ -17,6 +20,19 @@ import { createStyles } from './styles';
 interface IdeaCardProps {
     idea: HikeIdea;
     onPress(idea: HikeIdea): void;
+}
+
+function ClosedBanner({ openDate }: { openDate: string }): ReactElement {
+    const { t, language } = useTextContext();
+    const styles = useStyles(createStyles);
+    return (
+        <View style={styles.closedBanner}>
+            <Icon name="calendar-remove" size={18} color="dangerText" />
+            <AppText variant="labelStrong" color="dangerText" style={styles.fill}>
+                {t('ideas.card.closed', { date: formatMonthDay(addDays(openDate, -1), language) })}
+            </AppText>
+        </View>
+    );
 }
 
 /** The card has no label of its own, so a screen reader reads out its whole content. */
@@ -34,6 +50,7 @@ export const IdeaCard = memo(function IdeaCard({ idea, onPress }: IdeaCardProps)
             style={styles.card}
             onPress={() => onPress(idea)}
         >
+            {idea.closedSections.length > 0 && <ClosedBanner openDate={idea.options.tripDate} />}
             <View style={styles.picture}>
                 <RoutePicture steps={idea.route.steps} destination={idea.destination} />
             </View>
@@ -46,11 +63,7 @@ export const IdeaCard = memo(function IdeaCard({ idea, onPress }: IdeaCardProps)
                     <AppText variant="bodySmall" color="textMuted">
                         {summary}
                     </AppText>
-                    {itinerary !== undefined && (
-                        <AppText variant="label" color="selectedText">
-                            {itinerary}
-                        </AppText>
-                    )}
+                    {itinerary !== undefined && <AppText variant="label">{itinerary}</AppText>}
                 </View>
                 <StatRow
                     stats={isCompact ? [time, distance, ascent] : [time, distance, ascent, descent]}

@@ -5,32 +5,22 @@ import { DifficultyDots } from '../../components/DifficultyDots';
 import { describeNotice } from '../../components/RouteNotices/describeNotice';
 import { useTextContext } from '../../components/RouteNotices/textContext';
 import { Tag } from '../../components/Tag';
-import { addDays } from '../../domain/calendar/tripDate';
-import { formatMonthDay } from '../../domain/format/dates';
 import { type HikeIdea, listConditionWarnings } from '../../domain/ideas/hikeIdea';
 import { useStyles } from '../../theme/theme';
 import { createStyles } from './styles';
 
-/** The difficulty, the closure state and the warnings of the trip date. */
+/** The difficulty and, for an open hike, what to know about the trip date. */
 export function IdeaTags({ idea }: { idea: HikeIdea }): ReactElement {
     const context = useTextContext();
-    const { t, network, language } = context;
+    const { t, network } = context;
     const styles = useStyles(createStyles);
     const warnings = useMemo(() => listConditionWarnings(network, idea), [network, idea]);
-    const lastClosedDate = formatMonthDay(addDays(idea.options.tripDate, -1), language);
-
     return (
         <View style={styles.tags}>
             <View style={styles.difficulty}>
                 <DifficultyDots difficulty={idea.route.totals.difficulty} hasLabel />
             </View>
-            {idea.closedSections.length > 0 ? (
-                <Tag
-                    icon="calendar-remove"
-                    tone="danger"
-                    label={t('ideas.card.closed', { date: lastClosedDate })}
-                />
-            ) : (
+            {idea.closedSections.length === 0 && (
                 <Tag
                     icon="calendar-check-outline"
                     tone={warnings.length > 0 ? 'neutral' : 'success'}

@@ -5,10 +5,11 @@ import { radius, SCREEN_MARGIN, spacing, SQUARE_BUTTON_SIZE } from '../../theme/
 
 export const CATEGORY_PICTURE_SIZE = { width: 64, height: 72 };
 
-const PICTURE_ASPECT_RATIO = 1.6;
+const PICTURE_ASPECT_RATIO = 1.5;
 
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
+        fill: { flex: 1 },
         header: { gap: spacing.md, paddingBottom: spacing.md },
         dateButton: { flexShrink: 1, minHeight: SQUARE_BUTTON_SIZE },
         surface: { backgroundColor: colors.surface },
@@ -40,6 +41,14 @@ export function createStyles(colors: ThemeColors) {
             borderRadius: radius.card,
             overflow: 'hidden',
             backgroundColor: colors.surface,
+        },
+        closedBanner: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: spacing.sm,
+            paddingHorizontal: spacing.xl,
+            paddingVertical: spacing.sm,
+            backgroundColor: colors.dangerSurface,
         },
         picture: { aspectRatio: PICTURE_ASPECT_RATIO, backgroundColor: colors.surfaceMuted },
         cardBody: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.lg },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
 import { useAppSelector } from '../../store/hooks';
@@ -7,16 +7,23 @@ import { selectIdeaQuery } from '../../store/ideas/ideaSelectors';
 import { selectNetwork } from '../../store/selectNetwork';
 
 /**
- * Routes in a deferred render, so that the screen and a pressed control paint first.
+ * Routes one frame after the query changes, so that the screen and a pressed control paint first.
  * While `isPending`, `ideas` are those of the previous query.
  */
 export function useIdeas(): { ideas: HikeIdea[]; isPending: boolean } {
     const network = useAppSelector(selectNetwork);
     const query = useAppSelector(selectIdeaQuery);
-    const deferredQuery = useDeferredValue<IdeaQuery | null>(query, null);
+    const [appliedQuery, setAppliedQuery] = useState<IdeaQuery | null>(null);
+
+    // Not useDeferredValue: FlashList throws when a render with shorter `data` is interrupted.
+    useEffect(() => {
+        const frameId = requestAnimationFrame(() => setAppliedQuery(query));
+        return () => cancelAnimationFrame(frameId);
+    }, [query]);
+
     const ideas = useMemo(
-        () => (deferredQuery ? findIdeas(network, deferredQuery) : []),
-        [network, deferredQuery],
+        () => (appliedQuery ? findIdeas(network, appliedQuery) : []),
+        [network, appliedQuery],
     );
-    return { ideas, isPending: deferredQuery !== query };
+    return { ideas, isPending: appliedQuery !== query };
 }

@@ -23,7 +23,7 @@ function isInCategory({ classicId }: HikeIdea, category: IdeaCategory): boolean 
     return category === 'classics' || (classicId && CLASSIC_HIKES[classicId].category) === category;
 }
 
-/** Not a selector: the screen runs it in a deferred render, after it has painted the press. */
+/** Not a selector: the screen runs it a frame later, after it has painted the press. */
 export function findIdeas(
     network: TrailNetwork,
     { category, filter, criteria, tripDate, pacePercent }: IdeaQuery,

@@ -1,0 +1,105 @@
+import { startStore } from '../../../test/support/startStore';
+import { confirmDiscard } from '../planning/planLifecycle';
+import {
+    planningStarted,
+    planOptionsChanged,
+    selectPlanOptions,
+    selectWaypointIds,
+} from '../planning/planningSlice';
+import { selectPlannedRoute } from '../planning/routeSelectors';
+import { selectNetwork } from '../selectNetwork';
+import { settingsChanged } from '../settings/settingsSlice';
+import { findIdeas } from './findIdeas';
+import { selectIdeaDate, selectIdeaQuery } from './ideaSelectors';
+import { categorySelected, criteriaChanged, filterChanged, ideaDateSelected } from './ideasSlice';
+import { openIdea } from './openIdea';
+
+const JANUARY_DATE = '2028-01-08';
+
+async function startIdeas(...actions) {
+    const { store } = await startStore();
+    actions.forEach((action) => store.dispatch(action));
+    const state = store.getState();
+    return { store, ideas: findIdeas(selectNetwork(state), selectIdeaQuery(state)) };
+}
+
+describe('findIdeas', () => {
+    it.each([
+        [{ duration: 'short' }, 'vodopadSkok', 'giewont'],
+        [{ duration: 'medium' }, 'giewont', 'rysyPoland'],
+        [{ duration: 'long' }, 'rysyPoland', 'giewont'],
+        [{ maxDifficulty: 3 }, 'teryhoChata', 'giewont'],
+        [{ side: 'SK' }, 'rysySlovakia', 'rysyPoland'],
+        [{ isOpenOnly: true }, 'morskieOko', 'krivan'],
+    ])('with the filter %j, lists %s and not %s', async (filter, includedId, excludedId) => {
+        const { ideas } = await startIdeas(ideaDateSelected(JANUARY_DATE), filterChanged(filter));
+        const classicIds = ideas.map((idea) => idea.classicId);
+        expect(classicIds).toContain(includedId);
+        expect(classicIds).not.toContain(excludedId);
+    });
+
+    it('suggests nothing until a start is chosen', async () => {
+        const { ideas } = await startIdeas(categorySelected('suggestions'));
+        expect(ideas).toEqual([]);
+    });
+
+    it('suggests no chains by default', async () => {
+        const { ideas } = await startIdeas(
+            categorySelected('suggestions'),
+            criteriaChanged({ startPointId: 'murowaniec', budgetHours: 7 }),
+        );
+        const steps = ideas.flatMap((idea) => idea.route.steps);
+        expect(new Set(steps.map((step) => step.section.hasChains))).toEqual(new Set([false]));
+    });
+});
+
+describe('selectIdeaDate', () => {
+    const planStart = planningStarted({ options: { tripDate: '2027-08-01' } });
+
+    it('follows the trip date of planning mode', async () => {
+        const { store } = await startIdeas(planStart);
+        expect(selectIdeaDate(store.getState())).toBe('2027-08-01');
+    });
+
+    it('takes the date that was chosen last', async () => {
+        const { store } = await startIdeas(planStart, ideaDateSelected('2027-08-02'));
+        expect(selectIdeaDate(store.getState())).toBe('2027-08-02');
+        store.dispatch(planOptionsChanged({ tripDate: '2027-08-03' }));
+        expect(selectIdeaDate(store.getState())).toBe('2027-08-03');
+    });
+
+    it('counts a past date as today', async () => {
+        const { store } = await startIdeas(ideaDateSelected('2027-07-14'));
+        expect(selectIdeaDate(store.getState())).toBe('2027-07-15');
+    });
+});
+
+describe('openIdea', () => {
+    it('gives each classic hike the route of its card, whatever the goal and pace', async () => {
+        const { store, ideas } = await startIdeas(
+            settingsChanged({ pacePercent: 130 }),
+            ideaDateSelected(JANUARY_DATE),
+        );
+        for (const idea of ideas) {
+            store.dispatch(settingsChanged({ goal: 'shortest' }));
+            store.dispatch(openIdea(idea));
+            store.dispatch(confirmDiscard());
+            const { legs, totals } = idea.route;
+            expect(selectPlannedRoute(store.getState())).toMatchObject({ legs, totals });
+        }
+    });
+
+    it('drops the options of the previous plan', async () => {
+        const options = { maxDifficulty: 1, startTime: '15:00', avoidedSectionIds: ['section'] };
+        const { store, ideas } = await startIdeas(planningStarted({ options }));
+        store.dispatch(openIdea(ideas[0]));
+        expect(selectPlanOptions(store.getState())).toEqual({});
+    });
+
+    it('keeps an unsaved route until the user confirms', async () => {
+        const pointIds = ['kuznice', 'giewont'];
+        const { store, ideas } = await startIdeas(planningStarted({ pointIds }));
+        store.dispatch(openIdea(ideas[0]));
+        expect(selectWaypointIds(store.getState())).toEqual(pointIds);
+    });
+});
