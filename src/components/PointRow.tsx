@@ -6,6 +6,7 @@ import { formatElevation } from '../domain/format/quantities';
 import { getPointSide } from '../domain/network/pointSide';
 import { isTrailPoint } from '../domain/network/traversal';
 import type { Point } from '../domain/network/types';
+import { isNameMatch } from '../domain/search/isNameMatch';
 import { useAppSelector } from '../store/hooks';
 import { selectNetwork } from '../store/selectNetwork';
 import { spacing } from '../theme/tokens';
@@ -17,13 +18,15 @@ import { usePointName } from './usePointName';
 
 interface PointRowProps extends Omit<TouchableProps, 'children'> {
     point: Point;
-    /** The name that a search matched. It is shown when it differs from the displayed name. */
+    /** The name that `query` matched. It is shown unless the displayed name matches too. */
     matchedName?: string;
+    query?: string;
 }
 
 export function PointRow({
     point,
     matchedName,
+    query = matchedName,
     style,
     ...touchableProps
 }: PointRowProps): ReactElement {
@@ -33,7 +36,8 @@ export function PointRow({
     const network = useAppSelector(selectNetwork);
 
     const name = getName(point.id);
-    const alternativeName = matchedName === name ? undefined : matchedName;
+    const alternativeName =
+        query === undefined || isNameMatch(name, query) ? undefined : matchedName;
     const type = t(`common.pointType.${point.type}`);
     const elevation = formatElevation(point.elevationM);
     const location = isTrailPoint(network, point.id)

@@ -1,6 +1,12 @@
-import { least } from 'd3-array';
+import Flatbush from 'flatbush';
 
-import { computeDistanceM, type LatLon } from '../geo/geometry';
+import {
+    computeDistanceM,
+    type LatLon,
+    METERS_PER_DEGREE_LAT,
+    METERS_PER_DEGREE_LON,
+} from '../geo/geometry';
+import { memoizeByObject } from '../memoizeByObject';
 import { isTrailPoint } from './traversal';
 import type { Point, TrailNetwork } from './types';
 
@@ -13,14 +19,29 @@ export interface NearestPoint {
     distanceM: number;
 }
 
+/** The index is in metres, so that it measures true distances. */
+function convertToMeters({ lat, lon }: LatLon): [x: number, y: number] {
+    return [lon * METERS_PER_DEGREE_LON, lat * METERS_PER_DEGREE_LAT];
+}
+
+const getSpatialIndex = memoizeByObject((network: TrailNetwork) => {
+    const spatialIndex = new Flatbush(network.points.length);
+    for (const point of network.points) {
+        spatialIndex.add(...convertToMeters(point));
+    }
+    spatialIndex.finish();
+    return spatialIndex;
+});
+
 export function findNearestPoint(
     network: TrailNetwork,
     position: LatLon,
     isCandidate: (point: Point) => boolean,
 ): NearestPoint | undefined {
-    const point = least(network.points.filter(isCandidate), (candidate) =>
-        computeDistanceM(position, candidate),
-    );
+    const { points } = network;
+    const [point] = getSpatialIndex(network)
+        .neighbors(...convertToMeters(position), 1, Infinity, (index) => isCandidate(points[index]))
+        .map((index) => points[index]);
     return point && { point, distanceM: computeDistanceM(position, point) };
 }
 

@@ -8,6 +8,7 @@ import {
     useRef,
     useState,
 } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -55,7 +56,8 @@ export function Sheet({ contentKey, onHeightChange, onClose, children }: SheetPr
     return (
         <Animated.View
             exiting={SlideOutDown}
-            style={styles.overlay}
+            pointerEvents="box-none"
+            style={StyleSheet.absoluteFill}
             onAccessibilityEscape={onClose}
         >
             <BottomSheet

@@ -8,7 +8,6 @@ const ARROW_TIP_WIDTH = 18;
 
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
-        overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
         background: {
             borderTopLeftRadius: radius.sheet,
             borderTopRightRadius: radius.sheet,

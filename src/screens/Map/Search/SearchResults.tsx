@@ -31,18 +31,17 @@ export function SearchResults({ query, onSelect }: SearchResultsProps): ReactEle
         [network, query, searchMode],
     );
     return results.length > 0 ? (
-        <ResultList results={results} onSelect={onSelect} />
+        <ResultList query={query} results={results} onSelect={onSelect} />
     ) : (
         <NoMatches query={query} />
     );
 }
 
-interface ResultListProps {
+interface ResultListProps extends SearchResultsProps {
     results: readonly SearchResult[];
-    onSelect(point: Point): void;
 }
 
-function ResultList({ results, onSelect }: ResultListProps): ReactElement {
+function ResultList({ query, results, onSelect }: ResultListProps): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const listRef = useRef<FlashListRef<SearchResult>>(null);
@@ -64,6 +63,7 @@ function ResultList({ results, onSelect }: ResultListProps): ReactElement {
                         testID="search-result"
                         point={point}
                         matchedName={matchedName}
+                        query={query}
                         style={styles.row}
                         onPress={() => onSelect(point)}
                     />

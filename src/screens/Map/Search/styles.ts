@@ -47,8 +47,6 @@ export function createStyles(colors: ThemeColors) {
             minWidth: 0,
             alignSelf: 'stretch',
             padding: 0,
-            outlineStyle: 'solid',
-            outlineWidth: 0,
             color: colors.text,
             fontFamily: typography.bodyMedium.fontFamily,
             fontSize: typography.bodyMedium.fontSize,

@@ -1,0 +1,47 @@
+import { tapMapPoint } from './support/map';
+import { getSheet, openPointBySearch, toggleSheet } from './support/search';
+import { expect, test } from './support/test';
+
+async function dragSheet(app, offsetY) {
+    const handle = app.getButton('Expand or collapse details');
+    await handle.hover();
+    const { x, y, width } = await handle.boundingBox();
+    await app.page.mouse.down();
+    await app.page.mouse.move(x + width / 2, y + offsetY, { steps: 10 });
+    await app.page.mouse.up();
+}
+
+test('keeps the map controls above the sheet, and closes on a drag down', async ({ app, page }) => {
+    await app.open();
+    await tapMapPoint(page, 'zawrat');
+    await expect(app.getButton('Start route here')).toBeInViewport({ ratio: 1 });
+    // A trial click fails when another element covers the control.
+    await app.getButton('Open side panel').click({ trial: true });
+
+    await dragSheet(app, 380);
+
+    await expect(getSheet(app)).toHaveCount(0);
+});
+
+test('expands on a drag up', async ({ app, page }) => {
+    await app.open();
+    await openPointBySearch(app, 'zawrat');
+    await expect(page.getByTestId('trail-row').first()).toBeInViewport();
+    await expect(page.getByTestId('trail-row').last()).not.toBeInViewport();
+
+    await dragSheet(app, -250);
+
+    await expect(page.getByTestId('trail-row').last()).toBeInViewport();
+});
+
+test('opens the profile of a trail row and returns to the point', async ({ app, page }) => {
+    await app.open();
+    await openPointBySearch(app, 'rysy');
+
+    await page.getByTestId('trail-row').first().click();
+    await toggleSheet(app);
+    await expect(page.getByTestId('profile-chart')).toBeInViewport({ ratio: 1 });
+
+    await app.pressButton('Back to Rysy');
+    await expect(app.getButton('Start route here')).toBeInViewport({ ratio: 1 });
+});
