@@ -7,6 +7,7 @@ import { getSummaryFigures, planRoute } from './support/planning';
 import {
     getNameField,
     getRouteCard,
+    openBackup,
     openRouteMenu,
     openSavedRoutes,
     pickImportFile,
@@ -57,24 +58,26 @@ test('"Update" stores the changes to an opened route', async ({ app, page }) => 
 
 test('an export saved again on Windows restores a deleted route', async ({ app, page }) => {
     await app.open({ stored: { routes: createSavedRoutes(2) } });
-    await openSavedRoutes(app);
-    await app.pressButton('Backup & restore');
+    await openBackup(app);
     const downloadEvent = page.waitForEvent('download');
     await app.pressButton('Export');
     const exportedText = await readFile(await (await downloadEvent).path(), 'utf8');
     await app.pressButton('Back');
+    await openSavedRoutes(app);
     await openRouteMenu(app, 'Route 1');
     await pressDialogButton(app, 'Delete');
     await pressDialogButton(app, 'Delete');
     await expect(getRouteCard(app, 'Route 1')).toBeHidden();
 
-    await app.pressButton('Backup & restore');
+    await app.pressButton('Back');
+    await openBackup(app);
     await pickImportFile(app, `\uFEFF${exportedText.replaceAll('\n', '\r\n')}`, 'backup.txt');
     await app.pressButton('Replace');
     await app.pressButton('Replace routes');
 
     await expect(page.getByText('Imported 2 routes.')).toBeVisible();
     await app.pressButton('Back');
+    await openSavedRoutes(app);
     await expect(getRouteCard(app, 'Route 1')).toBeVisible();
 });
 

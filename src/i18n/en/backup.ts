@@ -23,7 +23,7 @@ export const backup = {
         date: 'Backup from {{date}}',
         usable: 'To import',
         skipped: 'Skipped',
-        saved: 'On this phone',
+        saved: 'On phone',
         skippedReason: 'Routes with a point that is not on this map are skipped.',
     },
     merge: { action: 'Merge', explanation: 'Merge adds these routes to yours.' },

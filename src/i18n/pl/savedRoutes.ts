@@ -8,7 +8,7 @@ export const savedRoutes = {
     empty: {
         title: 'Nie masz jeszcze zapisanych tras',
         message: 'Zaplanuj trasę i ją zapisz. Otworzysz ją tutaj nawet bez zasięgu.',
-        ideas: 'Zobacz pomysły na wycieczki',
+        ideas: 'Pomysły na wycieczki',
     },
     unreadable: {
         title: 'Nie udało się otworzyć tras',

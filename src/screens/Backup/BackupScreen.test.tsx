@@ -30,7 +30,7 @@ it('shows the counts before the choice', async () => {
 
     expect(screen.getByLabelText('To import: 3')).toBeOnTheScreen();
     expect(screen.getByLabelText('Skipped: 1')).toBeOnTheScreen();
-    expect(screen.getByLabelText('On this phone: 2')).toBeOnTheScreen();
+    expect(screen.getByLabelText('On phone: 2')).toBeOnTheScreen();
 });
 
 it('shows the result of a merge', async () => {

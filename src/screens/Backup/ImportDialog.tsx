@@ -86,6 +86,7 @@ export function ImportDialog({ preview }: { preview: ImportPreview }): ReactElem
                 </>
             }
         >
+            {writeError && <RouteWriteNotice error={writeError} />}
             <ImportCounts preview={preview} />
             {limitError && (
                 <Notice
@@ -104,7 +105,6 @@ export function ImportDialog({ preview }: { preview: ImportPreview }): ReactElem
                     {t('backup.replace.explanation')}
                 </AppText>
             )}
-            {writeError && <RouteWriteNotice error={writeError} />}
         </Dialog>
     );
 }

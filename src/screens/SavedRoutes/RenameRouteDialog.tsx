@@ -24,7 +24,7 @@ export function RenameRouteDialog({ route, onDismiss }: RenameRouteDialogProps):
         <ConfirmDialog
             title={t('savedRoutes.rename.title')}
             confirmLabel={t('common.action.save')}
-            isBackdropDismissible={false}
+            isForm
             onConfirm={renameRoute}
             onDismiss={onDismiss}
         >

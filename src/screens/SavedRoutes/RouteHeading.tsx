@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useIsCompact } from '../../components/useIsCompact';
 import { getTatraDate } from '../../domain/calendar/tatraTime';
 import { formatDate } from '../../domain/format/dates';
 import { createDefaultRouteName } from '../../domain/savedRoutes/defaultName';
@@ -48,6 +49,7 @@ function RouteDate({ route }: { route: SavedRoute }): ReactElement {
 
 export function RouteHeading({ route }: { route: SavedRoute }): ReactElement {
     const styles = useStyles(createStyles);
+    const isCompact = useIsCompact();
     const network = useAppSelector(selectNetwork);
     const language = useAppSelector(selectLanguage);
     const defaultName = createDefaultRouteName(network, route.pointIds, language);
@@ -57,7 +59,7 @@ export function RouteHeading({ route }: { route: SavedRoute }): ReactElement {
         <View style={styles.heading}>
             <View style={styles.titleBlock}>
                 <RouteDate route={route} />
-                <AppText variant="heading">{route.name}</AppText>
+                <AppText variant={isCompact ? 'bodyStrong' : 'heading'}>{route.name}</AppText>
             </View>
             {hasSubtitle && (
                 <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>

@@ -2,7 +2,6 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SquareButton } from '../../components/IconButton';
 import { Screen, useContentPadding } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
@@ -42,17 +41,7 @@ export function SavedRoutesScreen(): ReactElement {
             : t('savedRoutes.overline');
 
     return (
-        <Screen
-            barContent={
-                <SquareButton
-                    icon="backup-restore"
-                    label={t('backup.title')}
-                    color="action"
-                    background="surface"
-                    onPress={() => navigation.navigate('Backup')}
-                />
-            }
-        >
+        <Screen>
             <FlashList
                 data={routes}
                 keyExtractor={(route) => route.id}

@@ -32,7 +32,7 @@ export function SaveRouteDialog({ onDismiss }: { onDismiss(): void }): ReactElem
         <Dialog
             title={t('savedRoutes.save.title')}
             message={openedRoute && t('savedRoutes.save.updateMessage', { name: openedRoute.name })}
-            isBackdropDismissible={false}
+            isForm
             onDismiss={onDismiss}
             actions={
                 <>
