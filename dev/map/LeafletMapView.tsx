@@ -100,9 +100,8 @@ function useMapEvents(map: LeafletMap | null, props: MapViewProps): void {
 /** The browser's stand-in for `NativeMapView`. It draws the same symbols and label views. */
 export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
     const { background, lineLayers, markers, location } = props;
-    const [initialCamera] = useState(props.initialCamera);
+    const [initialCamera] = useState(props.camera);
     const [map, setMap] = useState<LeafletMap | null>(null);
-    const [reportedCamera, setReportedCamera] = useState<Camera>();
     const mapRef = useRef<LeafletMap>(null);
 
     const attachMap = useCallback(
@@ -130,13 +129,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
         [initialCamera],
     );
 
-    useMapEvents(map, {
-        ...props,
-        onCameraChange(newCamera) {
-            setReportedCamera(newCamera);
-            props.onCameraChange(newCamera);
-        },
-    });
+    useMapEvents(map, props);
     useImperativeHandle(ref, () => ({
         moveCamera: (camera) => mapRef.current && setCamera(mapRef.current, camera),
     }));
@@ -150,7 +143,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
                 role="application"
                 aria-label={props.accessibilityLabel}
                 data-testid="map"
-                data-camera={JSON.stringify(reportedCamera)}
+                data-camera={map ? JSON.stringify(props.camera) : undefined}
                 style={{
                     position: 'absolute',
                     inset: 0,

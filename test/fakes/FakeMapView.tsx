@@ -20,7 +20,7 @@ let mountedMap: MountedMap | undefined;
 
 /** Draws nothing. The functions below read its props and act on it as a user would. */
 export function FakeMapView({ ref, ...props }: MapViewProps) {
-    const [camera, setCameraState] = useState(props.initialCamera);
+    const [camera, setCameraState] = useState(props.camera);
 
     function setCamera(newCamera: Camera) {
         setCameraState(newCamera);

@@ -27,7 +27,7 @@ export async function renderNativeMap(
     const props = {
         accessibilityLabel: 'Map',
         size: PHONE_SIZE,
-        initialCamera: { center: { lat: 49.2, lon: 20 }, zoom: 12 },
+        camera: { center: { lat: 49.2, lon: 20 }, zoom: 12 },
         background: 'relief' as const,
         reliefTiles: new FakeReliefTileStore(),
         lineLayers: [],

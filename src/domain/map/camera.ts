@@ -56,6 +56,11 @@ export function projectToScreen(position: LatLon, viewport: Viewport): PixelPoin
     return { x: x - left, y: y - top };
 }
 
+export function unprojectFromScreen({ x, y }: PixelPoint, viewport: Viewport): LatLon {
+    const { left, top } = getViewportBox(viewport);
+    return unprojectFromPixels({ x: left + x, y: top + y }, viewport.camera.zoom);
+}
+
 export function getMetersPerPoint(lat: number, zoom: number): number {
     const parallelLengthM = 360 * METERS_PER_DEGREE_LAT * Math.cos((lat * Math.PI) / 180);
     return parallelLengthM / (TILE_SIZE_PX * 2 ** zoom);

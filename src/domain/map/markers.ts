@@ -7,14 +7,14 @@ import type { Point, Section, TrailNetwork } from '../network/types';
 import type { RouteStep } from '../routing/types';
 import type { MapBackground } from './background';
 import { createBadges } from './badges';
-import { MAX_ZOOM, type Size, type Viewport } from './camera';
+import { MAX_ZOOM, type Viewport } from './camera';
 import { CollisionGrid } from './CollisionGrid';
 import { createRouteArrows, createTrailSymbols } from './lineSymbols';
 import type { MapMarkers, MapSymbol } from './mapContent';
 import { MarkerLayout } from './MarkerLayout';
 import { getSectionSimplifier } from './mergeSections';
 import { splitStepsByProgress } from './routeLayers';
-import { SYMBOLS, type SymbolName } from './symbols';
+import { getSymbolSize, type SymbolName } from './symbols';
 import { findCandidatePoints, isLandmark } from './visiblePoints';
 import { CLOSE_BAND, VALLEY_BAND } from './zoomBands';
 
@@ -49,10 +49,6 @@ export interface MarkerOptions {
 
 function createPointSymbol(point: Point, name: SymbolName = point.type): MapSymbol {
     return { id: `${name}:${point.id}`, name, position: point, pointId: point.id };
-}
-
-function getSymbolSize(name: SymbolName): Size {
-    return { width: SYMBOLS[name].size, height: SYMBOLS[name].size };
 }
 
 function avoidSections(layout: MarkerLayout, sections: readonly Section[], cost: number): void {

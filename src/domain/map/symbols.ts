@@ -1,3 +1,5 @@
+import type { Size } from './camera';
+
 /** The side of each square symbol image in points, and its order from bottom to top. */
 export const SYMBOLS = {
     oneWay: { size: 16, zIndex: 1 },
@@ -19,3 +21,7 @@ export type SymbolName = keyof typeof SYMBOLS;
 
 export const LABEL_Z_INDEX = 4;
 export const BADGE_Z_INDEX = 5;
+
+export function getSymbolSize(name: SymbolName): Size {
+    return { width: SYMBOLS[name].size, height: SYMBOLS[name].size };
+}

@@ -1,11 +1,6 @@
 import { Fragment, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import MapView, {
-    UrlTile,
-    type MapType,
-    type MarkerPressEvent,
-    type MapPressEvent,
-} from 'react-native-maps';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { UrlTile, type MapType } from 'react-native-maps';
 
 import { TILE_SIZE_PX } from '../../domain/geo/webMercator';
 import type { MapBackground } from '../../domain/map/background';
@@ -14,8 +9,8 @@ import { GOOGLE_MAP_STYLE } from './googleMapStyle';
 import type { MapViewProps } from './mapView';
 import { NativeLines } from './NativeLines';
 import { NativeLocation, NativeMarkers } from './NativeMarkers';
-import { convertToLatLon } from './region';
 import { useNativeCamera } from './useNativeCamera';
+import { useNativePresses } from './useNativePresses';
 
 function getMapType(background: MapBackground): MapType {
     if (background !== 'relief') {
@@ -46,55 +41,46 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
     const { background, location } = props;
     const mapRef = useRef<MapView>(null);
     const cameraProps = useNativeCamera(mapRef, ref, props);
+    const { handleTouchStart, pressProps } = useNativePresses(props);
     const hasRelief = background === 'relief';
 
-    // A marker's own press event bubbles up to the map.
-    function handlePress({ nativeEvent }: MapPressEvent): void {
-        if (nativeEvent.action !== 'marker-press') {
-            props.onPress(convertToLatLon(nativeEvent.coordinate));
-        }
-    }
-
-    // A Google marker consumes the press. On Apple Maps the map's own `onPress` fires too.
-    function handleMarkerPress(event: MarkerPressEvent): void {
-        if (Platform.OS === 'android') {
-            props.onPress(convertToLatLon(event.nativeEvent.coordinate));
-        }
-    }
-
+    // To a screen reader the map is one image, not a hundred markers without names.
     return (
-        <MapView
-            ref={mapRef}
-            testID="map"
-            accessibilityLabel={props.accessibilityLabel}
+        <View
+            accessible
+            role="img"
+            aria-label={props.accessibilityLabel}
             style={StyleSheet.absoluteFill}
-            {...cameraProps}
-            mapType={getMapType(background)}
-            customMapStyle={GOOGLE_MAP_STYLE}
-            userInterfaceStyle="light"
-            showsPointsOfInterests={false}
-            showsBuildings={false}
-            showsIndoors={false}
-            showsCompass={false}
-            showsMyLocationButton={false}
-            toolbarEnabled={false}
-            poiClickEnabled={false}
-            moveOnMarkerPress={false}
-            pitchEnabled={false}
-            rotateEnabled={false}
-            onPress={handlePress}
-            onMarkerPress={handleMarkerPress}
-            onLongPress={({ nativeEvent }) =>
-                props.onLongPress(convertToLatLon(nativeEvent.coordinate))
-            }
+            onTouchStart={handleTouchStart}
         >
-            {/* The key mounts the lines again after the tiles, which would cover them on iOS. */}
-            <Fragment key={String(hasRelief)}>
-                {hasRelief && <ReliefTiles directoryPath={props.reliefTiles.directoryPath} />}
-                <NativeLines layers={props.lineLayers} />
-                {location && <NativeLocation {...location} />}
-            </Fragment>
-            <NativeMarkers {...props.markers} />
-        </MapView>
+            <MapView
+                ref={mapRef}
+                importantForAccessibility="no-hide-descendants"
+                style={StyleSheet.absoluteFill}
+                {...cameraProps}
+                {...pressProps}
+                mapType={getMapType(background)}
+                customMapStyle={GOOGLE_MAP_STYLE}
+                userInterfaceStyle="light"
+                showsPointsOfInterests={false}
+                showsBuildings={false}
+                showsIndoors={false}
+                showsCompass={false}
+                showsMyLocationButton={false}
+                toolbarEnabled={false}
+                poiClickEnabled={false}
+                moveOnMarkerPress={false}
+                pitchEnabled={false}
+                rotateEnabled={false}
+            >
+                {/* The key mounts the lines again after the tiles, which would cover them on iOS. */}
+                <Fragment key={String(hasRelief)}>
+                    {hasRelief && <ReliefTiles directoryPath={props.reliefTiles.directoryPath} />}
+                    <NativeLines layers={props.lineLayers} />
+                    {location && <NativeLocation {...location} />}
+                </Fragment>
+                <NativeMarkers {...props.markers} />
+            </MapView>
+        </View>
     );
 }

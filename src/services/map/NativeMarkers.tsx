@@ -9,12 +9,13 @@ import type {
     MapMarkers,
     MapSymbol,
 } from '../../domain/map/mapContent';
-import { BADGE_Z_INDEX, LABEL_Z_INDEX, SYMBOLS } from '../../domain/map/symbols';
+import { BADGE_Z_INDEX, getSymbolSize, LABEL_Z_INDEX, SYMBOLS } from '../../domain/map/symbols';
 import { BadgeView, LabelView, SymbolView } from './markerViews';
 import { convertToLatLng } from './region';
 import { SYMBOL_IMAGES } from './symbolImages';
+import { ViewMarker } from './ViewMarker';
 
-/** Google's default is the bottom edge. Apple Maps centres a marker and ignores `anchor`. */
+/** Google's default is the bottom edge. Apple Maps centres an image and ignores `anchor`. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface ItemProps<Item> {
@@ -29,47 +30,46 @@ function haveEqualIds(
 }
 
 function SymbolMarker({ item }: ItemProps<MapSymbol>): ReactElement {
+    const { name, position, rotationDeg } = item;
+    const { zIndex } = SYMBOLS[name];
     // Apple Maps ignores `rotation`, but shows a rotated child view without rasterising it.
-    const hasChildView = Platform.OS === 'ios' && item.rotationDeg !== undefined;
+    if (Platform.OS === 'ios' && rotationDeg !== undefined) {
+        return (
+            <ViewMarker position={position} size={getSymbolSize(name)} zIndex={zIndex}>
+                <SymbolView symbol={item} />
+            </ViewMarker>
+        );
+    }
     return (
         <Marker
-            coordinate={convertToLatLng(item.position)}
-            image={hasChildView ? undefined : SYMBOL_IMAGES[item.name]}
-            rotation={item.rotationDeg}
+            coordinate={convertToLatLng(position)}
+            image={SYMBOL_IMAGES[name]}
+            rotation={rotationDeg}
             anchor={CENTER_ANCHOR}
-            zIndex={SYMBOLS[item.name].zIndex}
+            zIndex={zIndex}
             tracksViewChanges={false}
-        >
-            {hasChildView && <SymbolView symbol={item} />}
-        </Marker>
+        />
     );
 }
 
 function LabelMarker({ item }: ItemProps<MapLabel>): ReactElement {
-    const { position, offset, width, height } = item;
     return (
-        <Marker
-            coordinate={convertToLatLng(position)}
-            anchor={{ x: 0.5 - offset.x / width, y: 0.5 - offset.y / height }}
-            centerOffset={offset}
+        <ViewMarker
+            position={item.position}
+            offset={item.offset}
+            size={item}
             zIndex={LABEL_Z_INDEX}
-            tracksViewChanges={false}
         >
             <LabelView label={item} />
-        </Marker>
+        </ViewMarker>
     );
 }
 
 function BadgeMarker({ item }: ItemProps<MapBadge>): ReactElement {
     return (
-        <Marker
-            coordinate={convertToLatLng(item.position)}
-            anchor={CENTER_ANCHOR}
-            zIndex={BADGE_Z_INDEX}
-            tracksViewChanges={false}
-        >
+        <ViewMarker position={item.position} size={item} zIndex={BADGE_Z_INDEX}>
             <BadgeView badge={item} />
-        </Marker>
+        </ViewMarker>
     );
 }
 
@@ -77,7 +77,11 @@ const StaticSymbolMarker = memo(SymbolMarker, haveEqualIds);
 const StaticLabelMarker = memo(LabelMarker, haveEqualIds);
 const StaticBadgeMarker = memo(BadgeMarker, haveEqualIds);
 
-export const NativeMarkers = memo(function NativeMarkers({ symbols, labels, badges }: MapMarkers) {
+export const NativeMarkers = memo(function NativeMarkers({
+    symbols,
+    labels,
+    badges,
+}: MapMarkers): ReactElement {
     return (
         <>
             {symbols.map((symbol) => (
@@ -94,13 +98,16 @@ export const NativeMarkers = memo(function NativeMarkers({ symbols, labels, badg
 });
 
 export function NativeLocation({ symbol, accuracyCircle }: LocationMarker): ReactElement {
+    const { center, radiusM, fillColor, strokeColor } = accuracyCircle;
     return (
         <>
+            {/* Like a line, a circle returns to its first props when Android re-attaches the map. */}
             <Circle
-                center={convertToLatLng(accuracyCircle.center)}
-                radius={accuracyCircle.radiusM}
-                fillColor={accuracyCircle.fillColor}
-                strokeColor={accuracyCircle.strokeColor}
+                key={[center.lat, center.lon, radiusM, fillColor].join()}
+                center={convertToLatLng(center)}
+                radius={radiusM}
+                fillColor={fillColor}
+                strokeColor={strokeColor}
                 strokeWidth={1}
             />
             <SymbolMarker key={symbol.id} item={symbol} />

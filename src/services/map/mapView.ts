@@ -16,7 +16,8 @@ export interface MapViewProps {
     ref?: Ref<MapViewHandle>;
     accessibilityLabel: string;
     size: Size;
-    initialCamera: Camera;
+    /** The opening camera, then the last reported one. A change does not move the view. */
+    camera: Camera;
     background: MapBackground;
     reliefTiles: ReliefTileStore;
     /** Ordered from bottom to top. */

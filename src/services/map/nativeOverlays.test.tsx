@@ -1,4 +1,4 @@
-import { PixelRatio, Platform } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { Polyline } from 'react-native-maps';
 
 import { createViewport } from '../../../test/fixtures/map';
@@ -27,7 +27,8 @@ const markers = computeMarkers(network, {
     language: 'en',
     background: 'relief',
 });
-const location = createLocationMarker({ lat: 49.2, lon: 20, accuracyM: 30, isStale: false });
+const fix = { lat: 49.2, lon: 20, accuracyM: 30, isStale: false };
+const location = createLocationMarker(fix);
 
 function countStillMounted(lines: ReturnType<typeof getHostViews>) {
     return getHostViews('Polyline').filter((line) => lines.includes(line)).length;
@@ -97,21 +98,39 @@ describe('markers', () => {
         expect(symbol.props).toMatchObject({
             image: expect.anything(),
             anchor: { x: 0.5, y: 0.5 },
-            tracksViewChanges: false,
         });
         expect(symbol.children).toHaveLength(0);
     });
 
-    it('offset a label by anchor for Google and by centerOffset for Apple', async () => {
-        const [{ offset, width }] = markers.labels;
+    it('offset a label by its anchor on Android, and from a view without size on iOS', async () => {
+        // The point lies half a symbol and a gap to the left of the label.
+        const expectedLeft = 7.5;
+        const [{ width, height }] = markers.labels;
 
         await renderNativeMap({ markers });
-        const { anchor, centerOffset, tracksViewChanges } = getHostViews('Marker')[1].props;
+        const marker = getHostViews('Marker')[1];
+        const viewStyles = marker
+            .queryAll((view) => view.type === 'View')
+            .map((view) => StyleSheet.flatten(view.props.style));
 
-        // The point lies half a symbol and a gap to the left of the label.
-        expect(anchor.x * width).toBeCloseTo(-7.5);
-        expect(centerOffset).toEqual(offset);
-        expect(tracksViewChanges).toBe(false);
+        expect(marker.props.anchor).toEqual({ x: -expectedLeft / width, y: 0.5 });
+        expect(viewStyles).toMatchObject(
+            IS_ANDROID
+                ? []
+                : [
+                      { width: 0, height: 0 },
+                      { left: expectedLeft, top: -height / 2 },
+                  ],
+        );
+    });
+
+    it('never track view changes', async () => {
+        await renderNativeMap({ markers });
+
+        expect(getHostViews('Marker').map(({ props }) => props.tracksViewChanges)).toEqual([
+            false,
+            false,
+        ]);
     });
 
     it('rotate an arrow natively on Android, and through a child view on iOS', async () => {
@@ -123,7 +142,7 @@ describe('markers', () => {
             .queryAll((view) => view.type === 'Image')
             .map((image) => image.props.style.transform);
 
-        expect(marker.props.rotation).toBe(45);
+        expect(marker.props.rotation).toBe(IS_ANDROID ? 45 : undefined);
         expect(childTransforms).toEqual(IS_ANDROID ? [] : [[{ rotate: '45deg' }]]);
     });
 
@@ -134,5 +153,14 @@ describe('markers', () => {
             center: getHostViews('Marker')[0].props.coordinate,
             radius: 30,
         });
+    });
+
+    it('mount a new accuracy circle for a new accuracy', async () => {
+        const { updateProps } = await renderNativeMap({ location });
+        const [firstCircle] = getHostViews('Circle');
+
+        await updateProps({ location: createLocationMarker({ ...fix, accuracyM: 5 }) });
+
+        expect(getHostViews('Circle').includes(firstCircle)).toBe(false);
     });
 });

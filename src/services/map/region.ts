@@ -7,6 +7,7 @@ import {
     MAX_ZOOM,
     MIN_ZOOM,
     type Camera,
+    type MapInsets,
     type Size,
 } from '../../domain/map/camera';
 
@@ -45,9 +46,18 @@ export function convertToCamera(region: Region, { width }: Size): Camera {
  * Padding lifts the provider's logo. It also moves the camera's centre, so the same padding is
  * applied at the top, and the map does not jump when a panel changes its height.
  */
-export function getMapPadding(logoInset: number, { height }: Size): EdgePadding {
+export function getMapPadding(
+    logoInset: number,
+    { height }: Size,
+    systemPadding: MapInsets = { top: 0, bottom: 0 },
+): EdgePadding {
     const padding = Math.round(Math.min(logoInset, height * MAX_PADDING_RATIO));
-    return { top: padding, right: 0, bottom: padding, left: 0 };
+    return {
+        top: padding - systemPadding.top,
+        right: 0,
+        bottom: padding - systemPadding.bottom,
+        left: 0,
+    };
 }
 
 export const GOOGLE_ZOOM_LIMITS: MapViewProps = { minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM };

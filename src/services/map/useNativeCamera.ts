@@ -1,8 +1,22 @@
-import { useEffect, useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react';
+import {
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useRef,
+    useState,
+    type Ref,
+    type RefObject,
+} from 'react';
 import { Platform } from 'react-native';
-import type { default as MapView, MapViewProps as LibraryProps, Region } from 'react-native-maps';
+import type {
+    default as MapView,
+    EdgePadding,
+    MapViewProps as LibraryProps,
+    Region,
+} from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Camera } from '../../domain/map/camera';
+import type { Camera, Size } from '../../domain/map/camera';
 import type { MapViewHandle, MapViewProps } from './mapView';
 import {
     convertToCamera,
@@ -13,47 +27,58 @@ import {
 } from './region';
 
 const CAMERA_ANIMATION_MS = 400;
-const PADDING_DELAY_MS = CAMERA_ANIMATION_MS + 150;
+const MOVE_TIMEOUT_MS = CAMERA_ANIMATION_MS + 200;
+const PADDING_DEBOUNCE_MS = 150;
 
-/** A change of `mapPadding` cancels a camera animation on Android, so it waits for the last move. */
-function useDelayedLogoInset(logoInset: number, moveCount: number): number {
-    const [delayedInset, setDelayedInset] = useState(logoInset);
+/** A change of `mapPadding` cancels a camera animation on Android, so it waits for the move. */
+function useMapPadding(logoInset: number, size: Size, isMoving: boolean): EdgePadding {
+    const safeArea = useSafeAreaInsets();
+    const [appliedInset, setAppliedInset] = useState(logoInset);
     useEffect(() => {
-        if (logoInset === delayedInset) {
+        if (isMoving || logoInset === appliedInset) {
             return undefined;
         }
-        const timer = setTimeout(() => setDelayedInset(logoInset), PADDING_DELAY_MS);
+        const timer = setTimeout(() => setAppliedInset(logoInset), PADDING_DEBOUNCE_MS);
         return () => clearTimeout(timer);
-    }, [logoInset, delayedInset, moveCount]);
-    return delayedInset;
+    }, [logoInset, appliedInset, isMoving]);
+    // On iOS the padding becomes `layoutMargins`, to which UIKit adds the safe area.
+    return getMapPadding(appliedInset, size, Platform.OS === 'ios' ? safeArea : undefined);
 }
 
 /** Implements `handleRef`, and returns the library's props that set and report the camera. */
 export function useNativeCamera(
     mapRef: RefObject<MapView | null>,
     handleRef: Ref<MapViewHandle> | undefined,
-    { size, initialCamera, logoInset, onCameraChange, onPan }: MapViewProps,
+    { size, camera, logoInset, onCameraChange, onPan }: MapViewProps,
 ): LibraryProps {
+    const [initialCamera] = useState(camera);
     const isReadyRef = useRef(false);
     const hasLayoutRef = useRef(false);
     const isPanningRef = useRef(false);
     /** Null once the user has moved the map. */
     const requestedCameraRef = useRef<Camera | null>(initialCamera);
-    const [moveCount, setMoveCount] = useState(0);
-    const delayedLogoInset = useDelayedLogoInset(logoInset, moveCount);
+    /** The target of a move whose end has not been reported yet. */
+    const [pendingCamera, setPendingCamera] = useState<Camera | null>(null);
+    const mapPadding = useMapPadding(logoInset, size, pendingCamera !== null);
 
     /** Google Maps throws when asked to fit a region before it is ready and laid out. */
     function moveToRequestedCamera(durationMs: number): void {
-        const camera = requestedCameraRef.current;
-        if (camera && isReadyRef.current && hasLayoutRef.current) {
-            mapRef.current?.animateToRegion(convertToRegion(camera, size), durationMs);
+        const requestedCamera = requestedCameraRef.current;
+        if (requestedCamera && isReadyRef.current && hasLayoutRef.current) {
+            mapRef.current?.animateToRegion(convertToRegion(requestedCamera, size), durationMs);
         }
+    }
+
+    function reportCamera(newCamera: Camera): void {
+        setPendingCamera(null);
+        onCameraChange(newCamera);
     }
 
     function handlePan(): void {
         requestedCameraRef.current = null;
         if (!isPanningRef.current) {
             isPanningRef.current = true;
+            setPendingCamera(null);
             onPan();
         }
     }
@@ -62,15 +87,25 @@ export function useNativeCamera(
         isPanningRef.current = false;
         // A map that has no layout yet reports an empty region.
         if (region.longitudeDelta > 0) {
-            onCameraChange(convertToCamera(region, size));
+            reportCamera(convertToCamera(region, size));
         }
     }
 
+    // On iOS the library drops the event of a move that MapKit does not animate.
+    const handleMoveTimeout = useEffectEvent(reportCamera);
+    useEffect(() => {
+        if (!pendingCamera) {
+            return undefined;
+        }
+        const timer = setTimeout(() => handleMoveTimeout(pendingCamera), MOVE_TIMEOUT_MS);
+        return () => clearTimeout(timer);
+    }, [pendingCamera]);
+
     useImperativeHandle(handleRef, () => ({
-        moveCamera(camera) {
+        moveCamera(targetCamera) {
             isPanningRef.current = false;
-            requestedCameraRef.current = camera;
-            setMoveCount((count) => count + 1);
+            requestedCameraRef.current = targetCamera;
+            setPendingCamera(targetCamera);
             moveToRequestedCamera(CAMERA_ANIMATION_MS);
         },
     }));
@@ -80,8 +115,8 @@ export function useNativeCamera(
             ? GOOGLE_ZOOM_LIMITS
             : getAppleZoomLimits(initialCamera.center, size)),
         initialRegion: convertToRegion(initialCamera, size),
-        mapPadding: getMapPadding(delayedLogoInset, size),
-        // Android fires this again on return from another screen, and has lost any move since.
+        mapPadding,
+        // Android fires this again when it re-attaches the map, and has lost any move since.
         onMapReady() {
             isReadyRef.current = true;
             moveToRequestedCamera(0);
@@ -90,9 +125,10 @@ export function useNativeCamera(
             hasLayoutRef.current = true;
             moveToRequestedCamera(0);
         },
-        // `isGesture` is Google's alone, and `onPanDrag` misses a double tap.
-        onPanDrag: handlePan,
+        // Only Google sets `isGesture`. On Apple Maps the other two events reveal a gesture.
         onRegionChangeStart: (_region, { isGesture }) => isGesture && handlePan(),
+        onPanDrag: handlePan,
+        onDoublePress: handlePan,
         onRegionChangeComplete: handleRegionChangeComplete,
     };
 }

@@ -52,7 +52,7 @@ export function TrailMap({ insets }: { insets: MapInsets }): ReactElement {
 
     const mapRef = useRef<MapViewHandle>(null);
     const [size, handleLayout] = useMapSize();
-    const { initialCamera, camera, handleCameraChange, setGoal } = useMapCamera(mapRef, size, {
+    const { camera, handleCameraChange, setGoal } = useMapCamera(mapRef, size, {
         top: insets.top,
         bottom: insets.bottom + LEGEND_HEIGHT,
     });
@@ -80,7 +80,7 @@ export function TrailMap({ insets }: { insets: MapInsets }): ReactElement {
                 ref={mapRef}
                 accessibilityLabel={t('map.label')}
                 size={size}
-                initialCamera={initialCamera}
+                camera={camera}
                 background={background}
                 reliefTiles={reliefTiles}
                 lineLayers={lineLayers}

@@ -6,7 +6,6 @@ import { resolveCameraGoal, type CameraGoal } from '../../../domain/map/cameraGo
 import type { MapViewHandle } from '../../../services/map/mapView';
 
 interface MapCamera {
-    initialCamera: Camera;
     /** Where the camera last came to rest. */
     camera: Camera;
     handleCameraChange(camera: Camera): void;
@@ -19,11 +18,10 @@ export function useMapCamera(
     size: Size,
     insets: MapInsets,
 ): MapCamera {
-    const [initialCamera] = useState(() => fitCamera(OPENING_BOUNDS, size, insets));
-    const [camera, setCamera] = useState(initialCamera);
+    const [camera, setCamera] = useState(() => fitCamera(OPENING_BOUNDS, size, insets));
     const goalRef = useRef<CameraGoal | null>({ type: 'fit', bounds: OPENING_BOUNDS });
     // A goal that arrives during an animation starts from where that animation ends.
-    const targetCameraRef = useRef(initialCamera);
+    const targetCameraRef = useRef(camera);
 
     function setGoal(goal: CameraGoal | null): void {
         goalRef.current = goal;
@@ -43,5 +41,5 @@ export function useMapCamera(
     const repeatGoal = useEffectEvent(() => setGoal(goalRef.current));
     useEffect(() => repeatGoal(), [size, insets.top, insets.bottom]);
 
-    return { initialCamera, camera, handleCameraChange, setGoal };
+    return { camera, handleCameraChange, setGoal };
 }
