@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '../screens/About/AboutScreen';
@@ -14,6 +15,10 @@ import { TripOptionsScreen } from '../screens/TripOptions/TripOptionsScreen';
 import { HomeDrawer } from './HomeDrawer';
 import type { RootStackParams } from './types';
 
+// On Android a card detaches the screen below it, and react-native-maps then creates a new map on
+// each return without destroying the old one. A transparent modal keeps the map attached.
+const PAGE_PRESENTATION = Platform.OS === 'android' ? 'transparentModal' : 'card';
+
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
@@ -23,15 +28,17 @@ export function RootNavigator(): ReactElement {
             screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         >
             <Stack.Screen name="Home" component={HomeDrawer} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="Emergency" component={EmergencyScreen} />
-            <Stack.Screen name="Feedback" component={FeedbackScreen} />
-            <Stack.Screen name="HikeIdeas" component={HikeIdeasScreen} />
-            <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
-            <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} />
-            <Stack.Screen name="SectionDetail" component={SectionDetailScreen} />
-            <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
+            <Stack.Group screenOptions={{ presentation: PAGE_PRESENTATION }}>
+                <Stack.Screen name="About" component={AboutScreen} />
+                <Stack.Screen name="Backup" component={BackupScreen} />
+                <Stack.Screen name="Emergency" component={EmergencyScreen} />
+                <Stack.Screen name="Feedback" component={FeedbackScreen} />
+                <Stack.Screen name="HikeIdeas" component={HikeIdeasScreen} />
+                <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+                <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} />
+                <Stack.Screen name="SectionDetail" component={SectionDetailScreen} />
+                <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
+            </Stack.Group>
         </Stack.Navigator>
     );
 }
