@@ -1,10 +1,11 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 import type { z } from 'zod';
 
-export const TABLE_DIRECTORY = path.join(__dirname, 'tables');
+const TABLE_DIRECTORY = path.join(__dirname, 'tables');
 
 /** `location` is `file:line`, for error messages. */
 export type TableRow<Fields> = Fields & { location: string };
@@ -14,11 +15,28 @@ interface ParsedRecord {
     info: { lines: number };
 }
 
-function parseRecords(text: string, fileName: string): ParsedRecord[] {
+/** An object schema with one key for each required column. */
+type RowSchema<Fields> = z.ZodType<Fields> & { shape: object };
+
+/** Without this check, a misspelt optional column would be read as a column of empty cells. */
+function validateHeader(header: string[], requiredColumns: readonly string[]): string[] {
+    if (!requiredColumns.every((column) => header.includes(column))) {
+        throw new Error(
+            `expected the comma-separated columns "${requiredColumns.join()}", got "${header.join()}"`,
+        );
+    }
+    return header;
+}
+
+function parseRecords(
+    text: string,
+    fileName: string,
+    requiredColumns: readonly string[],
+): ParsedRecord[] {
     try {
         return parse<ParsedRecord>(text, {
             bom: true,
-            columns: true,
+            columns: (header) => validateHeader(header, requiredColumns),
             info: true,
             record_delimiter: ['\r\n', '\n'],
             skip_empty_lines: true,
@@ -34,9 +52,9 @@ function parseRecords(text: string, fileName: string): ParsedRecord[] {
 export function parseTable<Fields extends object>(
     text: string,
     fileName: string,
-    rowSchema: z.ZodType<Fields>,
+    rowSchema: RowSchema<Fields>,
 ): TableRow<Fields>[] {
-    return parseRecords(text, fileName).map(({ record, info }) => {
+    return parseRecords(text, fileName, Object.keys(rowSchema.shape)).map(({ record, info }) => {
         const location = `${fileName}:${info.lines}`;
         const filledCells = Object.entries(record).filter(([, value]) => value !== '');
         const result = rowSchema.safeParse(Object.fromEntries(filledCells));
@@ -51,10 +69,14 @@ export function parseTable<Fields extends object>(
 /** A relative `filePath` is resolved against `TABLE_DIRECTORY`. */
 export function readTable<Fields extends object>(
     filePath: string,
-    rowSchema: z.ZodType<Fields>,
+    rowSchema: RowSchema<Fields>,
 ): TableRow<Fields>[] {
-    const text = readFileSync(path.resolve(TABLE_DIRECTORY, filePath), 'utf8');
-    return parseTable(text, path.basename(filePath), rowSchema);
+    const fileName = path.basename(filePath);
+    const bytes = readFileSync(path.resolve(TABLE_DIRECTORY, filePath));
+    if (!isUtf8(bytes)) {
+        throw new Error(`${fileName}: the file encoding must be UTF-8`);
+    }
+    return parseTable(bytes.toString(), fileName, rowSchema);
 }
 
 export function createRowError(row: TableRow<object>, reason: string): Error {

@@ -21,7 +21,7 @@ const pointSearchSchema = z.object({
     name_sk: z.string().optional(),
     alt_names: z
         .string()
-        .transform((cell) => cell.split(';').map((name) => name.trim()))
+        .transform((cell) => cell.split(/\s*;\s*/).filter((name) => name !== ''))
         .default([]),
     source: z.string(),
 });
