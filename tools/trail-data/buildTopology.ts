@@ -3,11 +3,13 @@ import { sort } from 'd3-array';
 import type { TrailNetwork } from '../../src/domain/network/types';
 import { assignPointIds, assignSectionIds } from './assignIds';
 import { closeGaps, removeIslands, removeStubs, removeVariants } from './graph/repairGraph';
+import { addRoadLinks, type RoadLinkRow } from './graph/roadLinks';
 import { buildTrailGraph, type GraphNode } from './graph/trailGraph';
 import { createOffTrailPoints, createTrailPoints } from './points/createPoints';
 import { applyPointSearchRows } from './points/pointNames';
 import type { IgnoredPlaceRow, PointTables } from './points/pointTables';
 import { selectSites } from './points/selectSites';
+import { addTrailsideNames } from './points/trailsideNames';
 import { createRowError } from './readTable';
 import { createSection, orientSection } from './sections/createSection';
 import { collectSectionFacts, type SectionFacts } from './sections/sectionFacts';
@@ -15,7 +17,11 @@ import { traceSections } from './sections/traceSections';
 import type { Place } from './sources/places';
 import type { SourceData } from './sources/readSources';
 
-export interface IdHistory {
+export interface TopologyTables extends PointTables {
+    roadLinks: RoadLinkRow[];
+}
+
+interface IdHistory {
     previousNetwork: TrailNetwork;
     shippedIds: readonly string[];
 }
@@ -25,11 +31,12 @@ export interface Topology {
     facts: SectionFacts;
 }
 
-function buildRepairedGraph(sources: SourceData, tables: PointTables): GraphNode[] {
+function buildRepairedGraph(sources: SourceData, tables: TopologyTables): GraphNode[] {
     const nodes = buildTrailGraph(sources.ways);
     removeStubs(nodes);
     closeGaps(nodes);
     removeVariants(nodes);
+    addRoadLinks(nodes, sources.roads, tables.roadLinks);
     return removeIslands(nodes, tables.trailPoints);
 }
 
@@ -44,17 +51,22 @@ function removeIgnoredPlaces(places: readonly Place[], rows: readonly IgnoredPla
 /** The first stage of the build: everything that needs the source directory. */
 export function buildTopology(
     allSources: SourceData,
-    tables: PointTables,
+    tables: TopologyTables,
     { previousNetwork, shippedIds }: IdHistory,
 ): Topology {
     const places = removeIgnoredPlaces(allSources.places, tables.ignoredPlaces);
     const sources = { ...allSources, places };
     const nodes = buildRepairedGraph(sources, tables);
     const sites = selectSites(nodes, places, tables.trailPoints);
+    const sitePlaces = new Set(sites.map(({ place }) => place));
+    const unusedPlaces = places.filter((place) => !sitePlaces.has(place));
 
     // Trail points come first, so a site's index is also its point's index.
     const points = assignPointIds(
-        [...createTrailPoints(sites, sources), ...createOffTrailPoints(nodes, sites, sources)],
+        [
+            ...createTrailPoints(sites, sources),
+            ...createOffTrailPoints(unusedPlaces, nodes, sources),
+        ],
         previousNetwork.points,
         shippedIds,
     );
@@ -70,10 +82,14 @@ export function buildTopology(
         sectionId: id,
         edges: tracedSections[index].ownEdges,
     }));
+    const searchablePoints = applyPointSearchRows(
+        addTrailsideNames(points, tracedSections, unusedPlaces),
+        tables.pointSearch,
+    );
     return {
         network: {
             dataVersion: sources.extractDate,
-            points: sort(applyPointSearchRows(points, tables.pointSearch), ({ id }) => id),
+            points: sort(searchablePoints, ({ id }) => id),
             sections: sort(sections, ({ id }) => id),
         },
         facts: collectSectionFacts(sort(sectionEdges, ({ sectionId }) => sectionId)),

@@ -12,6 +12,7 @@ import {
     TERRAIN_FILE,
     writeSectionFacts,
 } from './generatedFiles';
+import { readRoadLinkRows } from './graph/roadLinks';
 import { NETWORK_FILE, readNetworkFile, serializeNetwork } from './networkFile';
 import { readPointTables } from './points/pointTables';
 import { readSources } from './sources/readSources';
@@ -21,10 +22,10 @@ function rebuildFromTables(): TrailNetwork {
 }
 
 async function rebuildFromSources(sourceDirectory: string): Promise<TrailNetwork> {
-    const pointTables = readPointTables();
+    const topologyTables = { ...readPointTables(), roadLinks: readRoadLinkRows() };
     const closureTables = readClosureTables();
     const annotationTables = readAnnotationTables();
-    const { network, facts } = buildTopology(await readSources(sourceDirectory), pointTables, {
+    const { network, facts } = buildTopology(await readSources(sourceDirectory), topologyTables, {
         previousNetwork: readNetworkFile(),
         shippedIds: readShippedIds(),
     });

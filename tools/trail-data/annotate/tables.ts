@@ -7,7 +7,7 @@ import { readTable, type TableRow } from '../readTable';
 const minutesSchema = z.coerce.number().int().positive();
 const metersSchema = z.coerce.number().nonnegative();
 
-const positionSchema = z
+export const positionSchema = z
     .string()
     .regex(/^\d+\.\d+ +\d+\.\d+$/, 'expected "latitude longitude"')
     .transform((text) => {

@@ -18,8 +18,8 @@ const MAX_STUB_LENGTH_M = 15;
 const MAX_VARIANT_LENGTH_M = 200;
 const ISLAND_MATCH_RADIUS_M = 20;
 
-/** Joins each dead end to a trail that it misses by a few metres. Mutates `nodes`. */
-export function closeGaps(nodes: readonly GraphNode[]): void {
+/** Joins each dead end to another way within `maxGapM`. Mutates `nodes`. */
+export function closeGaps(nodes: readonly GraphNode[], maxGapM = MAX_GAP_M): void {
     const nodeIndex = new SpatialIndex(nodes);
     for (const node of nodes) {
         if (node.edges.length !== 1) {
@@ -27,7 +27,7 @@ export function closeGaps(nodes: readonly GraphNode[]): void {
         }
         const connectedNodes = findPathsWithin(node, MIN_GAP_DETOUR_M);
         const target = nodeIndex
-            .findWithin(node, MAX_GAP_M)
+            .findWithin(node, maxGapM)
             .find(
                 (candidate) =>
                     candidate.edges.some(({ way }) => way.isOnGround) &&

@@ -4,7 +4,7 @@ import type { Place, PlaceKind } from '../sources/places';
 import { SpatialIndex } from '../spatialIndex';
 import type { TrailPointRow } from './pointTables';
 
-/** The kinds of place that are points in their own right. The others only lend a name. */
+/** The kinds of place that become points. The other kinds only provide junction names. */
 export const POINT_TYPE_BY_KIND: Partial<Record<PlaceKind, PointType>> = {
     hut: 'hut',
     peak: 'peak',
@@ -59,15 +59,15 @@ export class PlaceMatcher {
 
     findForRow(row: TrailPointRow): Place | undefined {
         const hasRowType = (place: Place): boolean => POINT_TYPE_BY_KIND[place.kind] === row.type;
-        const namesakes = this.findUnused(row, SAME_NAME_RADIUS_M).filter((place) =>
+        const nameMatches = this.findUnused(row, SAME_NAME_RADIUS_M).filter((place) =>
             hasName(place, row.name),
         );
         return (
-            namesakes.find(hasRowType) ??
+            nameMatches.find(hasRowType) ??
             this.findUnused(row, SAME_TYPE_RADIUS_M).find(hasRowType) ??
-            namesakes.find((place) => place.kind === 'guidepost') ??
-            namesakes.find((place) => place.kind === 'settlement') ??
-            namesakes[0]
+            nameMatches.find((place) => place.kind === 'guidepost') ??
+            nameMatches.find((place) => place.kind === 'settlement') ??
+            nameMatches[0]
         );
     }
 

@@ -11,6 +11,7 @@ import { computeImportanceScore } from './importance';
 import { POINT_TYPE_BY_KIND } from './PlaceMatcher';
 import { resolveNames } from './pointNames';
 import type { Site } from './selectSites';
+import { TRAILSIDE_RADIUS_M } from './trailsideNames';
 
 type PointSources = Pick<SourceData, 'places' | 'border' | 'sampleElevationM'>;
 
@@ -20,7 +21,6 @@ type PointSources = Pick<SourceData, 'places' | 'border' | 'sampleElevationM'>;
  */
 const MAX_ELEVATION_ERROR_M = { gentleGround: 15, ridgeTrail: 45, offTrailRidge: 120 };
 const MAX_TRAILHEAD_ELEVATION_M = 1100;
-const MIN_OFF_TRAIL_DISTANCE_M = 20;
 const MAX_OFF_TRAIL_DISTANCE_M = 4000;
 const SETTLEMENT_RADIUS_M = 600;
 
@@ -83,23 +83,21 @@ export function createTrailPoints(sites: readonly Site[], sources: PointSources)
     });
 }
 
-/** A crag on a trail that does not split it is left out: the app would call it off-trail. */
+/** Excludes places within `TRAILSIDE_RADIUS_M` of a trail, which `addTrailsideNames` handles. */
 export function createOffTrailPoints(
+    unusedPlaces: readonly Place[],
     nodes: readonly GraphNode[],
-    sites: readonly Site[],
     sources: PointSources,
 ): Draft<Point>[] {
     const nodeIndex = new SpatialIndex(nodes);
-    const sitePlaces = new Set(sites.map(({ place }) => place));
     const isNearTrail = (place: Place, radiusM: number): boolean =>
         (place.outline ?? [place]).some((position) => nodeIndex.findNearest(position, radiusM));
     const isOffTrail = (place: Place): boolean =>
-        !sitePlaces.has(place) &&
         isWithinBounds(place, RELIEF_BOUNDS) &&
-        !isNearTrail(place, MIN_OFF_TRAIL_DISTANCE_M) &&
+        !isNearTrail(place, TRAILSIDE_RADIUS_M) &&
         isNearTrail(place, MAX_OFF_TRAIL_DISTANCE_M);
 
-    return sources.places.flatMap((place) => {
+    return unusedPlaces.flatMap((place) => {
         const type = POINT_TYPE_BY_KIND[place.kind];
         if (!type || !isOffTrail(place)) {
             return [];

@@ -13,8 +13,8 @@ const POLISH_SPELLING = /[ąćęłńśźżw]|[crs]z/i;
 /** Letters that Slovak has and Polish lacks. */
 const SLOVAK_SPELLING = /[áäčďéíĺľňôŕšťúýžv]/i;
 
-/** Leaves each name once: a translation equal to `name` and a repeated alternative go. */
-function removeRepeatedNames({ name, namePl, nameSk, altNames }: PointNames): PointNames {
+/** Removes a translation that equals `name`, and each duplicate in `altNames`. */
+export function removeDuplicateNames({ name, namePl, nameSk, altNames }: PointNames): PointNames {
     return {
         name,
         namePl: namePl === name ? undefined : namePl,
@@ -51,7 +51,7 @@ export function resolveNames(
     const borderCountry = isNameSlovak && !POLISH_SPELLING.test(name) ? 'SK' : 'PL';
     const country = isOnBorder ? borderCountry : side;
     return {
-        ...removeRepeatedNames({
+        ...removeDuplicateNames({
             name,
             namePl: country === 'PL' ? name : namePl,
             nameSk: country === 'SK' ? name : nameSk,
@@ -75,7 +75,7 @@ export function applyPointSearchRows(
         }
         pointsById.set(point.id, {
             ...point,
-            ...removeRepeatedNames({
+            ...removeDuplicateNames({
                 name: point.name,
                 namePl: row.name_pl ?? point.namePl,
                 nameSk: row.name_sk ?? point.nameSk,

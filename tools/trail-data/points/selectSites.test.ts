@@ -76,7 +76,7 @@ describe('trail points', () => {
         );
     });
 
-    it('leaves out a crag on the trail', () => {
+    it('does not split a trail at a crag', () => {
         const places = [createPlace('Crag', 'peak', [300, 5])];
 
         expect(getNames(buildFixtureNetwork({ ways: STRAIGHT_WAYS, places }))).toEqual([

@@ -67,7 +67,7 @@ function parsePlace(tags: OsmTags, position: LatLon): Place | undefined {
     };
 }
 
-function shareName(first: Place, second: Place): boolean {
+function haveCommonName(first: Place, second: Place): boolean {
     return first.names.some((name) => second.names.includes(name));
 }
 
@@ -85,7 +85,9 @@ function removeDuplicates(places: Place[]): Place[] {
             .findWithin(place, DUPLICATE_RADIUS_M)
             .some(
                 (other) =>
-                    keptPlaces.has(other) && other.kind === place.kind && shareName(place, other),
+                    keptPlaces.has(other) &&
+                    other.kind === place.kind &&
+                    haveCommonName(place, other),
             );
         if (!isDuplicate) {
             keptPlaces.add(place);

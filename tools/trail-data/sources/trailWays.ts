@@ -35,6 +35,8 @@ const SAC_SCALES = [
 ];
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const FOOTPATH_HIGHWAYS = ['path', 'footway', 'steps'];
+/** Excludes trunk roads, which may be closed to walkers, and tracks, which may be private. */
+const LINK_HIGHWAY = /^(secondary|tertiary|unclassified|residential|service|pedestrian)$/;
 const PAVED_SURFACE = /^(asphalt|concrete|paved|paving_stones|sett)/;
 const AID_TAGS = ['safety_rope', 'assisted_trail', 'rungs', 'ladder'];
 const MONTH_DAY = `(${MONTHS.join('|')}) (\\d{1,2})`;
@@ -91,5 +93,11 @@ export function parseTrailWays({ features }: OsmExtract<WayProperties>): TrailWa
             const wayName = id ?? `Way from ${positions[0].lat},${positions[0].lon}`;
             throw new Error(`${wayName}: ${(error as Error).message}`, { cause: error });
         }
+    });
+}
+
+export function parseRoads({ features }: OsmExtract<WayProperties>): TrailWay[] {
+    return parseTrailWays({
+        features: features.filter(({ properties }) => LINK_HIGHWAY.test(properties.highway ?? '')),
     });
 }
