@@ -40,6 +40,7 @@ describe('difficulty of the bundled network', () => {
         'jamnicke-sedlo > ostry-rohac',
         'tri-kopy > banikov',
         'biele-sedlo > sivy-vrch',
+        'sedlo-palenica > sivy-vrch',
     ])('marks the chains on %s', (path) => {
         expect(findSections(path).some((section) => section.hasChains)).toBe(true);
     });
@@ -61,6 +62,23 @@ describe('difficulty of the bundled network', () => {
         const sections = findSections('zawrat > kozi-wierch > skrajny-granat > krzyzne');
 
         expect(new Set(sections.map((section) => section.difficulty))).toEqual(new Set([5]));
+    });
+
+    it('grades Kozia Przełęcz 5 from every side', () => {
+        const traversals = getTraversalsFrom(network, 'kozia-przelecz');
+
+        expect(new Set(traversals.map(({ section }) => section.difficulty))).toEqual(new Set([5]));
+    });
+
+    it.each([
+        'palenica-bialczanska > morskie-oko',
+        'siwa-polana > schronisko-na-polanie-chocholowskiej',
+        'wylot-doliny-strazyskiej > polana-strazyska',
+        'popradske-pleso-zastavka > razcestie-nad-popradskym-plesom > popradske-pleso',
+    ])('grades the valley road %s easy', (path) => {
+        expect(new Set(findSections(path).map(({ difficulty }) => difficulty))).toEqual(
+            new Set([1]),
+        );
     });
 
     it('grades every chained section at least 4', () => {

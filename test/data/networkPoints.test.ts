@@ -40,7 +40,23 @@ describe('search', () => {
         ['lomnica', 'lomnicky-stit'],
         ['ladovy', 'ladovy-stit'],
         ['koprovsky', 'koprovsky-stit'],
+        ['kazalnica', 'kazalnica-mieguszowiecka'],
+        ['kozia', 'kozia-przelecz'],
+        ['zmarzly staw', 'zmarzly-staw-gasienicowy'],
+        ['schronisko chocholowska', 'schronisko-na-polanie-chocholowskiej'],
+        ['chata zelene pleso', 'chata-pri-zelenom-plese'],
+        ['velka studena dolina', 'zbojnicka-chata'],
+        ['Dolina Rohacka', 'tatliakova-chata'],
     ])('finds "%s" first as %s', (query, expectedId) => {
+        expect(searchIds(query)[0]).toBe(expectedId);
+    });
+
+    it.each([
+        ['Orla Baszta', 'skrajny-granat'],
+        ['Mały Kościelec', 'karb'],
+        ['Mały Staw Polski', 'przedni-staw-polski'],
+        ['Modré pleso', 'razcestie-pod-sedielkom'],
+    ])('finds the trailside feature "%s" as %s', (query, expectedId) => {
         expect(searchIds(query)[0]).toBe(expectedId);
     });
 
@@ -57,11 +73,11 @@ describe('search', () => {
 
 describe('names', () => {
     it('gives no two trail points the same name', () => {
-        const namesakes = groups(trailPoints, ({ name }) => name).filter(
+        const duplicateGroups = groups(trailPoints, ({ name }) => name).filter(
             ([, points]) => points.length > 1,
         );
 
-        expect(namesakes).toEqual([]);
+        expect(duplicateGroups).toEqual([]);
     });
 
     it('has no number, bracket or second language in a name', () => {

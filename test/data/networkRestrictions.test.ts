@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
 import { isSectionClosed } from '../../src/domain/network/closure';
+import { getPoint } from '../../src/domain/network/lookup';
 import { getTraversalsFrom } from '../../src/domain/network/traversal';
 import { findPath } from '../../src/domain/routing/findPath';
 import { JANUARY_OPTIONS, JULY_OPTIONS } from '../fixtures/routing';
@@ -86,6 +87,28 @@ describe('in January', () => {
         expect(
             sumDistanceM(sections) / sumDistanceM(findSections(fromId, toId, JULY_OPTIONS)),
         ).toBeLessThan(1.1);
+    });
+
+    it('has no open section that only closed sections lead to', () => {
+        const isClosedBeyond = (section, pointId) => {
+            const adjacentSections = getTraversalsFrom(network, pointId)
+                .map((traversal) => traversal.section)
+                .filter((other) => other !== section);
+            return (
+                getPoint(network, pointId).type !== 'trailhead' &&
+                adjacentSections.length > 0 &&
+                adjacentSections.every(isClosedInJanuary)
+            );
+        };
+
+        const enclosedSections = network.sections.filter(
+            (section) =>
+                !isClosedInJanuary(section) &&
+                isClosedBeyond(section, section.fromPointId) &&
+                isClosedBeyond(section, section.toPointId),
+        );
+
+        expect(enclosedSections.map(({ id }) => id)).toEqual([]);
     });
 
     it.each(['chata-pod-rysmi', 'rysy'])('has no open route from Štrbské Pleso to %s', (toId) => {

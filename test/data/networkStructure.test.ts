@@ -163,6 +163,18 @@ describe('coverage', () => {
         expect(connectedPoints.length / trailPoints.length).toBeGreaterThanOrEqual(0.98);
     });
 
+    it.each([
+        ['palenica-bialczanska', 'lysa-polana'],
+        ['zakopane', 'zakopane-pod-gubalowka'],
+        ['popradske-pleso-zastavka', 'strbske-pleso'],
+        ['tatranska-polianka', 'tatranske-zruby'],
+        ['kezmarska-biela-voda', 'kezmarske-zlaby'],
+    ])('joins the neighbouring trailheads %s and %s within 3 km', (fromId, toId) => {
+        const path = findPath(network, fromId, toId, JULY_OPTIONS);
+
+        expect(sum(path, ({ section }) => section.distanceM)).toBeLessThan(3000);
+    });
+
     it('has every trail point on the relief map', () => {
         expect(
             getIds(trailPoints.filter((point) => !isWithinBounds(point, RELIEF_BOUNDS))),
