@@ -3,7 +3,7 @@ import { getMapCamera } from './support/map';
 import { createStoredPlan, getSummary } from './support/planning';
 import { expect, test } from './support/test';
 
-const OUT_AND_BACK = ['murowaniec', 'karb', 'murowaniec'];
+const OUT_AND_BACK = ['karb', 'koscielec', 'karb'];
 
 test('walks an out-and-back route to its finish, across a restart', async ({ app, page }) => {
     await app.open({
@@ -13,10 +13,10 @@ test('walks an out-and-back route to its finish, across a restart', async ({ app
     await app.pressButton('Start');
     await expect(page.getByText('Waiting for GPS')).toBeVisible();
 
-    await walkRoute(page, 0.47);
-    await expect(page.getByRole('heading', { name: 'Karb' })).toBeVisible();
+    await walkRoute(page, 0.42);
+    await expect(page.getByRole('heading', { name: 'Kościelec' })).toBeVisible();
 
-    await walkRoute(page, 0.56);
+    await walkRoute(page, 0.7);
     await app.restart();
     await expect(app.getButton('Switch to the way out')).toBeVisible();
 
@@ -37,7 +37,7 @@ test('reports leaving the route, and replans from there', async ({ app, page }) 
 
     await expect(page.getByText('Off route')).toBeHidden();
     await getSummary(app).click();
-    await expect(page.getByText('Your position', { exact: true }).first()).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Start on the trail – Karb' })).toBeVisible();
 });
 
 test('follows the browser’s position until the user pans', async ({ app, page, context }) => {

@@ -68,6 +68,9 @@ export class PreviewLocationService implements LocationService {
         this.walker.stopWalking();
         if (command.type === 'walk') {
             void this.walker.startWalking(command.toFraction, command.metersPerSecond);
+        } else if (command.type === 'scenario') {
+            this.scenario = parseScenario(new URLSearchParams(command.parameters));
+            this.emitSimulatedFix();
         } else if (command.type === 'shift' && this.scenario?.position) {
             this.setPosition(shiftPosition(this.scenario.position, command.northM, command.eastM));
         }

@@ -13,7 +13,7 @@ export interface LocationScenario {
     fixAgeMs: number;
 }
 
-const TRAIL_ABOVE_KUZNICE = { lat: 49.2529, lon: 20.0026 };
+const TRAIL_ABOVE_KUZNICE = { lat: 49.25181, lon: 20.00635 };
 const KRAKOW = { lat: 50.0617, lon: 19.9373 };
 
 export const DEFAULT_SCENARIO: LocationScenario = {

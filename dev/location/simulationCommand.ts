@@ -7,5 +7,7 @@ export type SimulationCommand =
     /** Walks the route of the hike, or else the planned route, to `toFraction` of its length. */
     | { type: 'walk'; toFraction?: number; metersPerSecond?: number }
     | { type: 'pause' }
+    /** Acts as the URL parameters `location` and `position` do. */
+    | { type: 'scenario'; parameters: Record<string, string> }
     /** Stops walking and moves the position by the given distances. */
     | { type: 'shift'; northM: number; eastM: number };

@@ -1,4 +1,9 @@
-import { openHike, sendSimulationCommand, walkRoute } from '../support/location';
+import {
+    openHike,
+    sendSimulationCommand,
+    switchLocationScenario,
+    walkRoute,
+} from '../support/location';
 import { expect, test } from '../support/test';
 
 const RYSY_RETURN = ['palenica-bialczanska', 'rysy', 'palenica-bialczanska'];
@@ -43,9 +48,13 @@ test('finish', async ({ app, page }) => {
     await app.captureScreenshot('hike-finished');
 });
 
-for (const location of ['undetermined', 'denied', 'approximate', 'waiting', 'stale']) {
-    test(`hike with location ${location}`, async ({ app }) => {
-        await openHike(app, RYSY_RETURN, 0.02, { location });
+test('without a current fix', async ({ app }) => {
+    await openHike(app, RYSY_RETURN, 0, { location: 'undetermined' });
+    await app.captureScreenshot('hike-undetermined');
+
+    for (const location of ['denied', 'waiting', 'stale', 'inaccurate', 'approximate']) {
+        const position = location === 'waiting' ? '' : RYSY_RETURN[0];
+        await switchLocationScenario(app, { location, position });
         await app.captureScreenshot(`hike-${location}`);
-    });
-}
+    }
+});

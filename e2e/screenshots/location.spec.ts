@@ -1,35 +1,48 @@
+import { switchLocationScenario } from '../support/location';
+import { tapMapPoint } from '../support/map';
+import { createStoredPlan } from '../support/planning';
 import { test } from '../support/test';
 
 const SCENARIOS = [
-    'granted',
     'denied',
     'services-off',
-    'approximate',
     'waiting',
-    'stale',
-    'inaccurate',
     'far',
+    'approximate',
+    'inaccurate',
+    'stale',
+    'granted',
 ];
 
 const START_POSITIONS = {
-    chained: 'zawrat',
+    chained: 'swinica',
     'off-trail': '49.2385,20.0205',
     'no-trail': '49.10,19.70',
 };
 
-for (const location of SCENARIOS) {
-    test(`location ${location}`, async ({ app }) => {
-        await app.open({ urlParameters: { location } });
-        await app.pressButton(app.t('location.button'));
+test('location states', async ({ app }) => {
+    await app.open();
+    for (const location of SCENARIOS) {
+        await switchLocationScenario(app, { location });
         await app.captureScreenshot(`location-${location}`);
-    });
-}
+    }
+});
 
-for (const [name, position] of Object.entries(START_POSITIONS)) {
-    test(`routes from a position: ${name}`, async ({ app }) => {
-        await app.open({ urlParameters: { position } });
-        await app.pressButton(app.t('location.button'));
+test('routes from a position', async ({ app }) => {
+    await app.open();
+    for (const [name, position] of Object.entries(START_POSITIONS)) {
+        await switchLocationScenario(app, { position });
         await app.pressButton(app.t('hike.fromHere.button'));
         await app.captureScreenshot(`from-position-${name}`);
-    });
-}
+        await app.pressDeviceBack();
+    }
+});
+
+test('with a sheet and in planning mode', async ({ app, page }) => {
+    await app.open({ stored: { plan: createStoredPlan(['kuznice', 'zawrat']) } });
+    await switchLocationScenario(app, { location: 'granted' });
+    await app.captureScreenshot('location-planning');
+
+    await tapMapPoint(page, 'murowaniec', { zoom: 13, isLongPress: true });
+    await app.captureScreenshot('location-sheet');
+});

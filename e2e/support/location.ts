@@ -15,6 +15,12 @@ export async function sendSimulationCommand(page: Page, command: SimulationComma
     );
 }
 
+/** The tap on the location button makes the app read the new access at once. */
+export async function switchLocationScenario(app: AppDriver, parameters: Record<string, string>) {
+    await sendSimulationCommand(app.page, { type: 'scenario', parameters });
+    await app.getButton(app.t('location.button')).last().click();
+}
+
 /** Resolves when the simulated hiker has reached `toFraction` of the current route. */
 export async function walkRoute(page: Page, toFraction: number) {
     await Promise.all([
@@ -38,7 +44,6 @@ export async function openHike(
     await app.open({
         now,
         stored: { hike: createStoredHike(pointIds, now?.slice(0, 10)) },
-        urlParameters:
-            location === 'waiting' ? { location } : { location, position: `${lat},${lon}` },
+        urlParameters: { location, position: `${lat},${lon}` },
     });
 }

@@ -1,3 +1,4 @@
+import { isTraversalAllowed } from '../network/traversal';
 import type { Section, TrailNetwork } from '../network/types';
 import { MIN_WARNING_DIFFICULTY } from '../routing/routeWarnings';
 import type { ComputedRoute, RoutingOptions } from '../routing/types';
@@ -11,11 +12,17 @@ import {
 /** A longer detour is no longer the safer way. */
 const MAX_EASIER_DETOUR_MIN = 4 * 60;
 
+interface ParkRuleDetour {
+    cause: 'closure' | 'oneWay';
+    addedTimeMin: number;
+}
+
 export type RouteChoices =
     | {
           status: 'found';
           best: PositionRoute;
           easier: PositionRoute | undefined;
+          detour: ParkRuleDetour | undefined;
           /** True when no route meets the difficulty limit and the avoided sections. */
           areConstraintsIgnored: boolean;
       }
@@ -64,6 +71,15 @@ function findEasierRoute(
     return undefined;
 }
 
+function describeDetour(
+    route: ComputedRoute,
+    unrestrictedRoute: ComputedRoute,
+): ParkRuleDetour | undefined {
+    const addedTimeMin = route.totals.timeMin - unrestrictedRoute.totals.timeMin;
+    const cause = unrestrictedRoute.steps.every(isTraversalAllowed) ? 'closure' : 'oneWay';
+    return addedTimeMin > 0 ? { cause, addedTimeMin } : undefined;
+}
+
 /** Returns the best route from `position`, and an easier one if that has chains or a scramble. */
 export function findRouteChoices(
     network: TrailNetwork,
@@ -85,5 +101,13 @@ export function findRouteChoices(
         countTechnicalSteps(best.route) > 0
             ? findEasierRoute(network, position, destination, options, best.route)
             : undefined;
-    return { status: 'found', best, easier, areConstraintsIgnored };
+    const unrestricted = findRouteFromPosition(network, position, destination, {
+        ...options,
+        areParkRulesIgnored: true,
+    });
+    const detour =
+        unrestricted.status === 'found'
+            ? describeDetour(best.route, unrestricted.route)
+            : undefined;
+    return { status: 'found', best, easier, detour, areConstraintsIgnored };
 }

@@ -134,6 +134,13 @@ describe('findRouteChoices', () => {
         ).toBeUndefined();
     });
 
+    it.each([
+        ['closure', { 'b-nearHut': { seasonalClosure: WINTER_CLOSURE } }],
+        ['oneWay', { 'b-nearHut': { fromPointId: 'nearHut', toPointId: 'b', isOneWay: true } }],
+    ])('reports the time that a %s rule adds', (cause, overrides) => {
+        expect(findHutChoices(overrides).detour).toEqual({ cause, addedTimeMin: 70 });
+    });
+
     it('says when it has to exceed the difficulty limit', () => {
         const choices = findHutChoices(
             { 'a-farHut': CHAINS, 'b-nearHut': CHAINS },

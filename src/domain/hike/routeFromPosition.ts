@@ -24,6 +24,11 @@ export interface PositionRoute {
 export type PositionRouteResult =
     ({ status: 'found' } & PositionRoute) | { status: 'alreadyThere' | 'noPath' };
 
+export interface PositionRoutingOptions extends RoutingOptions {
+    /** Set only to measure the detour that closures and one-way sections cause. */
+    areParkRulesIgnored?: boolean;
+}
+
 /** The way from a trail position to the first point of the network. */
 interface Approach {
     pointId: string;
@@ -32,14 +37,14 @@ interface Approach {
     startOffsetM: number;
 }
 
-function listApproaches({ section, offsetM }: TrailPosition): Approach[] {
+function listApproaches({ section, offsetM }: TrailPosition, isOneWayIgnored: boolean): Approach[] {
     const offsetFromEndM = section.distanceM - offsetM;
     if (Math.min(offsetM, offsetFromEndM) <= POINT_RADIUS_M) {
         const pointId = offsetM <= offsetFromEndM ? section.fromPointId : section.toPointId;
         return [{ pointId, traversals: [], startOffsetM: 0 }];
     }
     return [createTraversal(section, true), createTraversal(section, false)]
-        .filter(isTraversalAllowed)
+        .filter((traversal) => isOneWayIgnored || isTraversalAllowed(traversal))
         .map((traversal) => ({
             pointId: traversal.toPointId,
             traversals: [traversal],
@@ -94,14 +99,15 @@ export function findRouteFromPosition(
     network: TrailNetwork,
     position: TrailPosition,
     destination: Destination,
-    options: RoutingOptions,
+    { areParkRulesIgnored = false, ...options }: PositionRoutingOptions,
 ): PositionRouteResult {
-    const paths = listApproaches(position).flatMap((approach) => {
+    const paths = listApproaches(position, areParkRulesIgnored).flatMap((approach) => {
         // No fully open path starts on a closed section, so closures must not cause a detour.
         const isClosed = approach.traversals.some(({ section }) =>
             isSectionClosed(section, options.tripDate),
         );
-        const pathOptions = isClosed ? { ...options, tripDate: undefined } : options;
+        const tripDate = isClosed || areParkRulesIgnored ? undefined : options.tripDate;
+        const pathOptions = { ...options, tripDate, isOneWayIgnored: areParkRulesIgnored };
         return findPathVia(network, approach, destination, pathOptions) ?? [];
     });
     if (paths.some((path) => path.legs.length === 0)) {

@@ -5,8 +5,8 @@ export const hike = {
         label: 'Route details. {{figures}}',
         arrival: 'Arrival {{time}}',
         beforeSunset: 'sunset {{time}}',
-        nearSunset: 'close to sunset, {{time}}',
-        afterSunset: 'after sunset, {{time}}',
+        nearSunset: 'near sunset ({{time}})',
+        afterSunset: 'after sunset ({{time}})',
     },
     leg: { later: 'Switch to the way back', earlier: 'Switch to the way out' },
     offRoute: {
@@ -14,7 +14,7 @@ export const hike = {
         message: 'The route is {{displacement}}.',
         replan: 'Replan from here',
     },
-    closedAhead: 'Seasonally closed section ahead',
+    closedAhead: 'Seasonal closure ahead',
     stop: {
         button: 'End hike',
         title: 'End this hike?',
@@ -37,6 +37,10 @@ export const hike = {
         start: 'Start the hike to {{name}}',
         alreadyThere: 'You are already there.',
         noPath: 'No trail leads there from here.',
+        detour: {
+            closure: 'A seasonal closure adds {{duration}}',
+            oneWay: 'A one-way trail adds {{duration}}',
+        },
         constraintsIgnored: 'Outside your trip options',
         offTrail: {
             title: 'You are not on a marked trail',

@@ -5,8 +5,8 @@ export const hike = {
         label: 'Szczegóły trasy. {{figures}}',
         arrival: 'U celu {{time}}',
         beforeSunset: 'zachód {{time}}',
-        nearSunset: 'blisko zachodu, {{time}}',
-        afterSunset: 'po zachodzie, {{time}}',
+        nearSunset: 'blisko zachodu ({{time}})',
+        afterSunset: 'po zachodzie ({{time}})',
     },
     leg: { later: 'Przełącz na powrót', earlier: 'Przełącz na drogę tam' },
     offRoute: {
@@ -14,7 +14,7 @@ export const hike = {
         message: 'Trasa jest {{displacement}}.',
         replan: 'Wyznacz trasę stąd',
     },
-    closedAhead: 'Przed Tobą odcinek zamknięty sezonowo',
+    closedAhead: 'Sezonowe zamknięcie na trasie',
     stop: {
         button: 'Zakończ wędrówkę',
         title: 'Zakończyć wędrówkę?',
@@ -28,7 +28,7 @@ export const hike = {
         routeHere: 'Prowadź',
         title: 'Z Twojej pozycji',
         hut: 'Najszybciej do schroniska',
-        trailhead: 'Najszybciej do wyjścia ze szlaku',
+        trailhead: 'Najszybciej do początku szlaku',
         plan: 'Przez zaplanowane punkty',
         point: 'Do wybranego punktu',
         remainingStops: 'Przez pozostałe punkty trasy',
@@ -37,6 +37,10 @@ export const hike = {
         start: 'Ruszaj, cel: {{name}}',
         alreadyThere: 'Już tu jesteś.',
         noPath: 'Stąd nie prowadzi tam żaden szlak.',
+        detour: {
+            closure: 'Sezonowe zamknięcie dodaje {{duration}}',
+            oneWay: 'Szlak jednokierunkowy dodaje {{duration}}',
+        },
         constraintsIgnored: 'Wbrew opcjom wycieczki',
         offTrail: {
             title: 'Jesteś poza znakowanym szlakiem',

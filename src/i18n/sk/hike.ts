@@ -5,8 +5,8 @@ export const hike = {
         label: 'Podrobnosti trasy. {{figures}}',
         arrival: 'V cieli {{time}}',
         beforeSunset: 'západ {{time}}',
-        nearSunset: 'blízko západu, {{time}}',
-        afterSunset: 'po západe, {{time}}',
+        nearSunset: 'blízko západu ({{time}})',
+        afterSunset: 'po západe ({{time}})',
     },
     leg: { later: 'Prepnúť na návrat', earlier: 'Prepnúť na cestu tam' },
     offRoute: {
@@ -14,7 +14,7 @@ export const hike = {
         message: 'Trasa je {{displacement}}.',
         replan: 'Preplánovať odtiaľto',
     },
-    closedAhead: 'Pred vami je sezónne uzavretý úsek',
+    closedAhead: 'Sezónna uzávera na trase',
     stop: {
         button: 'Ukončiť túru',
         title: 'Ukončiť túru?',
@@ -37,6 +37,10 @@ export const hike = {
         start: 'Vyraziť, cieľ: {{name}}',
         alreadyThere: 'Už ste na mieste.',
         noPath: 'Odtiaľto tam nevedie žiadny chodník.',
+        detour: {
+            closure: 'Sezónna uzávera pridáva {{duration}}',
+            oneWay: 'Jednosmerný chodník pridáva {{duration}}',
+        },
         constraintsIgnored: 'Mimo možností túry',
         offTrail: {
             title: 'Ste mimo značeného chodníka',

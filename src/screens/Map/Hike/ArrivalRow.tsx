@@ -32,9 +32,14 @@ export function ArrivalRow(): ReactElement {
     return (
         <View style={styles.tightRow}>
             <Icon name={icon} size={20} color={color} />
-            <AppText variant={isCompact ? 'label' : 'bodyMedium'} color={color} style={styles.fill}>
-                {arrival} · {sunset}
-            </AppText>
+            <View style={styles.arrivalTexts}>
+                <AppText variant={isCompact ? 'labelStrong' : 'bodyStrong'} color={color}>
+                    {arrival}
+                </AppText>
+                <AppText variant={isCompact ? 'caption' : 'label'} color={color}>
+                    {sunset}
+                </AppText>
+            </View>
         </View>
     );
 }

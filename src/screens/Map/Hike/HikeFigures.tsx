@@ -20,7 +20,7 @@ export function HikeFigures({ stats }: { stats: readonly Stat[] }): ReactElement
     return (
         <Touchable
             aria-label={t('hike.remaining.label', { figures })}
-            style={styles.remainingFigures}
+            style={styles.figures}
             onPress={() => navigation.navigate('RouteDetail')}
         >
             <View style={styles.fill}>

@@ -65,6 +65,13 @@ export function createStyles(colors: ThemeColors) {
             boxShadow: FLOATING_SHADOW,
         },
         progress: { flex: 1, gap: spacing.sm },
+        arrivalTexts: {
+            flex: 1,
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            alignItems: 'baseline',
+            columnGap: spacing.sm,
+        },
         progressTrack: {
             height: 6,
             borderRadius: radius.pill,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
 import { Tag } from '../../../../components/Tag';
+import { formatDuration } from '../../../../domain/format/quantities';
 import { findRouteChoices } from '../../../../domain/hike/routeChoices';
 import type {
     Destination,
@@ -68,6 +69,14 @@ export function RouteOptionGroup({
                             icon="alert-outline"
                             tone="warning"
                             label={t('hike.fromHere.constraintsIgnored')}
+                        />
+                    )}
+                    {choices.detour && (
+                        <Tag
+                            icon="arrow-u-right-top"
+                            label={t(`hike.fromHere.detour.${choices.detour.cause}`, {
+                                duration: formatDuration(choices.detour.addedTimeMin),
+                            })}
                         />
                     )}
                     {renderOption(choices.best, false)}
