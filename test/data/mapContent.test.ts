@@ -27,7 +27,7 @@ import { createViewport, PHONE_SIZE } from '../fixtures/map';
 import { computeTestRoute, JANUARY_OPTIONS, JULY_OPTIONS } from '../fixtures/routing';
 
 const LARGE_PHONE_SIZE = { width: 440, height: 956 };
-const ZOOMS = [9, 10, 11, 11.25, 12, 13, 13.25, 14, 15];
+const ZOOMS = [9, 10, 11, 11.25, 12, 13, 13.25, 14, 15, 16.5];
 const WAYPOINT_IDS = [
     'kuznice',
     'giewont',
@@ -77,8 +77,13 @@ describe('a sweep of viewports over the bundled network', () => {
         };
     });
 
-    it('leaves room for the location dot among 120 symbols', () => {
-        expect(max(results, ({ symbols }) => symbols.length)).toBeLessThan(120);
+    it('has at most 120 markers of all kinds, with the location dot', () => {
+        expect(
+            max(
+                results,
+                ({ symbols, labels, badges }) => symbols.length + labels.length + badges.length + 1,
+            ),
+        ).toBeLessThanOrEqual(120);
     });
 
     it('has at most 40 text markers', () => {
@@ -114,7 +119,7 @@ describe('the map of the bundled network', () => {
             ];
             const layers = [
                 createTrailLayer(network, tripDate, CLOSE_BAND),
-                createSharedMarkLayer(network, tripDate, MAX_ZOOM),
+                createSharedMarkLayer(network, tripDate),
                 createRouteLayer(steps, CLOSE_BAND),
                 createWalkedLayer(steps, steps.length - 1, CLOSE_BAND),
                 createWalkedStepLayer(steps[0], 10, CLOSE_BAND),

@@ -2,7 +2,7 @@ import { areBoxesOverlapping, type Box } from './box';
 
 const ROW_HEIGHT = 48;
 
-/** Finds overlaps among the boxes of one screen. A screen is narrow, so rows are index enough. */
+/** Finds overlaps among the boxes of one screen. A screen is narrow, so they are indexed by row only. */
 export class CollisionGrid {
     private readonly boxesByRow = new Map<number, Box[]>();
 

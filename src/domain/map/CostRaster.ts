@@ -18,16 +18,18 @@ export class CostRaster {
         this.costs = new Uint8Array(this.columnCount * this.rowCount);
     }
 
-    /** Within one screen, the projection is close enough to linear for this purpose. */
-    drawLine(vertices: readonly Vertex[], cost: number): void {
+    /** Joins every `stride`th vertex and the last. Within one screen the projection is near linear. */
+    drawLine(vertices: readonly Vertex[], stride: number, cost: number): void {
         const { area, bounds, costs, columnCount, rowCount } = this;
         const columnsPerDegree = (area.right - area.left) / CELL_SIZE / (bounds.east - bounds.west);
         const rowsPerDegree = (area.bottom - area.top) / CELL_SIZE / (bounds.north - bounds.south);
         let x = (vertices[0][1] - bounds.west) * columnsPerDegree;
         let y = (bounds.north - vertices[0][0]) * rowsPerDegree;
-        for (let index = 1; index < vertices.length; index++) {
-            const deltaX = (vertices[index][1] - bounds.west) * columnsPerDegree - x;
-            const deltaY = (bounds.north - vertices[index][0]) * rowsPerDegree - y;
+        const lastIndex = vertices.length - 1;
+        for (let index = stride; index < lastIndex + stride; index += stride) {
+            const vertex = vertices[Math.min(index, lastIndex)];
+            const deltaX = (vertex[1] - bounds.west) * columnsPerDegree - x;
+            const deltaY = (bounds.north - vertex[0]) * rowsPerDegree - y;
             const stepCount = Math.round(Math.sqrt(deltaX * deltaX + deltaY * deltaY));
             const stepX = deltaX / stepCount;
             const stepY = deltaY / stepCount;

@@ -1,9 +1,15 @@
-import type { LatLon, Vertex } from '../geo/geometry';
+import type { LatLon } from '../geo/geometry';
 import { projectToPixels } from '../geo/webMercator';
 import type { Language } from '../language';
-import type { Point } from '../network/types';
+import type { Point, Section } from '../network/types';
 import { createBox, expandBox, type Box } from './box';
-import { getViewportBox, unprojectBox, type Size, type Viewport } from './camera';
+import {
+    getMetersPerPoint,
+    getViewportBox,
+    unprojectBox,
+    type Size,
+    type Viewport,
+} from './camera';
 import { CollisionGrid } from './CollisionGrid';
 import { CostRaster } from './CostRaster';
 import { findLabelPlacement, type LayoutSpace } from './labelPlacement';
@@ -11,15 +17,23 @@ import { getLabelText } from './labelText';
 import type { MarkerArea } from './lineSymbols';
 import { LABEL_COLORS, LABEL_HALO_COLORS } from './mapColors';
 import type { MapBadge, MapLabel, MapSymbol } from './mapContent';
+import { getSectionSimplifier } from './mergeSections';
 import { SYMBOLS } from './symbols';
+import { OVERVIEW_BAND, VALLEY_BAND } from './zoomBands';
 
-/** One less than the map's budget of 120 images: the location dot is not laid out here. */
-const MAX_SYMBOL_COUNT = 119;
+/** Symbols, labels, badges and the location dot together. Each is a native view. */
+const MAX_MARKER_COUNT = 120;
 /** Labels and badges together. Android rasterises each of them separately. */
 const MAX_TEXT_COUNT = 40;
+/** The location dot is not laid out here. */
+const MAX_SYMBOL_COUNT = MAX_MARKER_COUNT - MAX_TEXT_COUNT - 1;
+/** Points leave this many symbols for arrows and chains. */
+const RESERVED_LINE_SYMBOL_COUNT = 10;
 
 /** Markers are also laid out this far outside the screen, so a short pan reveals no bare map. */
 const OVERSCAN = 64;
+/** Labels avoid a coarser line than the drawn one, with about one vertex in this many points. */
+const RASTER_VERTEX_SPACING = 14;
 
 /** Collects the markers of one viewport, and refuses those that collide or exceed the budget. */
 export class MarkerLayout {
@@ -45,18 +59,29 @@ export class MarkerLayout {
         };
     }
 
-    /** Labels keep off the line when they have the choice. `cost` replaces an earlier one. */
-    avoidLine(vertices: readonly Vertex[], cost: number): void {
-        this.space.costs.drawLine(vertices, cost);
+    /** Makes labels avoid `sections` where they can. `cost` replaces an earlier one. */
+    avoidSections(sections: readonly Section[], cost: number): void {
+        const { bounds, zoom } = this.area;
+        const spacingM = RASTER_VERTEX_SPACING * getMetersPerPoint(bounds.north, zoom);
+        // Both bands' lines are cached for drawing. Only the overview's vertices are evenly spaced.
+        const spacingRatio = spacingM / OVERVIEW_BAND.minVertexSpacingM;
+        const simplifySection = getSectionSimplifier(
+            spacingRatio < 1 ? VALLEY_BAND : OVERVIEW_BAND,
+        );
+        const stride = Math.max(1, Math.round(spacingRatio));
+        for (const section of sections) {
+            this.space.costs.drawLine(simplifySection(section), stride, cost);
+        }
     }
 
     avoidSymbol({ name, position }: MapSymbol, cost: number): void {
         this.space.costs.fillBox(this.createBoxAt(position, SYMBOLS[name].size), cost);
     }
 
-    hasRoomFor({ name, position }: MapSymbol, clearance: number): boolean {
+    canPlaceSymbol({ name, position, pointId }: MapSymbol, clearance: number): boolean {
+        const reservedCount = pointId ? RESERVED_LINE_SYMBOL_COUNT : 0;
         return (
-            this.symbols.length < MAX_SYMBOL_COUNT &&
+            this.symbols.length + reservedCount < MAX_SYMBOL_COUNT &&
             this.space.placed.isFree(this.createBoxAt(position, SYMBOLS[name].size + 2 * clearance))
         );
     }
@@ -71,7 +96,7 @@ export class MarkerLayout {
         this.space.placed.insertBox(this.createBoxAt(badge.position, badge.width, badge.height));
     }
 
-    /** Returns whether there was room for the label beside a symbol of `symbolSize`. */
+    /** Returns whether the label was placed beside a symbol of `symbolSize`. */
     tryAddLabel(point: Point, symbolSize: Size, costLimit = Infinity): boolean {
         if (this.labels.length + this.badges.length >= MAX_TEXT_COUNT) {
             return false;

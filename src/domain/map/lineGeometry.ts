@@ -1,4 +1,13 @@
-import { METERS_PER_DEGREE_LAT, METERS_PER_DEGREE_LON, type Vertex } from '../geo/geometry';
+import { bisectLeft } from 'd3-array';
+
+import {
+    computeCumulativeDistancesM,
+    METERS_PER_DEGREE_LAT,
+    METERS_PER_DEGREE_LON,
+    type LatLon,
+    type Vertex,
+} from '../geo/geometry';
+import { memoizeByObject } from '../memoizeByObject';
 
 /** Limits the spike that an offset line forms at a hairpin, as a multiple of the offset. */
 const MITER_LIMIT = 1.4;
@@ -32,6 +41,20 @@ export function simplifyVertices(
     }
     keptVertices.push(vertices[vertices.length - 1]);
     return keptVertices;
+}
+
+const getCumulativeDistancesM = memoizeByObject(computeCumulativeDistancesM);
+
+/** Returns the position at `fraction` of the line's length. `fraction` is clamped to [0, 1]. */
+export function interpolateLine(vertices: readonly Vertex[], fraction: number): LatLon {
+    const distancesM = getCumulativeDistancesM(vertices);
+    const distanceM = Math.max(0, Math.min(1, fraction)) * distancesM[distancesM.length - 1];
+    const index = bisectLeft(distancesM, distanceM, 1);
+    const from = vertices[index - 1];
+    const to = vertices[index];
+    const ratio =
+        (distanceM - distancesM[index - 1]) / (distancesM[index] - distancesM[index - 1] || 1);
+    return { lat: from[0] + ratio * (to[0] - from[0]), lon: from[1] + ratio * (to[1] - from[1]) };
 }
 
 function computeDirection(from: Vertex, to: Vertex): PlanarVector {

@@ -6,20 +6,21 @@ import {
     getVertexPosition,
     isWithinBounds,
     type GeoBounds,
-    type LatLon,
+    type Vertex,
 } from '../geo/geometry';
-import { memoizeByObject } from '../memoizeByObject';
-import { createTraversal, type Traversal } from '../network/traversal';
+import type { Traversal } from '../network/traversal';
 import type { Section } from '../network/types';
-import { getRoutePosition } from '../profile/routePosition';
 import { getMetersPerPoint } from './camera';
+import { interpolateLine } from './lineGeometry';
 import type { MapSymbol } from './mapContent';
+import { getSectionSimplifier } from './mergeSections';
 import type { SymbolName } from './symbols';
+import { getZoomBand } from './zoomBands';
 
 const ARROW_SPACING = 96;
 /** An arrow follows the line over this length on either side of it. */
 const ARROW_HALF_LENGTH = 8;
-/** Where a trail symbol may stand along its section, best first. */
+/** The positions that a symbol may take along its section or interval, best first. */
 const CANDIDATE_FRACTIONS = [0.5, 0.3, 0.7];
 
 /** The area for which markers are laid out. */
@@ -31,59 +32,54 @@ export interface MarkerArea {
 /** Alternative positions of one symbol, best first. */
 type SymbolCandidates = MapSymbol[];
 
-/** `getRoutePosition` caches its geometry for each array of steps. */
-const getSectionSteps = memoizeByObject((section: Section) => [createTraversal(section, true)]);
-
-function getSectionPosition(section: Section, fraction: number): LatLon {
-    const { lat, lon } = getRoutePosition(getSectionSteps(section), fraction * section.distanceM);
-    return { lat, lon };
+function getDrawnVertices(section: Section, zoom: number): readonly Vertex[] {
+    return getSectionSimplifier(getZoomBand(zoom))(section);
 }
 
 function getScreenLength(section: Section, zoom: number): number {
     return section.distanceM / getMetersPerPoint(section.geometry[0][0], zoom);
 }
 
-/** Returns an arrow for each of `fractions` whose position along the section lies in `area`. */
+/** Divides the section into equal intervals of about `ARROW_SPACING`, and gives each an arrow. */
 function createArrows(
     name: SymbolName,
     { section, isForward }: Pick<Traversal, 'section' | 'isForward'>,
-    fractions: readonly number[],
     { bounds, zoom }: MarkerArea,
-): MapSymbol[] {
-    const tipFraction = (ARROW_HALF_LENGTH / getScreenLength(section, zoom)) * (isForward ? 1 : -1);
-    return fractions.flatMap((fraction) => {
-        const position = getSectionPosition(section, fraction);
-        if (!isWithinBounds(position, bounds)) {
-            return [];
-        }
-        const tail = getSectionPosition(section, fraction - tipFraction);
-        const tip = getSectionPosition(section, fraction + tipFraction);
+): SymbolCandidates[] {
+    const screenLength = getScreenLength(section, zoom);
+    const tipFraction = (ARROW_HALF_LENGTH / screenLength) * (isForward ? 1 : -1);
+    const vertices = getDrawnVertices(section, zoom);
+
+    function createArrow(fraction: number): MapSymbol {
+        const position = interpolateLine(vertices, fraction);
+        const tail = interpolateLine(vertices, fraction - tipFraction);
+        const tip = interpolateLine(vertices, fraction + tipFraction);
         const rotationDeg = Math.round(computeBearingDeg(tail, tip));
         return {
-            id: [name, position.lat, position.lon, rotationDeg].join(':'),
+            id: `${name}:${position.lat}:${position.lon}:${rotationDeg}`,
             name,
             position,
             rotationDeg,
         };
-    });
+    }
+
+    const intervalCount = Math.max(1, Math.round(screenLength / ARROW_SPACING));
+    return range(intervalCount)
+        .filter((index) =>
+            isWithinBounds(interpolateLine(vertices, (index + 0.5) / intervalCount), bounds),
+        )
+        .map((index) =>
+            CANDIDATE_FRACTIONS.map((fraction) => createArrow((index + fraction) / intervalCount)),
+        );
 }
 
-function createChainSymbols(section: Section, { bounds }: MarkerArea): SymbolCandidates {
+function createChainSymbols(section: Section, { bounds, zoom }: MarkerArea): SymbolCandidates {
+    const vertices = getDrawnVertices(section, zoom);
     return CANDIDATE_FRACTIONS.map((fraction): MapSymbol => ({
         id: `chains:${section.id}:${fraction}`,
         name: 'chains',
-        position: getSectionPosition(section, fraction),
+        position: interpolateLine(vertices, fraction),
     })).filter(({ position }) => isWithinBounds(position, bounds));
-}
-
-/** Divides the section into equal intervals of about `ARROW_SPACING`; returns `phases` of each. */
-function getIntervalFractions(
-    section: Section,
-    zoom: number,
-    phases: readonly number[],
-): number[][] {
-    const count = Math.max(1, Math.round(getScreenLength(section, zoom) / ARROW_SPACING));
-    return range(count).map((index) => phases.map((phase) => (index + phase) / count));
 }
 
 /** Returns the one-way arrows of `sections`, then their chain symbols. */
@@ -93,11 +89,7 @@ export function createTrailSymbols(
 ): SymbolCandidates[] {
     const arrows = sections
         .filter((section) => section.isOneWay)
-        .flatMap((section) =>
-            getIntervalFractions(section, area.zoom, CANDIDATE_FRACTIONS).map((fractions) =>
-                createArrows('oneWay', { section, isForward: true }, fractions, area),
-            ),
-        );
+        .flatMap((section) => createArrows('oneWay', { section, isForward: true }, area));
     const chains = sections
         .filter((section) => section.hasChains)
         .map((section) => createChainSymbols(section, area));
@@ -114,11 +106,11 @@ function isSectionNearArea(section: Section, { bounds }: MarkerArea): boolean {
     return computeDistanceM(start, nearestPosition) <= section.distanceM;
 }
 
-export function createRouteArrows(steps: readonly Traversal[], area: MarkerArea): MapSymbol[] {
+export function createRouteArrows(
+    steps: readonly Traversal[],
+    area: MarkerArea,
+): SymbolCandidates[] {
     return steps
         .filter((step) => isSectionNearArea(step.section, area))
-        .flatMap((step) => {
-            const fractions = getIntervalFractions(step.section, area.zoom, [0.5]).flat();
-            return createArrows('routeArrow', step, fractions, area);
-        });
+        .flatMap((step) => createArrows('routeArrow', step, area));
 }

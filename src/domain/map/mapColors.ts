@@ -12,6 +12,7 @@ export const TRAIL_MARK_COLORS: Record<SectionColor, string> = {
 export const ROUTE_COLORS = {
     line: '#78DBC8',
     casing: '#264653',
+    closure: '#B52A55',
     walkedLine: '#C3CBCE',
     walkedCasing: '#6F7C81',
 } as const;

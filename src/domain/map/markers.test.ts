@@ -46,7 +46,7 @@ function getSymbolNames(...parameters: Parameters<typeof computeAtZoom>) {
 }
 
 describe('point symbols', () => {
-    it('shows only important points from afar', () => {
+    it('shows only important points at a low zoom', () => {
         expect(getSymbolNames(11)).toEqual(['peak']);
         expect(getSymbolNames(13)).toEqual(['peak', 'junction']);
     });
@@ -57,7 +57,7 @@ describe('point symbols', () => {
         expect(names).toEqual(['selection', 'junction']);
     });
 
-    it('hides the lesser of two adjacent points until the closest zoom', () => {
+    it('hides the less important of two adjacent points until the closest zoom', () => {
         const network = createTrail({}, [
             createPoint('hut', { type: 'hut', lat: 49.20002, importanceScore: 70 }),
         ]);
@@ -137,7 +137,26 @@ describe('route markers', () => {
         expect(symbols.find((symbol) => symbol.name === 'routeArrow')?.rotationDeg).toBe(270);
     });
 
-    it('leave out a lesser name that would hide the route', () => {
+    it('move an arrow along its section when a symbol takes the middle', () => {
+        const network = createTrail({}, [
+            createPoint('hut', { type: 'hut', lon: 20.00685, importanceScore: 85 }),
+        ]);
+        const routeSteps = computeTestRoute(network, ['junction', 'summit']).steps;
+
+        expect(getSymbolNames(13.5, { routeSteps }, network)).toContain('routeArrow');
+    });
+
+    it("leave out a landmark's label that would cover the route", () => {
+        const hut = createPoint('hut', { name: 'Murowaniec', lon: 20.007, importanceScore: 85 });
+        const network = createTrail({ geometry: ZIGZAG_GEOMETRY }, [hut]);
+        const routeSteps = computeTestRoute(network, ['junction', 'summit']).steps;
+
+        const { labels } = computeAtZoom(14, { routeSteps }, network);
+
+        expect(labels.map((label) => label.pointId)).not.toContain('hut');
+    });
+
+    it('leave out a minor point whose label would cover the route', () => {
         const crag = createPoint('crag', { type: 'sight', lon: 20.007, importanceScore: 20 });
         const network = createTrail({ geometry: ZIGZAG_GEOMETRY }, [crag]);
         const routeSteps = computeTestRoute(network, ['junction', 'summit']).steps;

@@ -7,12 +7,12 @@ import type { Point, Section, TrailNetwork } from '../network/types';
 import type { RouteStep } from '../routing/types';
 import type { MapBackground } from './background';
 import { createBadges } from './badges';
+import type { Box } from './box';
 import { MAX_ZOOM, type Viewport } from './camera';
 import { CollisionGrid } from './CollisionGrid';
 import { createRouteArrows, createTrailSymbols } from './lineSymbols';
 import type { MapMarkers, MapSymbol } from './mapContent';
 import { MarkerLayout } from './MarkerLayout';
-import { getSectionSimplifier } from './mergeSections';
 import { splitStepsByProgress } from './routeLayers';
 import { getSymbolSize, type SymbolName } from './symbols';
 import { findCandidatePoints, isLandmark } from './visiblePoints';
@@ -21,20 +21,14 @@ import { CLOSE_BAND, VALLEY_BAND } from './zoomBands';
 const MAX_CANDIDATE_COUNT = 110;
 const POINT_CLEARANCE = 1;
 const MIN_ARROW_DISTANCE = 44;
-/** From this zoom, a point that a route can use is shown even when its name has no room. */
+/** From this zoom, a point that a route can use is shown even without its label. */
 const UNLABELLED_POINT_MIN_ZOOM = 12;
 /** From this zoom, symbols may overlap, so that every point can be seen and pressed. */
 const OVERLAP_MIN_ZOOM = MAX_ZOOM - 0.5;
-/** How bad it is for a label to hide one raster cell of each of these. */
-const HIDING_COSTS = { trail: 1, symbol: 8, route: 12 };
-/** A lesser point goes without its name rather than hide this much. */
-const LESSER_LABEL_COST_LIMIT = 24;
-
-/** Labels avoid a coarser line than the drawn one: a vertex every two raster cells is enough. */
-const RASTER_DETAILS = [
-    { maxZoom: 12.5, minVertexSpacingM: 450 },
-    { maxZoom: 14.25, minVertexSpacingM: 150 },
-];
+/** The cost of a label that covers one raster cell of each of these. */
+const OCCLUSION_COSTS = { trail: 1, symbol: 8, route: 60 };
+/** A label is left out when its best placement costs this much. */
+const LABEL_COST_LIMITS = { landmark: 300, minor: 24 };
 
 export interface MarkerOptions {
     viewport: Viewport;
@@ -49,12 +43,6 @@ export interface MarkerOptions {
 
 function createPointSymbol(point: Point, name: SymbolName = point.type): MapSymbol {
     return { id: `${name}:${point.id}`, name, position: point, pointId: point.id };
-}
-
-function avoidSections(layout: MarkerLayout, sections: readonly Section[], cost: number): void {
-    const detail = RASTER_DETAILS.find(({ maxZoom }) => layout.area.zoom < maxZoom) ?? VALLEY_BAND;
-    const simplifySection = getSectionSimplifier(detail);
-    sections.forEach((section) => layout.avoidLine(simplifySection(section), cost));
 }
 
 /** The stops and the selected point are always shown. */
@@ -81,16 +69,15 @@ function addUserPoints(
 }
 
 function tryAddPointLabel(layout: MarkerLayout, point: Point): boolean {
-    const costLimit = isLandmark(point) ? Infinity : LESSER_LABEL_COST_LIMIT;
+    const costLimit = LABEL_COST_LIMITS[isLandmark(point) ? 'landmark' : 'minor'];
     return layout.tryAddLabel(point, getSymbolSize(point.type), costLimit);
 }
 
-function addPointIfRoom(layout: MarkerLayout, point: Point, isLabelRequired: boolean): void {
+function tryAddPoint(layout: MarkerLayout, point: Point, isLabelRequired: boolean): void {
     const symbol = createPointSymbol(point);
-    const isAlwaysShown = layout.area.zoom >= OVERLAP_MIN_ZOOM;
-    if (isAlwaysShown || layout.hasRoomFor(symbol, POINT_CLEARANCE)) {
+    if (layout.canPlaceSymbol(symbol, POINT_CLEARANCE)) {
         const hasLabel = tryAddPointLabel(layout, point);
-        if (hasLabel || !isLabelRequired || isAlwaysShown) {
+        if (hasLabel || !isLabelRequired) {
             layout.addSymbol(symbol);
         }
     }
@@ -98,18 +85,18 @@ function addPointIfRoom(layout: MarkerLayout, point: Point, isLabelRequired: boo
 
 function addTrailSymbols(layout: MarkerLayout, sections: readonly Section[]): void {
     for (const candidates of createTrailSymbols(sections, layout.area)) {
-        const symbol = candidates.find((candidate) => layout.hasRoomFor(candidate, 0));
+        const symbol = candidates.find((candidate) => layout.canPlaceSymbol(candidate, 0));
         if (symbol) {
             layout.addSymbol(symbol);
         }
     }
 }
 
-/** Each point's name takes its room before the symbols of less important points. */
+/** Each point's label is placed before the symbols of less important points. */
 function addPointsByImportance(layout: MarkerLayout, network: TrailNetwork, points: Point[]): void {
     const isZoomedOut = layout.area.zoom < UNLABELLED_POINT_MIN_ZOOM;
     for (const point of points) {
-        addPointIfRoom(layout, point, isZoomedOut || !isTrailPoint(network, point.id));
+        tryAddPoint(layout, point, isZoomedOut || !isTrailPoint(network, point.id));
     }
 }
 
@@ -122,28 +109,39 @@ function addCloseZoomDetails(
 ): void {
     addPointsByImportance(layout, network, points.filter(isLandmark));
 
-    const lesserPoints = points.filter((point) => !isLandmark(point));
+    const minorPoints = points.filter((point) => !isLandmark(point));
     const shownTrailPoints: Point[] = [];
-    for (const point of lesserPoints.filter(({ id }) => isTrailPoint(network, id))) {
+    for (const point of minorPoints.filter(({ id }) => isTrailPoint(network, id))) {
         const symbol = createPointSymbol(point);
-        if (layout.area.zoom >= OVERLAP_MIN_ZOOM || layout.hasRoomFor(symbol, 0)) {
+        if (layout.canPlaceSymbol(symbol, 0)) {
             layout.addSymbol(symbol);
             shownTrailPoints.push(point);
         }
     }
     addTrailSymbols(layout, sections);
     shownTrailPoints.forEach((point) => tryAddPointLabel(layout, point));
-    const offTrailPoints = lesserPoints.filter(({ id }) => !isTrailPoint(network, id));
+    const offTrailPoints = minorPoints.filter(({ id }) => !isTrailPoint(network, id));
     addPointsByImportance(layout, network, offTrailPoints);
+}
+
+function addAllPoints(layout: MarkerLayout, points: Point[], sections: Section[]): void {
+    points.forEach((point) => layout.addSymbol(createPointSymbol(point)));
+    addTrailSymbols(layout, sections);
+    points.forEach((point) => tryAddPointLabel(layout, point));
 }
 
 /** Every section gets an arrow, so those of short sections are thinned out. */
 function addRouteArrows(layout: MarkerLayout, steps: readonly RouteStep[]): void {
     const arrowGrid = new CollisionGrid();
-    for (const arrow of createRouteArrows(steps, layout.area)) {
-        const box = layout.createBoxAt(arrow.position, MIN_ARROW_DISTANCE);
-        if (arrowGrid.isFree(box) && layout.hasRoomFor(arrow, 0)) {
-            arrowGrid.insertBox(box);
+    const getSpacingBox = (arrow: MapSymbol): Box =>
+        layout.createBoxAt(arrow.position, MIN_ARROW_DISTANCE);
+    for (const candidates of createRouteArrows(steps, layout.area)) {
+        const arrow = candidates.find(
+            (candidate) =>
+                arrowGrid.isFree(getSpacingBox(candidate)) && layout.canPlaceSymbol(candidate, 0),
+        );
+        if (arrow) {
+            arrowGrid.insertBox(getSpacingBox(arrow));
             layout.addSymbol(arrow);
         }
     }
@@ -162,13 +160,15 @@ export function computeMarkers(network: TrailNetwork, options: MarkerOptions): M
     const sections = zoom >= VALLEY_BAND.minZoom ? findSectionsInBounds(network, bounds) : [];
     const routeSections = routeSteps.map((step) => step.section);
 
-    avoidSections(layout, sections, HIDING_COSTS.trail);
-    avoidSections(layout, routeSections, HIDING_COSTS.route);
+    layout.avoidSections(sections, OCCLUSION_COSTS.trail);
+    layout.avoidSections(routeSections, OCCLUSION_COSTS.route);
     points
         .filter((point) => isLandmark(point) || isTrailPoint(network, point.id))
-        .forEach((point) => layout.avoidSymbol(createPointSymbol(point), HIDING_COSTS.symbol));
+        .forEach((point) => layout.avoidSymbol(createPointSymbol(point), OCCLUSION_COSTS.symbol));
     addUserPoints(layout, network, options);
-    if (zoom >= CLOSE_BAND.minZoom) {
+    if (zoom >= OVERLAP_MIN_ZOOM) {
+        addAllPoints(layout, points, sections);
+    } else if (zoom >= CLOSE_BAND.minZoom) {
         addCloseZoomDetails(layout, network, points, sections);
     } else {
         addPointsByImportance(layout, network, points);

@@ -24,11 +24,8 @@ function createEdge(section: Section, isForward: boolean): Edge {
 }
 
 /** Each section is simplified alone, so that junctions stay put and stacked lines coincide. */
-export const getSectionSimplifier = memoizeByObject(
-    ({ minVertexSpacingM }: Pick<ZoomBand, 'minVertexSpacingM'>) =>
-        memoizeByObject((section: Section) =>
-            simplifyVertices(section.geometry, minVertexSpacingM),
-        ),
+export const getSectionSimplifier = memoizeByObject(({ minVertexSpacingM }: ZoomBand) =>
+    memoizeByObject((section: Section) => simplifyVertices(section.geometry, minVertexSpacingM)),
 );
 
 function chainSections(sections: readonly Section[], maxRetraceCount: number): Edge[][] {

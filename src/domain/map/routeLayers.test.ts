@@ -36,6 +36,15 @@ describe('createRouteLayer', () => {
         expect(casing.width).toBeGreaterThan(line.width);
     });
 
+    it('keeps the line unbroken under the dashes of a closed section', () => {
+        const { steps } = computeTestRoute(network, ['c', 'd'], JANUARY_OPTIONS);
+
+        const [, line, dashedLine] = createRouteLayer(steps, CLOSE_BAND).lines;
+
+        expect(line.dashPattern).toBeUndefined();
+        expect(dashedLine.width).toBeLessThan(line.width);
+    });
+
     it('dashes a closed section once, although it is walked twice', () => {
         const { steps } = computeTestRoute(network, ['a', 'd', 'a'], JANUARY_OPTIONS);
 

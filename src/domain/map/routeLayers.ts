@@ -7,15 +7,20 @@ import { mergeSections } from './mergeSections';
 import type { ZoomBand } from './zoomBands';
 
 const CASING_EXTRA_WIDTH = 3.4;
-/** The route is wider than a trail, so its dashes are longer. */
-const DASH_SCALE = 1.4;
+/** Dashes as wide as the route would leave a chequered line, so they run along its centre. */
+const DASH_WIDTH_RATIO = 0.45;
 
 interface RoutePalette {
     line: string;
     casing: string;
+    closure: string;
 }
 
-const WALKED_PALETTE = { line: ROUTE_COLORS.walkedLine, casing: ROUTE_COLORS.walkedCasing };
+const WALKED_PALETTE = {
+    line: ROUTE_COLORS.walkedLine,
+    casing: ROUTE_COLORS.walkedCasing,
+    closure: ROUTE_COLORS.walkedCasing,
+};
 
 /** A section that is walked twice is drawn once: two dashed lines would fill each other's gaps. */
 function createLines(steps: readonly RouteStep[], band: ZoomBand, style: LineStyle): MapLine[] {
@@ -31,14 +36,14 @@ function createCasedLayer(
     name: string,
     steps: readonly RouteStep[],
     band: ZoomBand,
-    { line: color, casing }: RoutePalette,
+    { line: color, casing, closure }: RoutePalette,
 ): MapLineLayer {
     const width = band.routeWidth;
-    const dashPattern = [
-        band.dashPattern[0] * DASH_SCALE,
-        band.dashPattern[1] * DASH_SCALE,
-    ] as const;
-    const openSteps = steps.filter((step) => !step.isClosed);
+    const dashStyle = {
+        color: closure,
+        width: width * DASH_WIDTH_RATIO,
+        dashPattern: band.dashPattern,
+    };
     const closedSteps = steps.filter((step) => step.isClosed);
     const stepKeys = steps.map(({ section, isForward, isClosed }) =>
         [section.id, section.distanceM, isForward, isClosed].join(':'),
@@ -47,8 +52,8 @@ function createCasedLayer(
         id: `${name}:${band.name}:${stepKeys}`,
         lines: [
             ...createLines(steps, band, { color: casing, width: width + CASING_EXTRA_WIDTH }),
-            ...createLines(openSteps, band, { color, width }),
-            ...createLines(closedSteps, band, { color, width, dashPattern }),
+            ...createLines(steps, band, { color, width }),
+            ...createLines(closedSteps, band, dashStyle),
         ],
     };
 }

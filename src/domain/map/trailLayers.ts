@@ -4,7 +4,6 @@ import type { Vertex } from '../geo/geometry';
 import { getSectionColors } from '../network/traversal';
 import type { Section, SectionColor, TrailNetwork } from '../network/types';
 import { isSectionClosed } from '../network/closure';
-import { getMetersPerPoint } from './camera';
 import { offsetVertices, simplifyVertices } from './lineGeometry';
 import { TRAIL_MARK_COLORS } from './mapColors';
 import type { MapLine, MapLineLayer } from './mapContent';
@@ -18,6 +17,8 @@ const HALO_WIDTH_RATIO = 2.1;
 const MAX_RETRACE_COUNT = 8;
 const UNMARKED_WIDTH_RATIO = 0.65;
 const SELECTION_CASING_COLOR = '#264653';
+/** The library has no offset in points. This is one line width at zoom 14.5. */
+const LANE_WIDTH_M = 11;
 
 interface TrailPath {
     vertices: readonly Vertex[];
@@ -103,25 +104,13 @@ export function createTrailHaloLayer(network: TrailNetwork, band: ZoomBand): Map
     };
 }
 
-/**
- * Map lines have no offset in screen units, so shared markings are offset in metres for the
- * nearest half zoom level. Returns null when `zoom` is too low to show them.
- */
-export function getSharedMarkZoom(zoom: number): number | null {
-    return zoom >= CLOSE_BAND.minZoom ? Math.round(zoom * 2) / 2 : null;
-}
-
 /** Further markings alternate between the two sides of the path: 1, -1, 2, -2. */
 function getLaneNumber(extraColorIndex: number): number {
     return (Math.floor(extraColorIndex / 2) + 1) * (extraColorIndex % 2 === 0 ? 1 : -1);
 }
 
 /** Draws the further markings of shared paths beside the lines of `createTrailLayer`. */
-export function createSharedMarkLayer(
-    network: TrailNetwork,
-    tripDate: string,
-    zoom: number,
-): MapLineLayer {
+export function createSharedMarkLayer(network: TrailNetwork, tripDate: string): MapLineLayer {
     const sectionsByStyle = group(
         network.sections.filter((section) => section.extraMarkColors?.length),
         (section) => `${getSectionColors(section)}:${isSectionClosed(section, tripDate)}`,
@@ -130,18 +119,16 @@ export function createSharedMarkLayer(
         const extraColors = getSectionColors(sections[0]).slice(1);
         const isClosed = isSectionClosed(sections[0], tripDate);
         return mergeSections(sections, CLOSE_BAND).flatMap((vertices) => {
-            const metersPerPoint = getMetersPerPoint(vertices[0][0], zoom);
-            const centerLine = simplifyVertices(vertices, metersPerPoint * 2);
-            const laneWidthM = CLOSE_BAND.trailWidth * 1.1 * metersPerPoint;
+            const centerLine = simplifyVertices(vertices, LANE_WIDTH_M);
             return extraColors.map((markColor, index) => ({
-                vertices: offsetVertices(centerLine, getLaneNumber(index) * laneWidthM),
+                vertices: offsetVertices(centerLine, getLaneNumber(index) * LANE_WIDTH_M),
                 markColor,
                 isClosed,
             }));
         });
     });
     return {
-        id: `shared:${zoom}:${getClosureKey(network, tripDate)}`,
+        id: `shared:${getClosureKey(network, tripDate)}`,
         lines: paths.map((path) => createTrailLine(path, CLOSE_BAND)),
     };
 }

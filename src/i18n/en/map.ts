@@ -5,7 +5,7 @@ export const map = {
     offline: 'Map background unavailable offline',
     relief: {
         installing: 'Preparing the offline map… {{percent}}%',
-        insufficientStorage: 'No space for the offline map. Free some up.',
+        insufficientStorage: 'No space for the offline map. Free up some storage.',
         unknown: 'The offline map could not be prepared.',
     },
 };

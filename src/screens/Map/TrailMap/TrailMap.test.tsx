@@ -14,6 +14,7 @@ import {
 import { renderWithProviders } from '../../../../test/support/renderApp';
 import { pressButton } from '../../../../test/support/userActions';
 import { MAX_ZOOM, projectToScreen } from '../../../domain/map/camera';
+import { CLOSE_BAND } from '../../../domain/map/zoomBands';
 import { loadBundledNetwork } from '../../../domain/network/bundledNetwork';
 import { getPoint } from '../../../domain/network/lookup';
 import { InsufficientStorageError } from '../../../services/reliefTiles/reliefTileStore';
@@ -87,6 +88,18 @@ describe('trail lines', () => {
         expect(getMapLines('shared') === sharedLines).toBe(true);
     });
 
+    it('show shared markings only in the close band, and keep them through it', async () => {
+        await renderTrailMap();
+        expect(getMapLines('shared')).toHaveLength(0);
+        await panMap(rysy, CLOSE_BAND.minZoom);
+        const sharedLines = getMapLines('shared');
+
+        await panMap(rysy, MAX_ZOOM);
+
+        expect(sharedLines).not.toHaveLength(0);
+        expect(getMapLines('shared') === sharedLines).toBe(true);
+    });
+
     it('become solid when the trip date moves from January to July', async () => {
         const hasDashedLines = () => getMapLines('trails').some((line) => line.dashPattern);
         const { dispatch } = await renderTrailMap(createFakeServices({ now: WINTER_MORNING }));
@@ -129,7 +142,7 @@ describe('camera', () => {
         expect(isInFreeArea('rysy', TALL_SHEET)).toBe(true);
     });
 
-    it('stays put when the sheet of a centred point closes', async () => {
+    it('does not move when the sheet of a centred point closes', async () => {
         const { dispatch } = await renderTrailMap();
         await dispatch(featureSelected({ type: 'point', pointId: 'rysy' }));
         await dispatch(cameraRequested({ type: 'center', position: rysy, minZoom: 14 }));

@@ -25,7 +25,7 @@ import { useLineLayers } from './useLineLayers';
 import { useMapCamera } from './useMapCamera';
 import { useMarkers } from './useMarkers';
 
-/** The window's size stands in until the first layout, so the map starts loading a frame sooner. */
+/** The window's size is used until the first layout, so the map starts loading a frame sooner. */
 function useMapSize(): [Size, (event: LayoutChangeEvent) => void] {
     const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
 

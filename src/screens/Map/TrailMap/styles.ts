@@ -27,7 +27,7 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.sm,
         paddingVertical: 2,
         borderRadius: radius.small,
-        backgroundColor: `${LABEL_HALO_COLORS.light}EE`,
+        backgroundColor: LABEL_HALO_COLORS.light,
     },
     scale: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: LEGEND_COLOR },

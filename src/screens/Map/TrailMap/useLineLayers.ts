@@ -13,9 +13,8 @@ import {
     createTrailHaloLayer,
     createTrailLayer,
     createYellowCasingLayer,
-    getSharedMarkZoom,
 } from '../../../domain/map/trailLayers';
-import { getZoomBand, type ZoomBand } from '../../../domain/map/zoomBands';
+import { CLOSE_BAND, getZoomBand, type ZoomBand } from '../../../domain/map/zoomBands';
 import { selectDisplayedRoute } from '../../../store/displayedRoute';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTripDate } from '../../../store/planning/routeSelectors';
@@ -28,11 +27,9 @@ import {
 
 type OptionalLayers = (MapLineLayer | undefined)[];
 
-function useTrailLayers(zoom: number, background: MapBackground): OptionalLayers {
+function useTrailLayers(band: ZoomBand, background: MapBackground): OptionalLayers {
     const network = useAppSelector(selectNetwork);
     const tripDate = useAppSelector(selectTripDate);
-    const band = getZoomBand(zoom);
-    const sharedMarkZoom = getSharedMarkZoom(zoom);
     const hasHalo = background === 'satellite';
     return [
         useMemo(
@@ -42,14 +39,11 @@ function useTrailLayers(zoom: number, background: MapBackground): OptionalLayers
                     : createYellowCasingLayer(network, tripDate, band),
             [network, tripDate, band, hasHalo],
         ),
-        useMemo(() => createTrailLayer(network, tripDate, band), [network, tripDate, band]),
         useMemo(
-            () =>
-                sharedMarkZoom
-                    ? createSharedMarkLayer(network, tripDate, sharedMarkZoom)
-                    : undefined,
-            [network, tripDate, sharedMarkZoom],
+            () => (band === CLOSE_BAND ? createSharedMarkLayer(network, tripDate) : undefined),
+            [network, tripDate, band],
         ),
+        useMemo(() => createTrailLayer(network, tripDate, band), [network, tripDate, band]),
     ];
 }
 
@@ -81,7 +75,7 @@ function useSelectionLayer(band: ZoomBand): MapLineLayer | undefined {
 export function useLineLayers(zoom: number, background: MapBackground): MapLineLayer[] {
     const band = getZoomBand(zoom);
     const layers = [
-        ...useTrailLayers(zoom, background),
+        ...useTrailLayers(band, background),
         ...useRouteLayers(band),
         useSelectionLayer(band),
     ];
