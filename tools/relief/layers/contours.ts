@@ -1,5 +1,5 @@
 import { blendColor, type ColorImage } from '../raster/colorImage';
-import { smoothStep } from '../raster/interpolation';
+import { computeSmoothStep } from '../raster/interpolation';
 import { blurRaster, computeSlope, createRaster, type Raster } from '../raster/raster';
 import { rasterizeLines } from '../vector/drawing';
 import { getZoomValue, type ZoomTable } from '../zoomTable';
@@ -68,7 +68,9 @@ export function paintContours(image: ColorImage, terrain: Terrain, obstacles: Ra
         const spacingPx = intervalM / (slope.data[index] * metersPerPixel);
         const lineOpacity = Math.max(
             indexCoverage.data[index] * indexOpacity,
-            intermediateCoverage.data[index] * intermediateOpacity * smoothStep(spacingPx, 2, 4.5),
+            intermediateCoverage.data[index] *
+                intermediateOpacity *
+                computeSmoothStep(spacingPx, 2, 4.5),
         );
         return lineOpacity * (1 - gaps.data[index]);
     });

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import { blendColor, type ColorImage, multiplyColor, scaleBrightness } from '../raster/colorImage';
-import { clamp, lerp, linearStep, smoothStep } from '../raster/interpolation';
+import { clamp, lerp, computeLinearStep, computeSmoothStep } from '../raster/interpolation';
 import { blurRaster, computeGradient, createRaster, type Raster } from '../raster/raster';
 import { getZoomValue, type ZoomTable } from '../zoomTable';
 import type { Terrain } from './terrain';
@@ -45,7 +45,7 @@ function computeLocalShade(terrain: Terrain): Raster {
     const fineShade = computeBlurredShade(terrain, 4, 0);
     const mediumShade = computeBlurredShade(terrain, 14, 0.6);
     return createRaster(elevation, (index) => {
-        const alpineWeight = 0.6 * smoothStep(elevation.data[index], 1500, 2100);
+        const alpineWeight = 0.6 * computeSmoothStep(elevation.data[index], 1500, 2100);
         const detailWeight = 0.3 + 0.7 * Math.max(rock.data[index], alpineWeight);
         return lerp(mediumShade.data[index], fineShade.data[index], detailWeight);
     });
@@ -54,7 +54,9 @@ function computeLocalShade(terrain: Terrain): Raster {
 /** Aerial perspective: contrast increases with elevation. */
 function computeContrast(elevationM: number): number {
     return (
-        0.75 + 0.1 * linearStep(elevationM, 700, 1400) + 0.15 * linearStep(elevationM, 1400, 2200)
+        0.75 +
+        0.1 * computeLinearStep(elevationM, 700, 1400) +
+        0.15 * computeLinearStep(elevationM, 1400, 2200)
     );
 }
 
@@ -79,14 +81,16 @@ export function paintHillshade(image: ColorImage, terrain: Terrain): void {
     const contrast = createRaster(image, (index) => computeContrast(elevation.data[index]));
     const darkness = createRaster(
         image,
-        (index) => linearStep(-shade.data[index], 0, 1.15) * contrast.data[index],
+        (index) => computeLinearStep(-shade.data[index], 0, 1.15) * contrast.data[index],
     );
 
     multiplyColor(image, '#B4BDCB', (index) => darkness.data[index]);
     blendColor(image, '#7F93B0', (index) => 0.42 * darkness.data[index]);
     blendColor(image, '#FFFBEA', (index) => {
-        const maxOpacity = 0.5 + 0.3 * linearStep(elevation.data[index], 1500, 2100);
-        return linearStep(shade.data[index], 0, 0.3) ** 1.3 * contrast.data[index] * maxOpacity;
+        const maxOpacity = 0.5 + 0.3 * computeLinearStep(elevation.data[index], 1500, 2100);
+        return (
+            computeLinearStep(shade.data[index], 0, 0.3) ** 1.3 * contrast.data[index] * maxOpacity
+        );
     });
     sharpenRock(image, localShade, rock);
 }

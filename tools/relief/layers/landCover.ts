@@ -2,7 +2,7 @@ import { pairs } from 'd3-array';
 
 import { RELIEF_BACKGROUND_COLOR } from '../../../src/domain/relief/coverage';
 import { blendColor, type ColorImage, createColorImage } from '../raster/colorImage';
-import { linearStep, smoothStep } from '../raster/interpolation';
+import { computeLinearStep, computeSmoothStep } from '../raster/interpolation';
 import { rasterizeAreas, type ShapeQuery } from '../vector/drawing';
 import type { Terrain } from './terrain';
 
@@ -28,11 +28,11 @@ export function renderLandCover(terrain: Terrain, findShapes: ShapeQuery): Color
     const image = createColorImage(metatile, GROUND_TINTS[0].color);
     for (const [lower, upper] of pairs(GROUND_TINTS)) {
         blendColor(image, upper.color, (index) =>
-            linearStep(elevation.data[index], lower.elevationM, upper.elevationM),
+            computeLinearStep(elevation.data[index], lower.elevationM, upper.elevationM),
         );
     }
     blendColor(image, '#E6E8CA', (index) => {
-        const lowlandWeight = 1 - smoothStep(elevation.data[index], 1250, 1500);
+        const lowlandWeight = 1 - computeSmoothStep(elevation.data[index], 1250, 1500);
         return 0.45 * meadow.data[index] * lowlandWeight;
     });
     blendColor(image, '#E9E5DD', (index) => 0.85 * rock.data[index]);

@@ -1,6 +1,6 @@
 import type { Metatile } from '../metatile';
 import { blendColor, type ColorImage } from '../raster/colorImage';
-import { linearStep } from '../raster/interpolation';
+import { computeLinearStep } from '../raster/interpolation';
 import type { Raster } from '../raster/raster';
 import { rasterizeLines, type ShapeQuery } from '../vector/drawing';
 import { getZoomValue, type ZoomTable } from '../zoomTable';
@@ -18,7 +18,7 @@ export function rasterizeStreams(metatile: Metatile, findShapes: ShapeQuery): Ra
 export function paintStreams(image: ColorImage, terrain: Terrain, streams: Raster): void {
     const opacity = getZoomValue(OPACITY, terrain.metatile.zoom);
     blendColor(image, '#74A9C2', (index) => {
-        const headwaterFade = 0.3 * linearStep(terrain.elevation.data[index], 1200, 1700);
+        const headwaterFade = 0.3 * computeLinearStep(terrain.elevation.data[index], 1200, 1700);
         return streams.data[index] * opacity * (1 - headwaterFade);
     });
 }

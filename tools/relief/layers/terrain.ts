@@ -1,5 +1,5 @@
 import type { Metatile } from '../metatile';
-import { linearStep, smoothStep } from '../raster/interpolation';
+import { computeLinearStep, computeSmoothStep } from '../raster/interpolation';
 import { blurRaster, computeSlope, createRaster, type Raster } from '../raster/raster';
 import { rasterizeAreas, type ShapeQuery } from '../vector/drawing';
 
@@ -19,8 +19,11 @@ export interface Terrain {
 
 /** Rock is derived from the slope, because the mapped rock areas end at arbitrary edges. */
 export function computeRockCoverage(slopeDeg: number, elevationM: number): number {
-    const alpineBonusDeg = 12 * linearStep(elevationM, 1700, 2300);
-    return smoothStep(slopeDeg + alpineBonusDeg, 35, 52) * smoothStep(elevationM, 1200, 1600);
+    const alpineBonusDeg = 12 * computeLinearStep(elevationM, 1700, 2300);
+    return (
+        computeSmoothStep(slopeDeg + alpineBonusDeg, 35, 52) *
+        computeSmoothStep(elevationM, 1200, 1600)
+    );
 }
 
 export function createTerrain(
