@@ -2,6 +2,7 @@ import { projectToScreen } from '../src/domain/map/camera';
 import { loadBundledNetwork } from '../src/domain/network/bundledNetwork';
 import { getPoint } from '../src/domain/network/lookup';
 import { getMapCamera, panMap, waitForRelief } from './support/map';
+import { createStoredPlan, openTripOptions } from './support/planning';
 import { expect, test } from './support/test';
 
 const KRAKOW = { lat: 50.06, lon: 19.94 };
@@ -29,6 +30,20 @@ test('shows the offline note only outside the bundled area', async ({ app, page,
 
     await panMap(page, center, zoom);
     await expect(note).toBeHidden();
+});
+
+test('draws a route that changed while another screen covered the map', async ({ app, page }) => {
+    const plan = createStoredPlan(['kuznice', 'schronisko-w-dolinie-pieciu-stawow']);
+    await app.open({ stored: { plan } });
+    await waitForRelief(page);
+    await openTripOptions(app);
+    const firstCamera = await getMapCamera(page);
+    await app.chooseOption('2 · Moderate');
+    await expect.poll(() => getMapCamera(page)).not.toEqual(firstCamera);
+
+    await app.pressButton('Back');
+
+    await expect(page.locator('.leaflet-pane canvas').last()).toBeInViewport({ ratio: 0.5 });
 });
 
 test('takes a summit from a tap near its symbol in the opening view', async ({ app, page }) => {

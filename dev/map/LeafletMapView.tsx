@@ -54,11 +54,18 @@ function convertToLatLon({ lat, lng }: LatLng): LatLon {
 }
 
 function setCamera(map: LeafletMap, { center, zoom }: Camera): void {
-    // While another screen covers the map, its element has no size.
-    if (map.getContainer().clientWidth > 0) {
-        map.invalidateSize({ pan: false });
-    }
     map.setView([center.lat, center.lon], zoom, { animate: false });
+}
+
+/** Leaflet's own `trackResize` would take the empty size of a map that another screen covers. */
+function observeSize(map: LeafletMap): ResizeObserver {
+    const observer = new ResizeObserver(([{ contentRect }]) => {
+        if (contentRect.width > 0) {
+            map.invalidateSize({ animate: false });
+        }
+    });
+    observer.observe(map.getContainer());
+    return observer;
 }
 
 /** A long press is a right click with a mouse. */
@@ -117,14 +124,16 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactElement {
                 fadeAnimation: false,
                 zoomAnimation: false,
                 preferCanvas: true,
+                trackResize: false,
             });
-            newMap.setView(
-                [initialCamera.center.lat, initialCamera.center.lon],
-                initialCamera.zoom,
-            );
+            setCamera(newMap, initialCamera);
+            const sizeObserver = observeSize(newMap);
             mapRef.current = newMap;
             setMap(newMap);
-            return () => void newMap.remove();
+            return () => {
+                sizeObserver.disconnect();
+                newMap.remove();
+            };
         },
         [initialCamera],
     );

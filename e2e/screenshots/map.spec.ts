@@ -1,6 +1,7 @@
 import { settingsEntry } from '../../src/storage/settingsEntry';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
 import { panMap, tapMap, tapMapPoint, waitForRelief } from '../support/map';
+import { createStoredPlan } from '../support/planning';
 import { expect, test } from '../support/test';
 
 const AREAS = {
@@ -11,10 +12,6 @@ const AREAS = {
 };
 const ZOOMS = [11.5, 13, 14.5];
 const BELOW_ZAWRAT = { lat: 49.2227, lon: 20.019 };
-
-function createPlan(pointIds: string[]) {
-    return { pointIds, options: {}, savedRouteId: null };
-}
 
 test('whole range and four areas at three zoom levels', async ({ app, page }) => {
     await app.open();
@@ -32,7 +29,7 @@ test('whole range and four areas at three zoom levels', async ({ app, page }) =>
 });
 
 test('route over closed trails in January', async ({ app, page }) => {
-    const plan = createPlan(['palenica-bialczanska', 'rysy', 'strbske-pleso']);
+    const plan = createStoredPlan(['palenica-bialczanska', 'rysy', 'strbske-pleso']);
     await app.open({ now: WINTER_MORNING, stored: { plan } });
     await waitForRelief(page);
     await app.captureScreenshot('map-route-january');
