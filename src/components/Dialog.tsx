@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.sheet,
         overflow: 'hidden',
     },
-    content: { padding: spacing.xl, gap: spacing.md },
-    pinnedActions: { gap: spacing.sm, padding: spacing.xl, paddingTop: 0 },
-    actions: { marginTop: spacing.sm, gap: spacing.sm },
+    content: { padding: spacing.xl, paddingBottom: spacing.sm, gap: spacing.md },
+    pinnedActions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
+    actions: { marginTop: spacing.sm, marginBottom: spacing.md, gap: spacing.sm },
 });
