@@ -4,12 +4,15 @@ import { lightColors } from '../../src/theme/colors';
 import { LIMBA_MARK_LAYERS, LIMBA_MARK_SIZE } from '../../src/theme/limbaMark';
 
 export const ICON_SIZE_PX = 1024;
+/** In units of the mark. The clip removes the outer half of the stroke. */
+const OUTLINE_STROKE_WIDTH = 5;
 
 interface IconVariant {
     /** The side of the mark as a fraction of the side of the image. */
     markScale: number;
     /** Fills the mark's square. Without it the background is transparent. */
     background?: string;
+    /** Crops the mark to a circle with a mint outline. */
     isRound?: boolean;
 }
 
@@ -19,7 +22,7 @@ export const ICON_VARIANTS = {
     // Android shows the central 72 dp of a 108 dp layer, over the colour in app.config.ts.
     'adaptive-icon': { markScale: 72 / 108 },
     // Android crops a splash image to a 192 dp circle, and app.config.ts sets its width to 200 dp.
-    splash: { markScale: 0.8, background: lightColors.inverseSurface, isRound: true },
+    splash: { markScale: 0.8, isRound: true },
 } satisfies Record<string, IconVariant>;
 
 export function renderIcon({ markScale, background, isRound }: IconVariant): Canvas {
@@ -34,6 +37,9 @@ export function renderIcon({ markScale, background, isRound }: IconVariant): Can
         const radius = LIMBA_MARK_SIZE / 2;
         context.arc(radius, radius, radius, 0, 2 * Math.PI);
         context.clip();
+        context.strokeStyle = lightColors.highlight;
+        context.lineWidth = OUTLINE_STROKE_WIDTH;
+        context.stroke();
     }
     if (background) {
         context.fillStyle = background;

@@ -1,11 +1,4 @@
-import Flatbush from 'flatbush';
-
-import {
-    computeDistanceM,
-    type LatLon,
-    METERS_PER_DEGREE_LAT,
-    METERS_PER_DEGREE_LON,
-} from '../geo/geometry';
+import { computeDistanceM, type LatLon, METERS_PER_DEGREE_LAT } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
 import { isTrailPoint } from './traversal';
 import type { Point, TrailNetwork } from './types';
@@ -19,37 +12,50 @@ export interface NearestPoint {
     distanceM: number;
 }
 
-/** The index is in metres, so that it measures true distances. */
-function convertToMeters({ lat, lon }: LatLon): [x: number, y: number] {
-    return [lon * METERS_PER_DEGREE_LON, lat * METERS_PER_DEGREE_LAT];
-}
+const listTrailPoints = memoizeByObject((network: TrailNetwork) =>
+    network.points.filter((point) => isTrailPoint(network, point.id)),
+);
 
-const getSpatialIndex = memoizeByObject((network: TrailNetwork) => {
-    const spatialIndex = new Flatbush(network.points.length);
-    for (const point of network.points) {
-        spatialIndex.add(...convertToMeters(point));
+const listLandmarks = memoizeByObject((network: TrailNetwork) =>
+    network.points.filter(
+        (point) => point.type === 'peak' && point.importanceScore >= MIN_LANDMARK_IMPORTANCE_SCORE,
+    ),
+);
+
+/** A linear scan: building a spatial index would cost more than many lookups do. */
+function findNearestCandidate(
+    candidates: readonly Point[],
+    position: LatLon,
+): NearestPoint | undefined {
+    let point: Point | undefined;
+    let distanceM = Infinity;
+    for (const candidate of candidates) {
+        // The north-south distance is a cheap lower bound that rules out most candidates.
+        if (Math.abs(candidate.lat - position.lat) * METERS_PER_DEGREE_LAT >= distanceM) {
+            continue;
+        }
+        const candidateDistanceM = computeDistanceM(position, candidate);
+        if (candidateDistanceM < distanceM) {
+            point = candidate;
+            distanceM = candidateDistanceM;
+        }
     }
-    spatialIndex.finish();
-    return spatialIndex;
-});
+    return point && { point, distanceM };
+}
 
 export function findNearestPoint(
     network: TrailNetwork,
     position: LatLon,
     isCandidate: (point: Point) => boolean,
 ): NearestPoint | undefined {
-    const { points } = network;
-    const [point] = getSpatialIndex(network)
-        .neighbors(...convertToMeters(position), 1, Infinity, (index) => isCandidate(points[index]))
-        .map((index) => points[index]);
-    return point && { point, distanceM: computeDistanceM(position, point) };
+    return findNearestCandidate(network.points.filter(isCandidate), position);
 }
 
 export function findNearestTrailPoint(
     network: TrailNetwork,
     position: LatLon,
 ): NearestPoint | undefined {
-    return findNearestPoint(network, position, (point) => isTrailPoint(network, point.id));
+    return findNearestCandidate(listTrailPoints(network), position);
 }
 
 /** Returns the nearest well-known peak other than `origin`. */
@@ -57,12 +63,6 @@ export function findNearestLandmark(
     network: TrailNetwork,
     origin: Point,
 ): NearestPoint | undefined {
-    return findNearestPoint(
-        network,
-        origin,
-        (point) =>
-            point.type === 'peak' &&
-            point.importanceScore >= MIN_LANDMARK_IMPORTANCE_SCORE &&
-            point.id !== origin.id,
-    );
+    const candidates = listLandmarks(network).filter((point) => point.id !== origin.id);
+    return findNearestCandidate(candidates, origin);
 }

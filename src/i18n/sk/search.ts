@@ -10,7 +10,7 @@ export const search = {
         all: 'Všetko',
         peaks: 'Vrcholy',
         passes: 'Sedlá',
-        lakesAndSights: 'Plesá/zaujímavosti',
+        lakesAndSights: 'Plesá/atrakcie',
         junctions: 'Rázcestia',
     },
     recent: 'Nedávne',

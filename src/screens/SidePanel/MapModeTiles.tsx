@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { ChoiceProps } from '../../components/PillGroup';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompact } from '../../components/useIsCompact';
 import type { MapMode } from '../../domain/map/mapMode';
 import { useStyles } from '../../theme/theme';
 import { MapThumbnail } from './MapThumbnail';
@@ -16,6 +17,7 @@ export function MapModeTiles({
     onChange,
 }: ChoiceProps<MapMode>): ReactElement {
     const styles = useStyles(createStyles);
+    const isCompact = useIsCompact();
     return (
         <View role="radiogroup" aria-label={label} style={styles.tiles}>
             {options.map((option) => {
@@ -35,9 +37,8 @@ export function MapModeTiles({
                             </View>
                         </View>
                         <AppText
-                            variant={isSelected ? 'labelStrong' : 'label'}
-                            numberOfLines={1}
-                            adjustsFontSizeToFit
+                            variant={isCompact ? 'caption' : 'label'}
+                            color={isSelected ? 'text' : 'textMuted'}
                             style={styles.centeredLabel}
                         >
                             {option.label}

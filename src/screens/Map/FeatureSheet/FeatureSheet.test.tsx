@@ -4,6 +4,7 @@ import { createNetwork, createPoint, createSection } from '../../../../test/fixt
 import { WINTER_CLOSURE } from '../../../../test/fixtures/routing';
 import { renderWithProviders } from '../../../../test/support/renderApp';
 import { chooseOption, pressButton } from '../../../../test/support/userActions';
+import { formatDuration } from '../../../domain/format/quantities';
 import { featureSelected } from '../../../store/map/mapSlice';
 import {
     planningStarted,
@@ -72,7 +73,8 @@ describe('point sheet', () => {
         await renderSheet({ type: 'point', pointId: 'pass' });
 
         expect(queryButton(/^To Low Hut/)).toHaveAccessibleName(
-            'To Low Hut, Red trail, Green trail, Time there: ≈1:20, Time back: 2:00, ' +
+            'To Low Hut, Red trail, Green trail, ' +
+                `Time there: ${formatDuration(80, true)}, Time back: ${formatDuration(120)}, ` +
                 'Distance: 3.2 km, Ascent: 20 m, Descent: 670 m, ' +
                 'Difficulty 4 of 5: Difficult (chains), Chains, Closed 1 November – 31 May',
         );

@@ -4,6 +4,7 @@ import { Pressable, TextInput, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSearchMode } from '../../../store/settings/settingsSlice';
 import { useColors, useStyles } from '../../../theme/theme';
@@ -33,6 +34,7 @@ export function SearchField({
     const colors = useColors();
     const styles = useStyles(createStyles);
     const hasModeChip = useAppSelector(selectSearchMode) !== 'all';
+    const isInputNarrow = useIsCompact() || hasModeChip;
     const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
     function focusInput(): void {
@@ -59,7 +61,7 @@ export function SearchField({
                 role="searchbox"
                 aria-label={t('search.field')}
                 value={query}
-                placeholder={t(hasModeChip ? 'search.shortPlaceholder' : 'search.placeholder')}
+                placeholder={t(isInputNarrow ? 'search.shortPlaceholder' : 'search.placeholder')}
                 placeholderTextColor={colors.textMuted}
                 cursorColor={colors.selected}
                 maxLength={MAX_QUERY_LENGTH}
