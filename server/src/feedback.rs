@@ -41,6 +41,7 @@ pub enum FeedbackCategory {
 /// `String.prototype.trim` does, without U+0000.
 #[derive(Deserialize, ToSchema, sqlx::Type)]
 #[serde(try_from = "String")]
+#[schema(min_length = 10, max_length = 2000)]
 #[sqlx(transparent)]
 pub struct FeedbackMessage(String);
 
@@ -67,6 +68,7 @@ impl TryFrom<String> for FeedbackMessage {
 /// The id of a point or section: 1 to 200 ASCII letters, digits, hyphens or underscores.
 #[derive(Deserialize, ToSchema, sqlx::Type)]
 #[serde(try_from = "String")]
+#[schema(pattern = "^[A-Za-z0-9_-]{1,200}$")]
 #[sqlx(transparent)]
 pub struct Slug(String);
 
@@ -87,6 +89,7 @@ impl TryFrom<String> for Slug {
 /// A version label: 1 to 100 printable ASCII characters.
 #[derive(Deserialize, ToSchema, sqlx::Type)]
 #[serde(try_from = "String")]
+#[schema(pattern = "^[ -~]{1,100}$")]
 #[sqlx(transparent)]
 pub struct Version(String);
 
