@@ -1,0 +1,22 @@
+import { spawnSync } from 'node:child_process';
+
+import { getDatabaseUrl } from './database';
+import { CARGO_OPTIONS, prepareServer } from './serverPrerequisites';
+
+/** Runs the server's tests. Command-line arguments are passed to `cargo test`. */
+async function main(): Promise<void> {
+    const databaseUrl = getDatabaseUrl();
+    const errorMessage = await prepareServer(databaseUrl);
+    if (errorMessage) {
+        console.error(errorMessage);
+        process.exitCode = 1;
+        return;
+    }
+    const { status } = spawnSync('cargo', ['test', ...CARGO_OPTIONS, ...process.argv.slice(2)], {
+        env: { ...process.env, DATABASE_URL: databaseUrl },
+        stdio: 'inherit',
+    });
+    process.exitCode = status ?? 1;
+}
+
+void main();
