@@ -9,10 +9,11 @@ import {
     getFeedbackCards,
     getMessageField,
     openFeedback,
-    openPointReport,
+    reportSelectedFeature,
     sendMessage,
 } from '../support/feedback';
 import { tapMapSection } from '../support/map';
+import { openPointBySearch } from '../support/search';
 import { expect, test } from '../support/test';
 
 const MESSAGE = 'The signpost here gives 1:10 to the summit, not 0:55.';
@@ -52,7 +53,8 @@ test('feedback form', async ({ app, page, viewport }) => {
 test('report on a point', async ({ app, page, baseURL }) => {
     const request = new Promise((resolve) => void page.route('**/feedback', resolve));
     await app.open({ urlParameters: { apiUrl: baseURL } });
-    await openPointReport(app, 'chata pod rysmi');
+    await openPointBySearch(app, 'chata pod rysmi');
+    await reportSelectedFeature(app);
     await getMessageField(app).fill(MESSAGE);
     await app.captureScreenshot('feedback-point');
 
@@ -68,7 +70,7 @@ test('report on a point', async ({ app, page, baseURL }) => {
 test('offline report on a section', async ({ app, context, page }) => {
     await app.open();
     await tapMapSection(page, section.id);
-    await app.pressButton(app.t('routeDetail.section.report'));
+    await reportSelectedFeature(app);
     await context.setOffline(true);
     await app.captureScreenshot('feedback-section-offline');
 

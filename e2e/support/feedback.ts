@@ -1,4 +1,4 @@
-import { openPointBySearch } from './search';
+import { toggleSheet } from './search';
 import type { AppDriver } from './test';
 
 export function getMessageField(app: AppDriver) {
@@ -13,8 +13,9 @@ export async function openFeedback(app: AppDriver) {
     await app.openSidePanelLink(app.t('sidePanel.link.Feedback'));
 }
 
-export async function openPointReport(app: AppDriver, query: string) {
-    await openPointBySearch(app, query);
+/** Opens the form from the sheet of the selected point or section. */
+export async function reportSelectedFeature(app: AppDriver) {
+    await toggleSheet(app);
     await app.pressButton(app.t('routeDetail.section.report'));
 }
 

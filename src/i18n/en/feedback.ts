@@ -58,7 +58,7 @@ export const feedback = {
     delete: {
         label: 'Delete message of {{date}}',
         title: 'Delete this message?',
-        message: 'It has not been sent yet. If you delete it, Limba stops trying.',
+        message: 'It has not been sent yet. This cannot be undone.',
         done: 'Message deleted from this phone',
     },
     discard: {

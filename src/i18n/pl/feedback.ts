@@ -58,7 +58,7 @@ export const feedback = {
     delete: {
         label: 'Usuń zgłoszenie z {{date}}',
         title: 'Usunąć to zgłoszenie?',
-        message: 'Nie zostało jeszcze wysłane. Po usunięciu Limba nie ponowi próby.',
+        message: 'Nie zostało jeszcze wysłane. Nie można tego cofnąć.',
         done: 'Zgłoszenie usunięte z telefonu',
     },
     discard: {

@@ -59,7 +59,7 @@ export const feedback = {
     delete: {
         label: 'Vymazať podnet z {{date}}',
         title: 'Vymazať tento podnet?',
-        message: 'Ešte nebol odoslaný. Po vymazaní to Limba už nebude skúšať.',
+        message: 'Ešte nebol odoslaný. Nedá sa to vrátiť späť.',
         done: 'Podnet je vymazaný z telefónu',
     },
     discard: {

@@ -39,7 +39,7 @@ export function DeliveryControls({ item }: { item: FeedbackItem }): ReactElement
                     label={t(failureCount > 0 ? 'feedback.sendAgain' : 'feedback.sendNow')}
                     variant="tonal"
                     style={styles.resendButton}
-                    onPress={() => dispatch(resendFeedback(item.id))}
+                    onPress={() => void dispatch(resendFeedback(item.id))}
                 />
             )}
         </>

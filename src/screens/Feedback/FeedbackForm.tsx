@@ -26,11 +26,13 @@ const resolver = zodResolver(feedbackDraftSchema);
 
 interface FeedbackFormProps extends MessageInputProps {
     initialAttachment?: FeedbackAttachment;
+    onStored(): void;
 }
 
 export function FeedbackForm({
     initialAttachment = {},
     inputRef,
+    onStored,
 }: FeedbackFormProps): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
@@ -50,6 +52,7 @@ export function FeedbackForm({
         if (!error) {
             reset({ category: draft.category, message: '' });
             setAttachment({});
+            onStored();
         }
     }
 
@@ -63,7 +66,7 @@ export function FeedbackForm({
                 icon="send"
                 disabled={isQueueFull}
                 isLoading={formState.isSubmitting}
-                onPress={() => handleSubmit(submitDraft)()}
+                onPress={() => void handleSubmit(submitDraft)()}
             />
             {!isOnline && (
                 <Notice

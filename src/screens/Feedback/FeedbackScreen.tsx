@@ -18,7 +18,7 @@ import { EmptyFeedbackList } from './EmptyFeedbackList';
 import { FeedbackCard } from './FeedbackCard';
 import { FeedbackForm } from './FeedbackForm';
 import { createStyles } from './styles';
-import { useInputReveal } from './useInputReveal';
+import { useFormScrolling } from './useFormScrolling';
 
 /** The default would scroll the form away when it grows or a card is added below it. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -30,7 +30,8 @@ export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactElement
     const contentPadding = useContentPadding();
     const items = useAppSelector(selectFeedbackNewestFirst);
     const [pendingDeletionId, setPendingDeletionId] = useState<string | null>(null);
-    const { listRef, headerRef, inputRef, revealFocusedInput } = useInputReveal<FeedbackItem>();
+    const { listRef, headerRef, inputRef, scrollToFocusedInput, scrollToNewItem } =
+        useFormScrolling();
 
     const requestDeletion = useCallback(
         ({ id, status }: FeedbackItem) =>
@@ -52,14 +53,18 @@ export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactElement
                 maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
                 contentContainerStyle={contentPadding}
                 keyboardShouldPersistTaps="handled"
-                onLayout={revealFocusedInput}
+                onLayout={scrollToFocusedInput}
                 ListHeaderComponent={
                     <View ref={headerRef} collapsable={false} style={styles.header}>
                         <ScreenTitle
                             overline={t('feedback.overline')}
                             title={t('feedback.title')}
                         />
-                        <FeedbackForm initialAttachment={route.params} inputRef={inputRef} />
+                        <FeedbackForm
+                            initialAttachment={route.params}
+                            inputRef={inputRef}
+                            onStored={scrollToNewItem}
+                        />
                         <Footnote icon="lock-outline" text={t('feedback.privacy')} />
                         <AppText variant="heading" role="heading" style={styles.listTitle}>
                             {t('feedback.list.title')}
@@ -67,6 +72,7 @@ export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactElement
                     </View>
                 }
                 ListEmptyComponent={EmptyFeedbackList}
+                ListFooterComponent={<View style={styles.snackbarSpacer} />}
             />
             {pendingDeletionId !== null && (
                 <ConfirmDialog

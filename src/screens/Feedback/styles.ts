@@ -9,6 +9,7 @@ export function createStyles(colors: ThemeColors) {
         header: { gap: spacing.lg },
         listTitle: { marginTop: spacing.sm },
         listNote: { marginTop: spacing.sm },
+        snackbarSpacer: { height: 2 * spacing.xxl },
         category: { gap: 2 },
         // On a small phone, a taller input would not fit above the keyboard with its counter.
         compactInput: { maxHeight: 132 },
