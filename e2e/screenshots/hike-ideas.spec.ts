@@ -1,6 +1,12 @@
 import { MAX_DURATION_HOURS } from '../../src/domain/ideas/classicFilter';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
-import { chooseCategory, getIdeaCard, openIdeas, scrollIdeas } from '../support/ideas';
+import {
+    chooseCategory,
+    getIdeaCard,
+    getIdeaCards,
+    openIdeas,
+    scrollIdeas,
+} from '../support/ideas';
 import { confirmPickerValue } from '../support/planning';
 import { test } from '../support/test';
 
@@ -66,4 +72,14 @@ test('no suggestions', async ({ app }) => {
     await app.pressButton(app.t('common.action.cancel'));
     await app.getButton(app.t('ideas.budget.decrease')).click({ clickCount: 4 });
     await app.captureScreenshot('ideas-no-suggestions');
+});
+
+test('loading', async ({ app }) => {
+    await openIdeas(app);
+    await chooseCategory(app, 'suggestions');
+    await getIdeaCards(app).first().waitFor({ state: 'detached' });
+    // The state lasts until the next animation frame.
+    await app.page.evaluate(() => void (window.requestAnimationFrame = () => 0));
+    await app.pressButton('Kuźnice');
+    await app.captureScreenshot('ideas-loading');
 });

@@ -10,6 +10,8 @@ import { Icon } from '../Icon';
 import { POINT_TYPE_ICONS } from '../PointTypeIcon';
 import { CALLOUT_SIZE, styles } from './styles';
 
+const FONT_SIZE = 12;
+
 /** A dot on `point`, and beside it a callout with its type and elevation. */
 export const DestinationMark = memo(function DestinationMark({
     point,
@@ -25,7 +27,10 @@ export const DestinationMark = memo(function DestinationMark({
             <View style={[styles.destinationDot, { left: anchor.x, top: anchor.y }]} />
             <View style={[styles.callout, { left, top }]}>
                 <Icon name={POINT_TYPE_ICONS[point.type]} size={16} color="highlight" />
-                <Text allowFontScaling={false} style={styles.calloutText}>
+                <Text
+                    allowFontScaling={false}
+                    style={[styles.calloutText, { fontSize: FONT_SIZE }]}
+                >
                     {formatElevation(point.elevationM)}
                 </Text>
             </View>

@@ -60,7 +60,7 @@ export const styles = StyleSheet.create({
         borderRadius: radius.pill,
         backgroundColor: ROUTE_COLORS.casing,
     },
-    calloutText: { color: MARK_OUTLINE_COLOR, fontFamily: fontFamily.bold, fontSize: 12 },
+    calloutText: { color: MARK_OUTLINE_COLOR, fontFamily: fontFamily.bold },
     attribution: {
         position: 'absolute',
         right: 0,

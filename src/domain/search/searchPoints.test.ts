@@ -25,6 +25,15 @@ describe('searchPoints', () => {
         expect(searchNames([createPoint('Other'), createPoint(name)], query)).toEqual([name]);
     });
 
+    it('applies isCandidate before the result limit', () => {
+        const hut = createPoint('Chata pod Rysmi', { type: 'hut' });
+        const points = [...range(40).map((index) => createPoint(`Rys ${index}`)), hut];
+        const isHut = (point: Point) => point.type === 'hut';
+        expect(searchPoints(createNetwork([], points), 'rys', 'all', isHut)).toMatchObject([
+            { point: hut },
+        ]);
+    });
+
     it('matches words in any order', () => {
         expect(searchNames([createPoint('Morskie Oko')], 'oko mors')).toEqual(['Morskie Oko']);
     });

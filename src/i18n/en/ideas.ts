@@ -34,8 +34,8 @@ export const ideas = {
         noMatches: 'No trailhead or hut matches',
     },
     budget: {
-        value: 'Up to {{hours}} h',
-        caption: 'of walking, without breaks',
+        value: '{{hours}}\u00a0h',
+        caption: 'at most, without breaks',
         decrease: 'One hour less',
         increase: 'One hour more',
     },

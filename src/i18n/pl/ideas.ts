@@ -36,8 +36,8 @@ export const ideas = {
         noMatches: 'Brak pasującego początku szlaku lub schroniska',
     },
     budget: {
-        value: 'Do {{hours}} h',
-        caption: 'marszu, bez postojów',
+        value: '{{hours}}\u00a0h',
+        caption: 'maksymalnie, bez\u00a0postojów',
         decrease: 'Godzinę mniej',
         increase: 'Godzinę więcej',
     },

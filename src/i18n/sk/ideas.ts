@@ -36,8 +36,8 @@ export const ideas = {
         noMatches: 'Nenašlo sa žiadne východisko ani chata',
     },
     budget: {
-        value: 'Do {{hours}} h',
-        caption: 'chôdze, bez prestávok',
+        value: '{{hours}}\u00a0h',
+        caption: 'najviac, bez\u00a0prestávok',
         decrease: 'O hodinu menej',
         increase: 'O hodinu viac',
     },

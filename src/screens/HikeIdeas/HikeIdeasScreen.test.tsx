@@ -37,7 +37,7 @@ describe('classic hikes', () => {
 
         await fireEvent.press(card);
 
-        expect(querySummary()).toHaveAccessibleName(new RegExp(timeLabel.trim()));
+        expect(querySummary()).toHaveAccessibleName(new RegExp(timeLabel.replace(/\s/g, '\\s')));
     });
 
     it('offers the first open day for a closed hike', async () => {
@@ -129,6 +129,6 @@ describe('suggestions', () => {
 
         await pressButton('Add an hour');
 
-        expect(screen.getByText('Up to 2 h')).toBeOnTheScreen();
+        expect(screen.getByText('2 h')).toBeOnTheScreen();
     });
 });

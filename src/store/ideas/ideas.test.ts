@@ -5,6 +5,7 @@ import {
     planOptionsChanged,
     selectPlanOptions,
     selectWaypointIds,
+    waypointsChanged,
 } from '../planning/planningSlice';
 import { selectPlannedRoute } from '../planning/routeSelectors';
 import { selectNetwork } from '../selectNetwork';
@@ -94,6 +95,22 @@ describe('openIdea', () => {
         const { store, ideas } = await startIdeas(planningStarted({ options }));
         store.dispatch(openIdea(ideas[0]));
         expect(selectPlanOptions(store.getState())).toEqual({});
+    });
+
+    it('replaces an unedited idea without a confirmation', async () => {
+        const { store, ideas } = await startIdeas();
+        store.dispatch(openIdea(ideas[0]));
+        store.dispatch(openIdea(ideas[1]));
+        expect(selectWaypointIds(store.getState())).toEqual(ideas[1].route.pointIds);
+    });
+
+    it('keeps an edited idea until the user confirms', async () => {
+        const { store, ideas } = await startIdeas();
+        const editedIds = ideas[0].route.pointIds.slice(0, -1);
+        store.dispatch(openIdea(ideas[0]));
+        store.dispatch(waypointsChanged(editedIds));
+        store.dispatch(openIdea(ideas[1]));
+        expect(selectWaypointIds(store.getState())).toEqual(editedIds);
     });
 
     it('keeps an unsaved route until the user confirms', async () => {

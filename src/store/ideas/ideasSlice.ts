@@ -4,6 +4,7 @@ import type { ClassicFilter } from '../../domain/ideas/classicFilter';
 import { CLASSIC_CATEGORIES } from '../../domain/ideas/classicHikes';
 import type { Difficulty } from '../../domain/network/types';
 import { EASIER_ROUTE_DIFFICULTY } from '../../domain/plan/routeNotices';
+import type { RoutePlan } from '../../domain/plan/routePlan';
 import { planOptionsChanged } from '../planning/planningSlice';
 
 export const IDEA_CATEGORIES = ['classics', 'suggestions', ...CLASSIC_CATEGORIES] as const;
@@ -24,6 +25,7 @@ interface IdeasState {
     tripDate: string | null;
     filter: ClassicFilter;
     criteria: SuggestionCriteria;
+    lastOpenedPlan: RoutePlan | null;
 }
 
 const initialState: IdeasState = {
@@ -31,6 +33,7 @@ const initialState: IdeasState = {
     tripDate: null,
     filter: {},
     criteria: { budgetHours: 5, maxDifficulty: EASIER_ROUTE_DIFFICULTY },
+    lastOpenedPlan: null,
 };
 
 export const ideasSlice = createSlice({
@@ -52,6 +55,9 @@ export const ideasSlice = createSlice({
         criteriaChanged(state, { payload }: PayloadAction<Partial<SuggestionCriteria>>) {
             Object.assign(state.criteria, payload);
         },
+        ideaOpened(state, { payload }: PayloadAction<RoutePlan>) {
+            state.lastOpenedPlan = payload;
+        },
     },
     extraReducers(builder) {
         builder.addCase(planOptionsChanged, (state, { payload }) => {
@@ -65,14 +71,22 @@ export const ideasSlice = createSlice({
         selectChosenIdeaDate: (state) => state.tripDate,
         selectClassicFilter: (state) => state.filter,
         selectSuggestionCriteria: (state) => state.criteria,
+        selectLastOpenedPlan: (state) => state.lastOpenedPlan,
     },
 });
 
-export const { categorySelected, ideaDateSelected, filterChanged, filterCleared, criteriaChanged } =
-    ideasSlice.actions;
+export const {
+    categorySelected,
+    ideaDateSelected,
+    filterChanged,
+    filterCleared,
+    criteriaChanged,
+    ideaOpened,
+} = ideasSlice.actions;
 export const {
     selectIdeaCategory,
     selectChosenIdeaDate,
     selectClassicFilter,
     selectSuggestionCriteria,
+    selectLastOpenedPlan,
 } = ideasSlice.selectors;
