@@ -15,6 +15,15 @@ const DETOUR_EXPONENT = 0.75;
 const FULL_SCORE_BUDGET_FRACTION = 0.6;
 /** A destination loses score when another trailhead is nearer to it by more than this. */
 const APPROACH_TOLERANCE_MIN = 40;
+/** How steeply the score falls with the fraction of the distance on unmarked road links. */
+const ROAD_EXPONENT = 3;
+
+function computeMarkedFraction({ path }: RoundTrip): number {
+    const markedDistanceM = sum(path, ({ section }) =>
+        section.markColor === 'none' ? 0 : section.distanceM,
+    );
+    return markedDistanceM / sum(path, ({ section }) => section.distanceM);
+}
 
 /** No highlight counts more than the destination, so a minor point beyond a summit ranks low. */
 function scoreHighlights(network: TrailNetwork, { destination, path }: RoundTrip): number {
@@ -32,6 +41,7 @@ export function scoreTrip(network: TrailNetwork, trip: RoundTrip, maxTimeMin: nu
     const budgetFactor = Math.min(1, directTimeMin / (FULL_SCORE_BUDGET_FRACTION * maxTimeMin));
     const approachFactor =
         Math.min(1, (trip.trailheadTimeMin + APPROACH_TOLERANCE_MIN) / inbound.timeMin) ** 2;
-    const factor = loopFactor * detourFactor * budgetFactor * approachFactor;
+    const roadFactor = computeMarkedFraction(trip) ** ROAD_EXPONENT;
+    const factor = loopFactor * detourFactor * budgetFactor * approachFactor * roadFactor;
     return factor * scoreHighlights(network, trip);
 }

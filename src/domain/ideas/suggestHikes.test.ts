@@ -93,6 +93,15 @@ describe('suggestHikes', () => {
         );
     });
 
+    it('leaves out a walk along unmarked roads when a trail is in reach', () => {
+        const sections = [
+            createSection('start', 'peak'),
+            createSection('start', 'hill', { markColor: 'none' }),
+        ];
+        const points = [...peaks, createPeak('hill', 100)];
+        expect(listSuggestedPaths(sections, points)).toEqual(['peak start']);
+    });
+
     it('ranks a peak lower when another trailhead is much nearer to it', () => {
         const slowTimes = { timeForwardMin: 90, timeBackwardMin: 90 };
         const sections = [
