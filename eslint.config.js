@@ -87,7 +87,17 @@ module.exports = defineConfig([
     {
         files: ['src/**'],
         ignores: TEST_FILES,
-        rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
+        rules: {
+            'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
+            'no-restricted-globals': ['error', 'document', 'localStorage', 'navigator', 'window'],
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: "Literal[value='web']",
+                    message: 'src is the phone app. Browser code belongs in dev.',
+                },
+            ],
+        },
     },
     {
         files: TEST_FILES,
