@@ -58,3 +58,13 @@ for (const mapMode of ['trail', 'satellite']) {
         await app.captureScreenshot(`map-${mapMode}-offline`);
     });
 }
+
+test('failed relief installation', async ({ app, page }) => {
+    await page.route(/relief-tiles.*\.zip/, (route) =>
+        route.fulfill({ body: 'not a ZIP archive' }),
+    );
+    await app.open();
+
+    await expect(page.getByText(app.t('map.relief.unknown'))).toBeVisible();
+    await app.captureScreenshot('map-relief-failed');
+});

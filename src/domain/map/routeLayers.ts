@@ -8,7 +8,7 @@ import type { ZoomBand } from './zoomBands';
 
 const CASING_EXTRA_WIDTH = 3.4;
 /** Dashes as wide as the route would leave a chequered line, so they run along its centre. */
-const DASH_WIDTH_RATIO = 0.45;
+const CLOSURE_DASHES = { width: 2.4, dashPattern: [6, 4] } as const;
 
 interface RoutePalette {
     line: string;
@@ -39,11 +39,6 @@ function createCasedLayer(
     { line: color, casing, closure }: RoutePalette,
 ): MapLineLayer {
     const width = band.routeWidth;
-    const dashStyle = {
-        color: closure,
-        width: width * DASH_WIDTH_RATIO,
-        dashPattern: band.dashPattern,
-    };
     const closedSteps = steps.filter((step) => step.isClosed);
     const stepKeys = steps.map(({ section, isForward, isClosed }) =>
         [section.id, section.distanceM, isForward, isClosed].join(':'),
@@ -53,7 +48,7 @@ function createCasedLayer(
         lines: [
             ...createLines(steps, band, { color: casing, width: width + CASING_EXTRA_WIDTH }),
             ...createLines(steps, band, { color, width }),
-            ...createLines(closedSteps, band, dashStyle),
+            ...createLines(closedSteps, band, { color: closure, ...CLOSURE_DASHES }),
         ],
     };
 }

@@ -15,7 +15,7 @@ export const OVERVIEW_BAND: ZoomBand = {
     minZoom: 0,
     minVertexSpacingM: 140,
     trailWidth: 1.3,
-    routeWidth: 3.5,
+    routeWidth: 4.2,
     dashPattern: [3, 2],
 };
 
