@@ -1,7 +1,7 @@
 import type { Traversal } from '../network/traversal';
 import { getRouteGeometry, type RouteVertex } from './routeGeometry';
 
-export const MAX_SAMPLE_SPACING_M = 50;
+const MAX_SAMPLE_SPACING_M = 50;
 
 export type ProfileSample = Pick<RouteVertex, 'distanceM' | 'elevationM' | 'stepIndex'>;
 

@@ -3,6 +3,7 @@ import FlatQueue from 'flatqueue';
 import { memoizeByObject } from '../memoizeByObject';
 import { getDeadEnds } from './deadEnds';
 import type { Graph, GraphEdge } from './graph';
+import { getLegalEdges } from './legalEdges';
 import { isPreferredOnTie, type PathTree } from './pathTree';
 import { createTraversalFilter, hasUserConstraint, type Restrictions } from './restrictions';
 import type { RouteGoal } from './types';
@@ -23,16 +24,16 @@ export interface DijkstraQuery {
 
 const getCostsWithDeadEndsSkipped = memoizeByObject((graph: Graph) => {
     const { exitIndexByNode } = getDeadEnds(graph);
-    return Int32Array.from(graph.pointIds, (_, nodeIndex) =>
+    return graph.pointIds.map((_, nodeIndex) =>
         exitIndexByNode.has(nodeIndex) ? SKIPPED_COST : UNREACHED_COST,
     );
 });
 
 /** A search for one target skips the dead-end branches that hold neither of its ends. */
-function createInitialCosts(graph: Graph, query: DijkstraQuery): Int32Array {
+function createInitialCosts(graph: Graph, query: DijkstraQuery): number[] {
     const { originIndex, targetIndex, maxCost = Infinity } = query;
     if (targetIndex === undefined) {
-        return new Int32Array(graph.pointIds.length).fill(Math.min(maxCost + 1, UNREACHED_COST));
+        return new Array<number>(graph.pointIds.length).fill(Math.min(maxCost + 1, UNREACHED_COST));
     }
     const costs = getCostsWithDeadEndsSkipped(graph).slice();
     const { exitIndexByNode } = getDeadEnds(graph);
@@ -48,17 +49,18 @@ function createInitialCosts(graph: Graph, query: DijkstraQuery): Int32Array {
 
 /** Times and distances must be positive integers. */
 export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
-    const { edgesByNode } = graph;
-    const { throughDegrees } = getDeadEnds(graph);
     const { originIndex, targetIndex, restrictions } = query;
+    const edgesByNode = getLegalEdges(graph, restrictions);
+    const { throughDegrees } = getDeadEnds(graph);
     const isQuickest = query.goal === 'quickest';
     const isAllowed = createTraversalFilter(restrictions);
-    const isEveryEdgeChecked = hasUserConstraint(restrictions);
+    const isConstrained = hasUserConstraint(restrictions);
 
     const costs = createInitialCosts(graph, query);
     const parentEdges = new Array<GraphEdge | undefined>(edgesByNode.length);
     const queue = new FlatQueue<number>();
-    // Only nodes where through paths fork need ordering. The others bypass the costly queue.
+    // Only forks and the target go through the costly queue. A node between two forks is expanded
+    // at once, and again if the second fork reaches it at a lower cost.
     const passThroughIndexes: number[] = [];
     costs[originIndex] = 0;
 
@@ -74,7 +76,7 @@ export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
             if (cost > knownCost) {
                 continue;
             }
-            if ((edge.hasParkRule || isEveryEdgeChecked) && !isAllowed(edge.traversal)) {
+            if (isConstrained && !isAllowed(edge.traversal)) {
                 continue;
             }
             if (cost === knownCost && !isPreferredOnTie(parentEdges, edge)) {

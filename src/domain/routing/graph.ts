@@ -1,5 +1,5 @@
 import { memoizeByObject } from '../memoizeByObject';
-import { createTraversal, isTraversalAllowed, type Traversal } from '../network/traversal';
+import { createTraversal, type Traversal } from '../network/traversal';
 import type { TrailNetwork } from '../network/types';
 
 export interface GraphEdge {
@@ -9,8 +9,6 @@ export interface GraphEdge {
     targetIndex: number;
     timeMin: number;
     distanceM: number;
-    /** False when neither a one-way rule nor a closure can exclude the edge. */
-    hasParkRule: boolean;
     traversal: Traversal;
 }
 
@@ -46,8 +44,6 @@ function buildGraph(network: TrailNetwork, isTransposed: boolean): Graph {
                 targetIndex: isTransposed ? fromIndex : toIndex,
                 timeMin: traversal.timeMin,
                 distanceM: section.distanceM,
-                hasParkRule:
-                    !isTraversalAllowed(traversal) || section.seasonalClosure !== undefined,
                 traversal,
             });
         }

@@ -8,7 +8,7 @@ type ParentEdges = readonly (GraphEdge | undefined)[];
 
 export interface PathTree {
     /** Minutes or metres, by the goal. */
-    costs: Int32Array;
+    costs: number[];
     parentEdges: ParentEdges;
 }
 

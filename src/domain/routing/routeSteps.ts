@@ -24,8 +24,3 @@ export function createRouteSteps(
     });
     return steps;
 }
-
-/** Returns `step` as a route of its own, for the profile and totals of one section. */
-export function isolateStep(step: RouteStep): RouteStep[] {
-    return [{ ...step, legIndex: 0, startDistanceM: 0, startTimeMin: 0 }];
-}

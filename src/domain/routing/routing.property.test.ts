@@ -62,7 +62,7 @@ function runBellmanFord(sections: Section[], goal: string) {
             labels[to] = label;
         }
     };
-    for (let round = 0; round < POINT_IDS.length; round++) {
+    for (let iteration = 0; iteration < POINT_IDS.length; iteration++) {
         for (const section of sections) {
             const { fromPointId, toPointId, distanceM } = section;
             const forwardCost = goal === 'quickest' ? section.timeForwardMin : distanceM;
