@@ -17,8 +17,10 @@ const BOTTOM_PADDING_RATIO = 0.12;
 /** Distances are shown with one decimal of a kilometre. */
 const MIN_DISTANCE_STEP_M = 100;
 
-const MIN_ELEVATION_TICK_COUNT = 3;
-const ELEVATION_TICK_SPACING_EM = 3;
+const MIN_ELEVATION_TICK_COUNT = 3.5;
+const ELEVATION_TICK_SPACING_EM = 2.7;
+/** A round step can be 0.63 times the requested one, and a label is up to 1.4 em high. */
+const MIN_ELEVATION_TICK_SPACING_EM = 2.25;
 const DISTANCE_TICK_SPACING_EM = 4.5;
 const TICK_LABEL_GAP = 8;
 
@@ -43,7 +45,20 @@ export interface ChartAxes {
     distanceTicks: ChartTick[];
 }
 
-function createElevationTicks(scale: ChartScale, stepM: number, fontSize: number): ChartTick[] {
+/** Returns a round step at which the tick labels do not overlap. */
+function chooseElevationStepM(scale: ChartScale, fontSize: number): number {
+    const { plot, bottomElevationM, topElevationM } = scale;
+    const plotHeightEm = (plot.bottom - plot.top) / fontSize;
+    const preferredCount = Math.max(
+        plotHeightEm / ELEVATION_TICK_SPACING_EM,
+        MIN_ELEVATION_TICK_COUNT,
+    );
+    const tickCount = Math.min(preferredCount, plotHeightEm / MIN_ELEVATION_TICK_SPACING_EM);
+    return tickStep(bottomElevationM, topElevationM, tickCount);
+}
+
+function createElevationTicks(scale: ChartScale, fontSize: number): ChartTick[] {
+    const stepM = chooseElevationStepM(scale, fontSize);
     const firstTickM = Math.ceil(scale.bottomElevationM / stepM) * stepM;
     return range(firstTickM, scale.topElevationM + 1, stepM).map((value) => {
         const position = projectElevation(value, scale);
@@ -91,8 +106,6 @@ export function layOutChartAxes(totals: RouteTotals, options: ChartOptions): Cha
 
     const spanM = Math.max(totals.altitudeDifferenceM, MIN_ELEVATION_SPAN_M);
     const paddingM = (spanM - totals.altitudeDifferenceM) / 2;
-    const tickCount = (plot.bottom - plot.top) / (ELEVATION_TICK_SPACING_EM * fontSize);
-    const stepM = tickStep(0, spanM, Math.max(tickCount, MIN_ELEVATION_TICK_COUNT));
     const scale = {
         plot,
         totalDistanceM: totals.distanceM,
@@ -101,7 +114,7 @@ export function layOutChartAxes(totals: RouteTotals, options: ChartOptions): Cha
     };
     return {
         scale,
-        elevationTicks: createElevationTicks(scale, stepM, fontSize),
+        elevationTicks: createElevationTicks(scale, fontSize),
         distanceTicks: createDistanceTicks(scale, options),
     };
 }
