@@ -6,4 +6,7 @@ export const RESCUE_NUMBERS: Record<Country, readonly string[]> = {
     SK: ['18 300'],
 };
 
+/** The contact number on hzs.sk, for a caller abroad, who cannot dial the Slovak short code. */
+export const HZS_INTERNATIONAL_NUMBER = '+421 52 787 77 11';
+
 export const GENERAL_EMERGENCY_NUMBER = '112';

@@ -6,7 +6,11 @@ import { listRoutePoints, type RoutePoint } from '../../domain/itinerary/routePo
 import type { Language } from '../../domain/language';
 import type { ComputedRoute } from '../../domain/routing/types';
 import { i18n } from '../../i18n/i18n';
-import { selectDisplayedRoute, selectDisplayedSavedRouteId } from '../displayedRoute';
+import {
+    selectDisplayedRoute,
+    selectDisplayedSavedRouteId,
+    selectDisplayedWaypointIds,
+} from '../displayedRoute';
 import { selectIsHiking } from '../hike/hikeSlice';
 import { selectPlannedSchedule, selectTripDate } from '../planning/routeSelectors';
 import { selectSavedRouteById } from '../savedRoutes/savedRoutesSlice';
@@ -34,8 +38,12 @@ function nameMidSectionPoint(routePoint: RoutePoint, language: Language): RouteP
     return { ...routePoint, point: { ...routePoint.point, name } };
 }
 
+/** After a change of waypoints, the saved name could give a destination that is no longer true. */
 function selectSavedName(state: RootState): string | undefined {
-    return selectSavedRouteById(state, selectDisplayedSavedRouteId(state))?.name;
+    const savedRoute = selectSavedRouteById(state, selectDisplayedSavedRouteId(state));
+    const hasSameWaypoints =
+        savedRoute?.pointIds.join() === selectDisplayedWaypointIds(state).join();
+    return hasSameWaypoints ? savedRoute.name : undefined;
 }
 
 /** A hike suspends the plan, so its date is today and it has no schedule. */

@@ -1,4 +1,9 @@
-import { GENERAL_EMERGENCY_NUMBER, RESCUE_NUMBERS } from '../../domain/emergency/rescueNumbers';
+import { getTatraDate } from '../../domain/calendar/tatraTime';
+import {
+    GENERAL_EMERGENCY_NUMBER,
+    HZS_INTERNATIONAL_NUMBER,
+    RESCUE_NUMBERS,
+} from '../../domain/emergency/rescueNumbers';
 import { formatClockTime, formatDate } from '../../domain/format/dates';
 import { formatDistance, formatDuration, formatElevation } from '../../domain/format/quantities';
 import type { Language } from '../../domain/language';
@@ -6,6 +11,13 @@ import { getPointName } from '../../domain/network/pointName';
 import { i18n } from '../../i18n/i18n';
 import { formatArrivalTime, formatScheduleNote, formatTimesNote } from '../itinerary/itineraryText';
 import type { Itinerary } from '../itinerary/selectItinerary';
+
+/** A finish on a later day gets its date, since the reader decides by it when to call for help. */
+function formatFinishTime(endMs: number, tripDate: string, language: Language): string {
+    const endDate = getTatraDate(endMs);
+    const time = formatClockTime(endMs);
+    return endDate === tripDate ? time : `${formatDate(endDate, language)}, ${time}`;
+}
 
 function listHeaderLines({ name, tripDate, schedule }: Itinerary, language: Language): string[] {
     const lines: string[] = [
@@ -15,7 +27,9 @@ function listHeaderLines({ name, tripDate, schedule }: Itinerary, language: Lang
     if (schedule) {
         lines.push(
             i18n.t('share.plan.start', { time: formatClockTime(schedule.startMs) }),
-            i18n.t('share.plan.finish', { time: formatClockTime(schedule.endMs, tripDate) }),
+            i18n.t('share.plan.finish', {
+                time: formatFinishTime(schedule.endMs, tripDate, language),
+            }),
             i18n.t('share.plan.sunset', { time: formatClockTime(schedule.sunsetMs) }),
         );
     }
@@ -37,9 +51,7 @@ function listPointLines(itinerary: Itinerary, language: Language): string[] {
     const { points, steps, schedule } = itinerary;
     const lines = points.map((routePoint, index) => {
         const { point, timeMin } = routePoint;
-        const time =
-            formatArrivalTime(itinerary, routePoint) ??
-            i18n.t('routeDetail.listing.elapsed', { duration: formatDuration(timeMin) });
+        const time = formatArrivalTime(itinerary, routePoint) ?? formatDuration(timeMin);
         const line = `${time} ${getPointName(point, language)}, ${formatElevation(point.elevationM)}`;
         const markColor = steps.at(index)?.section.markColor;
         const isNewMarking = index === 0 || markColor !== steps[index - 1].section.markColor;
@@ -56,10 +68,11 @@ function listNoteLines({ totals, pacePercent, schedule }: Itinerary): string[] {
 }
 
 function listRescueLines(): string[] {
+    const slovakNumbers = [...RESCUE_NUMBERS.SK, HZS_INTERNATIONAL_NUMBER];
     return [
         i18n.t('share.plan.rescueHeading'),
         i18n.t('share.plan.poland', { numbers: RESCUE_NUMBERS.PL.join(', ') }),
-        i18n.t('share.plan.slovakia', { numbers: RESCUE_NUMBERS.SK.join(', ') }),
+        i18n.t('share.plan.slovakia', { numbers: slovakNumbers.join(', ') }),
         i18n.t('share.plan.general', { numbers: GENERAL_EMERGENCY_NUMBER }),
     ];
 }

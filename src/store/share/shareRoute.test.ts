@@ -3,6 +3,7 @@ import { CLIMB_NETWORK } from '../../../test/fixtures/chart';
 import { parseGpx } from '../../../test/support/parseGpx';
 import { startStore } from '../../../test/support/startStore';
 import { requestPlan } from '../planning/planLifecycle';
+import { appendWaypoint, removeWaypoint } from '../planning/waypointEditing';
 import { saveCurrentPlan } from '../savedRoutes/routeEditing';
 import { settingsChanged } from '../settings/settingsSlice';
 import { selectSnackbarContent } from '../snackbar/snackbarSlice';
@@ -85,14 +86,27 @@ describe('sharing the plan as text', () => {
         );
     });
 
-    it('marks a finish on the next day', async () => {
+    it('gives the date of a finish on the next day', async () => {
         const text = await sharePlanText({ options: { startTime: '23:30' } });
 
-        expect(text).toContain('Expected finish: 00:42 (+1)');
+        expect(text).toContain('Expected finish: 16 July 2027, 00:42');
     });
 
     it('gives walking times when there is no start time', async () => {
-        expect(await sharePlanText()).toContain('0:40 h Pass, 2100 m\n1:00 h Summit, 2345 m');
+        expect(await sharePlanText()).toContain(
+            '0:40\u00a0h Pass, 2100 m\n1:00\u00a0h Summit, 2345 m',
+        );
+    });
+
+    it('drops the saved name once the waypoints differ from those saved', async () => {
+        const { store, services } = await startWithPlan();
+        await store.dispatch(saveCurrentPlan(services.system.createUuid(), 'Summit day'));
+        store.dispatch(removeWaypoint(1));
+        store.dispatch(appendWaypoint('hut'));
+
+        await store.dispatch(shareRoute('text'));
+
+        expect(services.system.shareText.mock.calls[0][0]).toMatch(/^Hiking plan: valley – Hut\n/);
     });
 
     it('states a pace other than the usual one', async () => {
@@ -101,7 +115,7 @@ describe('sharing the plan as text', () => {
 
     it.each(['en', 'pl', 'sk'])('ends with the rescue numbers in %s', async (languageCode) => {
         expect(await sharePlanText({ languageCode })).toMatch(
-            /\(TOPR\): \+48 601 100 300, 985\n.*\(HZS\): 18 300\n.*: 112$/,
+            /\(TOPR\): \+48 601 100 300, 985\n.*\(HZS\): 18 300, \+421 52 787 77 11\n.*: 112$/,
         );
     });
 });
