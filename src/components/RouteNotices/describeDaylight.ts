@@ -1,14 +1,20 @@
-import { BREAK_ALLOWANCE_PERCENT, type DaySchedule } from '../../domain/calendar/daySchedule';
-import { getTatraDate, MINUTE_MS } from '../../domain/calendar/tatraTime';
+import { computeDaylight } from '../../domain/calendar/daylight';
+import {
+    BREAK_ALLOWANCE_PERCENT,
+    type DaySchedule,
+    findLatestStartTime,
+} from '../../domain/calendar/daySchedule';
+import { getTatraDate, getTatraEpochMs, MINUTE_MS } from '../../domain/calendar/tatraTime';
+import { addDays } from '../../domain/calendar/tripDate';
 import { formatClockTime } from '../../domain/format/dates';
 import { formatDuration } from '../../domain/format/quantities';
 import { getPointName } from '../../domain/network/pointName';
 import type { Point } from '../../domain/network/types';
-import type { NoticeContent } from './noticeContent';
+import type { NoticeContent, NoticeContext } from './noticeContent';
 import type { TextContext } from './textContext';
 
 function formatInterval(fromMs: number, toMs: number): string {
-    return `${formatDuration((toMs - fromMs) / MINUTE_MS)}\u00a0h`;
+    return formatDuration((toMs - fromMs) / MINUTE_MS);
 }
 
 function describeExceededDaylight(
@@ -34,7 +40,33 @@ function describeExceededDaylight(
     };
 }
 
-export function describeDaylight(schedule: DaySchedule, context: TextContext): NoticeContent {
+/** A `time` that has passed would clear the warning and change nothing, so tomorrow is offered. */
+function describeEarlierStart(
+    { startMs, endMs }: DaySchedule,
+    time: string,
+    { t, nowMs }: NoticeContext,
+): Pick<NoticeContent, 'message' | 'action'> {
+    const tripDate = getTatraDate(startMs);
+    if (nowMs === undefined || nowMs <= getTatraEpochMs(tripDate, time)) {
+        return {
+            message: t('planning.daylight.endsLate.message', { time }),
+            action: {
+                label: t('planning.daylight.endsLate.action', { time }),
+                options: { startTime: time },
+            },
+        };
+    }
+    const message = t('planning.daylight.endsLate.passedMessage', { time });
+    const tomorrow = addDays(tripDate, 1);
+    const startTime = findLatestStartTime(computeDaylight(tomorrow), endMs - startMs);
+    if (!startTime) {
+        return { message };
+    }
+    const label = t('planning.daylight.endsLate.tomorrowAction', { time: startTime });
+    return { message, action: { label, options: { tripDate: tomorrow, startTime } } };
+}
+
+export function describeDaylight(schedule: DaySchedule, context: NoticeContext): NoticeContent {
     const { t } = context;
     const { assessment, startMs, endMs, sunriseMs, sunsetMs } = schedule;
     const finishText = t('planning.daylight.finish', {
@@ -66,17 +98,14 @@ export function describeDaylight(schedule: DaySchedule, context: TextContext): N
             };
         case 'endsLate': {
             const titleKey = assessment.isAfterSunset ? 'afterSunset' : 'nearSunset';
-            const time = assessment.latestStartTime;
+            const advice = describeEarlierStart(schedule, assessment.latestStartTime, context);
             return {
                 icon: assessment.isAfterSunset ? 'weather-night' : 'weather-sunset-down',
                 tone: assessment.isAfterSunset ? 'danger' : 'warning',
                 title: t(`planning.daylight.endsLate.${titleKey}`),
                 shortTitle: t(`planning.daylight.endsLate.${titleKey}Short`),
-                message: `${finishText} ${t('planning.daylight.endsLate.message', { time })}`,
-                action: {
-                    label: t('planning.daylight.endsLate.action', { time }),
-                    options: { startTime: time },
-                },
+                message: `${finishText} ${advice.message}`,
+                action: advice.action,
             };
         }
         case 'exceedsDaylight':

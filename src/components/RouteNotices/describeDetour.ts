@@ -1,12 +1,10 @@
 import { formatDistance, formatDuration } from '../../domain/format/quantities';
-import type { RouteNotice } from '../../domain/plan/routeNotices';
+import type { DetourNotice } from '../../domain/plan/routeNotices';
 import type { DetourCause } from '../../domain/routing/routeDetours';
 import type { IconName } from '../Icon';
 import { describeClosure } from './describeClosure';
 import type { NoticeContent } from './noticeContent';
 import { formatSectionList, type TextContext } from './textContext';
-
-type DetourNotice = Extract<RouteNotice, { kind: 'detour' }>;
 
 const DETOUR_ICONS: Record<DetourCause, IconName> = {
     oneWay: 'arrow-right-bold-box-outline',
@@ -20,7 +18,7 @@ function getSign(value: number): string {
 }
 
 function describeCause(
-    { detour: { cause, sections }, firstOpenDate }: DetourNotice,
+    { detour: { cause, sections }, firstOpenDate, otherAvoidedIds }: DetourNotice,
     context: TextContext,
 ): Pick<NoticeContent, 'message' | 'action'> {
     if (cause === 'closure') {
@@ -35,7 +33,7 @@ function describeCause(
         },
         avoidedSections: {
             label: t('planning.blocked.allowSections'),
-            options: { avoidedSectionIds: undefined },
+            options: { avoidedSectionIds: otherAvoidedIds },
         },
     };
     const names = formatSectionList(sections, context);

@@ -21,8 +21,8 @@ function createContext(sections) {
 }
 
 /** Describes the route from a to b on 8 January, when the sun is up from 07:34 to 16:00. */
-function describeRoute(sections, { startTime, ...overrides } = {}) {
-    const context = createContext(sections);
+function describeRoute(sections, { startTime, nowMs, ...overrides } = {}) {
+    const context = { ...createContext(sections), nowMs };
     const options = { ...JANUARY_OPTIONS, ...overrides };
     const route = computeTestRoute(context.network, ['a', 'b'], options);
     const notices = listRouteNotices(context.network, route, options, startTime);
@@ -57,6 +57,12 @@ describe('warnings', () => {
         expect(describeRoute([createSection('a', 'b', grade)])[0].title).toBe(expectedTitle);
     });
 
+    it('warns against expecting chains on a difficult section without them', () => {
+        const [notice] = describeRoute([createSection('a', 'b', { difficulty: 4 })]);
+
+        expect(notice.message).toContain('Do not count on chains');
+    });
+
     it('counts the sections beyond the first three of a long list', () => {
         const sections = ['ab', 'cd', 'ef', 'gh', 'ij'].map(([from, to]) =>
             createSection(from, to),
@@ -72,8 +78,8 @@ describe('detours', () => {
     it('gives the cause, the added time and the added distance', () => {
         const [notice] = describeRoute([RIDGE, VALLEY], { maxDifficulty: 3 });
 
-        expect(notice.title).toBe('Easier detour +1:15');
-        expect(notice.message).toMatch(/Above your difficulty limit.*a – b.*\+1:15 h, \+3\.0 km/s);
+        expect(notice.title).toBe('Easier detour +1:15\u00a0h');
+        expect(notice.message).toMatch(/Above your difficulty limit.*a – b.*\+1:15\sh, \+3\.0 km/s);
     });
 
     it('shows a minus sign when the detour is quicker', () => {
@@ -84,7 +90,13 @@ describe('detours', () => {
             avoidedSectionIds: [RIDGE.id],
         });
 
-        expect(notice.title).toBe('Avoided section detour −0:10');
+        expect(notice.title).toBe('Avoided section detour −0:10\u00a0h');
+    });
+
+    it('offers to allow only the avoided sections that it lists', () => {
+        const [notice] = describeRoute([RIDGE, VALLEY], { avoidedSectionIds: [RIDGE.id, 'other'] });
+
+        expect(notice.action.options).toEqual({ avoidedSectionIds: ['other'] });
     });
 });
 
@@ -94,6 +106,17 @@ describe('daylight', () => {
 
         expect(notice.title).toBe('Ends after sunset');
         expect(describeRoute([VALLEY], notice.action.options)).toEqual([]);
+    });
+
+    it('offers tomorrow once the latest start time has passed', () => {
+        const nowMs = Date.parse('2027-01-08T13:30:00+01:00');
+
+        const [notice] = describeRoute([VALLEY], { startTime: '14:00', nowMs });
+
+        expect(notice.action).toEqual({
+            label: 'Start tomorrow at 12:15',
+            options: { tripDate: '2027-01-09', startTime: '12:15' },
+        });
     });
 
     it('states the break allowance', () => {

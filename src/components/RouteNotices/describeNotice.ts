@@ -7,7 +7,7 @@ import {
 import { describeClosure } from './describeClosure';
 import { describeDaylight } from './describeDaylight';
 import { describeDetour } from './describeDetour';
-import type { NoticeContent } from './noticeContent';
+import type { NoticeContent, NoticeContext } from './noticeContent';
 import { formatSectionList, type TextContext } from './textContext';
 
 function describeDifficulty(
@@ -26,14 +26,14 @@ function describeDifficulty(
         tone: hazard === 'exposure' ? 'danger' : 'warning',
         title: t(`planning.notice.difficult.${hazard}.title`),
         shortTitle: t(`planning.notice.difficult.${hazard}.short`),
-        message: t('planning.notice.difficult.message', {
+        message: t(`planning.notice.difficult.${rockType}.message`, {
             sections: formatSectionList(steps, context),
         }),
         action: isAvoidable ? action : undefined,
     };
 }
 
-export function describeNotice(notice: RouteNotice, context: TextContext): NoticeContent {
+export function describeNotice(notice: RouteNotice, context: NoticeContext): NoticeContent {
     const { t } = context;
     switch (notice.kind) {
         case 'closed': {

@@ -1,7 +1,13 @@
 import type { PlanOptions } from '../../domain/plan/routePlan';
 import type { IconName } from '../Icon';
+import type { TextContext } from './textContext';
 
-export interface NoticeAction {
+export interface NoticeContext extends TextContext {
+    /** When given, no action offers a start time before it. */
+    nowMs?: number;
+}
+
+interface NoticeAction {
     label: string;
     /** The options that the action sets. */
     options: PlanOptions;

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { getPoint } from '../network/lookup';
 import type { Point, TrailNetwork } from '../network/types';
 import type { RouteStep } from '../routing/types';
@@ -20,8 +22,6 @@ export type DaylightAssessment =
 /** All times are epoch milliseconds, and include the break allowance. */
 export interface DaySchedule extends Daylight {
     startMs: number;
-    /** The arrival at the end of each step. */
-    arrivalTimesMs: number[];
     endMs: number;
     assessment: DaylightAssessment;
 }
@@ -37,25 +37,39 @@ function findHuts(network: TrailNetwork, steps: readonly RouteStep[]): Point[] {
     return [...points].filter((point) => point.type === 'hut');
 }
 
+function getLatestEndMs(sunsetMs: number): number {
+    return sunsetMs - SUNSET_MARGIN_MS - MINUTE_MS;
+}
+
+/**
+ * Returns the latest `HH:MM` start at which `durationMs` ends over `SUNSET_MARGIN_MS` before sunset,
+ * or undefined when that is before sunrise.
+ */
+export function findLatestStartTime(
+    { sunriseMs, sunsetMs }: Daylight,
+    durationMs: number,
+): string | undefined {
+    const latestStartMs = getLatestEndMs(sunsetMs) - durationMs;
+    if (latestStartMs < sunriseMs) {
+        return undefined;
+    }
+    const roundedStartMs = latestStartMs - (latestStartMs % START_TIME_INTERVAL_MS);
+    return getTatraTime(Math.max(roundedStartMs, sunriseMs));
+}
+
 function assessDaylight(
     network: TrailNetwork,
     steps: readonly RouteStep[],
-    { startMs, endMs, sunriseMs, sunsetMs }: Omit<DaySchedule, 'assessment'>,
+    times: Omit<DaySchedule, 'assessment'>,
 ): DaylightAssessment {
-    const latestEndMs = sunsetMs - SUNSET_MARGIN_MS - MINUTE_MS;
-    if (endMs <= latestEndMs) {
+    const { startMs, endMs, sunriseMs, sunsetMs } = times;
+    if (endMs <= getLatestEndMs(sunsetMs)) {
         return { status: startMs < sunriseMs ? 'startsBeforeSunrise' : 'enoughDaylight' };
     }
-    const latestStartMs = latestEndMs - (endMs - startMs);
-    if (latestStartMs < sunriseMs) {
-        return { status: 'exceedsDaylight', huts: findHuts(network, steps) };
-    }
-    const roundedStartMs = latestStartMs - (latestStartMs % START_TIME_INTERVAL_MS);
-    return {
-        status: 'endsLate',
-        isAfterSunset: endMs > sunsetMs,
-        latestStartTime: getTatraTime(Math.max(roundedStartMs, sunriseMs)),
-    };
+    const latestStartTime = findLatestStartTime(times, endMs - startMs);
+    return latestStartTime
+        ? { status: 'endsLate', isAfterSunset: endMs > sunsetMs, latestStartTime }
+        : { status: 'exceedsDaylight', huts: findHuts(network, steps) };
 }
 
 /** `tripDate` is `YYYY-MM-DD` and `startTime` is `HH:MM`, both in Tatra time. */
@@ -66,10 +80,8 @@ export function computeDaySchedule(
     startTime: string,
 ): DaySchedule {
     const startMs = getTatraEpochMs(tripDate, startTime);
-    const arrivalTimesMs = steps.map((step) =>
-        computeArrivalMs(startMs, step.startTimeMin + step.timeMin),
-    );
-    const endMs = arrivalTimesMs.at(-1) ?? startMs;
-    const times = { ...computeDaylight(tripDate), startMs, arrivalTimesMs, endMs };
+    const walkingTimeMin = sum(steps, (step) => step.timeMin);
+    const endMs = computeArrivalMs(startMs, walkingTimeMin);
+    const times = { ...computeDaylight(tripDate), startMs, endMs };
     return { ...times, assessment: assessDaylight(network, steps, times) };
 }

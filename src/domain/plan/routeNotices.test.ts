@@ -33,6 +33,22 @@ it.each([
     expect(listNotices(sections, JULY_OPTIONS)).toMatchObject([{ kind: 'difficult', isAvoidable }]);
 });
 
+it.each([
+    ['avoided', { ...JULY_OPTIONS, avoidedSectionIds: ['bypass'] }],
+    ['closed', JANUARY_OPTIONS],
+])('does not offer an easier bypass that is %s', (_state, options) => {
+    const sections = [
+        createSection('a', 'b', { difficulty: 5 }),
+        createSection('a', 'b', {
+            id: 'bypass',
+            timeForwardMin: 90,
+            seasonalClosure: WINTER_CLOSURE,
+        }),
+    ];
+
+    expect(listNotices(sections, options)).toMatchObject([{ isAvoidable: false }]);
+});
+
 it('warns about a route longer than the day even without a start time', () => {
     const sections = [
         createSection('a', 'hut', { timeForwardMin: 480 }),

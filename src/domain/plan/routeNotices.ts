@@ -1,7 +1,7 @@
 import { computeDaylight } from '../calendar/daylight';
 import { computeDaySchedule, type DaySchedule } from '../calendar/daySchedule';
 import { getTatraTime } from '../calendar/tatraTime';
-import { findFirstOpenDate } from '../network/closure';
+import { findFirstOpenDate, isSectionClosed } from '../network/closure';
 import type { Difficulty, TrailNetwork } from '../network/types';
 import { findPath } from '../routing/findPath';
 import { findRouteDetours, type RouteDetour } from '../routing/routeDetours';
@@ -15,22 +15,43 @@ export type RouteNotice =
     | Exclude<RouteWarning, { kind: 'difficult' }>
     | { kind: 'difficult'; steps: RouteStep[]; difficulty: Difficulty; isAvoidable: boolean }
     | { kind: 'daylight'; schedule: DaySchedule }
-    /** `firstOpenDate` is set only when the cause is a closure. */
-    | { kind: 'detour'; detour: RouteDetour; firstOpenDate?: string };
+    | DetourNotice;
+
+export interface DetourNotice {
+    kind: 'detour';
+    detour: RouteDetour;
+    /** The first date on which the detour's sections are all open. */
+    firstOpenDate: string | undefined;
+    /** The avoided sections other than the detour's. */
+    otherAvoidedIds: string[];
+}
+
+/** True when the easier limit leaves a path for every leg, and closes none that is open now. */
+function hasEasierRoute(
+    network: TrailNetwork,
+    { legs, steps }: ComputedRoute,
+    options: RoutingOptions,
+): boolean {
+    const easierOptions = { ...options, maxDifficulty: EASIER_ROUTE_DIFFICULTY };
+    return legs.every(({ fromPointId, toPointId }, legIndex) => {
+        const path = findPath(network, fromPointId, toPointId, easierOptions);
+        const isLegClosed = steps.some((step) => step.legIndex === legIndex && step.isClosed);
+        return path?.every(
+            ({ section }) => isLegClosed || !isSectionClosed(section, options.tripDate),
+        );
+    });
+}
 
 function listWarnings(
     network: TrailNetwork,
     route: ComputedRoute,
     options: RoutingOptions,
 ): RouteNotice[] {
-    const easierOptions = { goal: options.goal, maxDifficulty: EASIER_ROUTE_DIFFICULTY };
     return getRouteWarnings(route, options.tripDate).map((warning) => {
         if (warning.kind !== 'difficult') {
             return warning;
         }
-        const isAvoidable = route.legs.every((leg) =>
-            findPath(network, leg.fromPointId, leg.toPointId, easierOptions),
-        );
+        const isAvoidable = hasEasierRoute(network, route, options);
         return { ...warning, difficulty: route.totals.difficulty, isAvoidable };
     });
 }
@@ -54,10 +75,10 @@ function listDetours(
     return findRouteDetours(network, route, options).map((detour) => ({
         kind: 'detour',
         detour,
-        firstOpenDate:
-            detour.cause === 'closure'
-                ? findFirstOpenDate(detour.sections, options.tripDate)
-                : undefined,
+        firstOpenDate: findFirstOpenDate(detour.sections, options.tripDate),
+        otherAvoidedIds: (options.avoidedSectionIds ?? []).filter((sectionId) =>
+            detour.sections.every(({ id }) => id !== sectionId),
+        ),
     }));
 }
 

@@ -68,10 +68,18 @@ export const planning = {
             message: 'Closed {{period}}:\n{{sections}}',
         },
         difficult: {
-            chains: { title: 'Chains and rock', short: 'Chains' },
-            scrambling: { title: 'Steep scrambling', short: 'Scrambling' },
+            chains: {
+                title: 'Chains and rock',
+                short: 'Chains',
+                message: 'Steep rock that needs sure feet and a head for heights:\n{{sections}}',
+            },
+            scrambling: {
+                title: 'Steep scrambling',
+                short: 'Scrambling',
+                message:
+                    'Steep rock that needs your hands and a head for heights. Do not count on chains:\n{{sections}}',
+            },
             exposure: { title: 'Exposed terrain', short: 'Exposed' },
-            message: 'Steep rock that needs sure feet and a head for heights:\n{{sections}}',
             action: 'Find an easier way',
         },
         winter: {
@@ -99,6 +107,8 @@ export const planning = {
             nearSunsetShort: 'Near sunset',
             message: 'Start by {{time}} to keep an hour of daylight in reserve.',
             action: 'Start at {{time}}',
+            passedMessage: 'To keep an hour of daylight in reserve, you had to start by {{time}}.',
+            tomorrowAction: 'Start tomorrow at {{time}}',
         },
         exceedsDaylight: {
             title: 'Too long for daylight',
@@ -127,7 +137,7 @@ export const planning = {
             maxDifficulty: 'Above your difficulty limit:\n{{sections}}',
             avoidedSections: 'Avoided at your request:\n{{sections}}',
         },
-        cost: 'The route goes around: {{time}} h, {{distance}}.',
+        cost: 'The route goes around: {{time}}, {{distance}}.',
         removeLimit: 'Remove the limit',
     },
 };

@@ -70,11 +70,19 @@ export const planning = {
             message: 'Zamknięcie {{period}}:\n{{sections}}',
         },
         difficult: {
-            chains: { title: 'Łańcuchy i skała', short: 'Łańcuchy' },
-            scrambling: { title: 'Stroma skała', short: 'Skała' },
+            chains: {
+                title: 'Łańcuchy i skała',
+                short: 'Łańcuchy',
+                message:
+                    'Stroma skała, która wymaga pewnego kroku i obycia z wysokością:\n{{sections}}',
+            },
+            scrambling: {
+                title: 'Stroma skała',
+                short: 'Skała',
+                message:
+                    'Stroma skała, która wymaga użycia rąk i obycia z wysokością. Nie licz na łańcuchy:\n{{sections}}',
+            },
             exposure: { title: 'Duża ekspozycja', short: 'Ekspozycja' },
-            message:
-                'Stroma skała, która wymaga pewnego kroku i obycia z wysokością:\n{{sections}}',
             action: 'Znajdź łatwiejszą drogę',
         },
         winter: {
@@ -102,6 +110,8 @@ export const planning = {
             nearSunsetShort: 'Blisko zachodu',
             message: 'Wyrusz najpóźniej o {{time}}, aby mieć godzinę dnia w zapasie.',
             action: 'Wyrusz o {{time}}',
+            passedMessage: 'Aby mieć godzinę dnia w zapasie, trzeba było wyruszyć do {{time}}.',
+            tomorrowAction: 'Wyrusz jutro o {{time}}',
         },
         exceedsDaylight: {
             title: 'Za długa na jeden dzień',
@@ -130,7 +140,7 @@ export const planning = {
             maxDifficulty: 'Powyżej Twojego limitu trudności:\n{{sections}}',
             avoidedSections: 'Omijane na Twoje życzenie:\n{{sections}}',
         },
-        cost: 'Trasa prowadzi naokoło: {{time}} h, {{distance}}.',
+        cost: 'Trasa prowadzi naokoło: {{time}}, {{distance}}.',
         removeLimit: 'Usuń limit',
     },
 };

@@ -70,11 +70,19 @@ export const planning = {
             message: 'Uzávera {{period}}:\n{{sections}}',
         },
         difficult: {
-            chains: { title: 'Reťaze a skala', short: 'Reťaze' },
-            scrambling: { title: 'Strmá skala', short: 'Skala' },
+            chains: {
+                title: 'Reťaze a skala',
+                short: 'Reťaze',
+                message:
+                    'Strmá skala, ktorá vyžaduje istý krok a odolnosť voči závratom:\n{{sections}}',
+            },
+            scrambling: {
+                title: 'Strmá skala',
+                short: 'Skala',
+                message:
+                    'Strmá skala, kde treba ruky a odolnosť voči závratom. S reťazami nerátajte:\n{{sections}}',
+            },
             exposure: { title: 'Exponovaný terén', short: 'Expozícia' },
-            message:
-                'Strmá skala, ktorá vyžaduje istý krok a odolnosť voči závratom:\n{{sections}}',
             action: 'Nájsť ľahšiu cestu',
         },
         winter: {
@@ -102,6 +110,8 @@ export const planning = {
             nearSunsetShort: 'Blízko západu',
             message: 'Vyrazte najneskôr o {{time}}, aby vám ostala hodina svetla v rezerve.',
             action: 'Vyraziť o {{time}}',
+            passedMessage: 'Aby ostala hodina svetla v rezerve, bolo treba vyraziť do {{time}}.',
+            tomorrowAction: 'Vyraziť zajtra o {{time}}',
         },
         exceedsDaylight: {
             title: 'Pridlhá na jeden deň',
@@ -130,7 +140,7 @@ export const planning = {
             maxDifficulty: 'Nad vaším limitom náročnosti:\n{{sections}}',
             avoidedSections: 'Vynechané na vaše želanie:\n{{sections}}',
         },
-        cost: 'Trasa vedie okolo: {{time}} h, {{distance}}.',
+        cost: 'Trasa vedie okolo: {{time}}, {{distance}}.',
         removeLimit: 'Zrušiť limit',
     },
 };

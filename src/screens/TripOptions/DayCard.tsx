@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { describeDaylight } from '../../components/RouteNotices/describeDaylight';
 import { describeNotice } from '../../components/RouteNotices/describeNotice';
 import { PlanNotice } from '../../components/RouteNotices/PlanNotice';
-import { useTextContext } from '../../components/RouteNotices/textContext';
+import { useNoticeContext } from '../../components/RouteNotices/useRouteNotices';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlannedSchedule, selectRouteNotices } from '../../store/planning/routeSelectors';
 import { DaylightBar } from './DaylightBar';
@@ -12,7 +12,7 @@ import { StartTimeField } from './StartTimeField';
 import { TripDateField } from './TripDateField';
 
 export function DayCard(): ReactElement {
-    const context = useTextContext();
+    const context = useNoticeContext();
     const schedule = useAppSelector(selectPlannedSchedule);
     const notices = useAppSelector(selectRouteNotices);
     const closureWarning = notices.find((notice) => notice.kind === 'closed');

@@ -6,15 +6,11 @@ import { Icon } from '../../components/Icon';
 import { useTextContext } from '../../components/RouteNotices/textContext';
 import { Touchable } from '../../components/Touchable';
 import { WaypointBadge } from '../../components/WaypointBadge';
-import { formatClockTime } from '../../domain/format/dates';
 import { formatElevation } from '../../domain/format/quantities';
 import { findPoint } from '../../domain/network/lookup';
 import { useAppSelector } from '../../store/hooks';
-import {
-    selectPlannedRoute,
-    selectPlannedSchedule,
-    selectTripDate,
-} from '../../store/planning/routeSelectors';
+import { formatArrivalTime } from '../../store/itinerary/itineraryText';
+import { selectItinerary } from '../../store/itinerary/selectItinerary';
 import { getWaypointName } from '../../store/planning/waypointName';
 import type { RootState } from '../../store/types';
 import { useStyles } from '../../theme/theme';
@@ -27,15 +23,10 @@ interface WaypointRowProps {
     onPress(): void;
 }
 
-function selectArrivalTime(state: RootState, waypointIndex: number): string | undefined {
-    const route = selectPlannedRoute(state);
-    const schedule = selectPlannedSchedule(state);
-    if (!route || !schedule) {
-        return undefined;
-    }
-    const stepIndex = route.steps.findLastIndex((step) => step.legIndex < waypointIndex);
-    const arrivalMs = stepIndex < 0 ? schedule.startMs : schedule.arrivalTimesMs[stepIndex];
-    return formatClockTime(arrivalMs, selectTripDate(state));
+function selectArrivalTime(state: RootState, waypointNumber: number): string | null {
+    const itinerary = selectItinerary(state);
+    const routePoint = itinerary?.points.find((point) => point.waypointNumber === waypointNumber);
+    return itinerary && routePoint ? formatArrivalTime(itinerary, routePoint) : null;
 }
 
 export function WaypointRow({
@@ -46,7 +37,7 @@ export function WaypointRow({
 }: WaypointRowProps): ReactElement {
     const { t, network, language } = useTextContext();
     const styles = useStyles(createStyles);
-    const arrivalTime = useAppSelector((state) => selectArrivalTime(state, index));
+    const arrivalTime = useAppSelector((state) => selectArrivalTime(state, index + 1));
     const point = findPoint(network, pointId);
     const name = getWaypointName(network, pointId, language);
     const pointDetails = point
