@@ -50,7 +50,7 @@ describe('plan:route', () => {
 
     it('lists the sections and the total by default', () => {
         expect(runCommandLine('start peak').output).toMatch(
-            /hut → Świnica +red +0:20 +1\.0 km.*\nTotal +1:00 +4\.0 km/,
+            /hut → Świnica +red +0:20\sh +1\.0 km.*\nTotal +1:00\sh +4\.0 km/,
         );
     });
 

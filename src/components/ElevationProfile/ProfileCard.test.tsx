@@ -63,7 +63,7 @@ describe('ProfileCard', () => {
             'Distance: 7.3 km',
             'Elevation: 2345 m',
             'Gradient: +19%',
-            'Time: ≈1:00',
+            'Time: ≈1:00\u00a0h',
         ]) {
             expect(screen.getByLabelText(label)).toBeOnTheScreen();
         }

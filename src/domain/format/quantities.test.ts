@@ -13,12 +13,12 @@ describe('formatDuration', () => {
         [200, '3:20'],
         [59.6, '1:00'],
         [2040, '34:00'],
-    ])('formats %d min as %s', (timeMin, expected) => {
-        expect(formatDuration(timeMin)).toBe(expected);
+    ])('formats %d min as %s h', (timeMin, expected) => {
+        expect(formatDuration(timeMin)).toBe(`${expected}\u00a0h`);
     });
 
     it('prefixes an estimate', () => {
-        expect(formatDuration(80, true)).toBe('≈1:20');
+        expect(formatDuration(80, true)).toBe('≈1:20\u00a0h');
     });
 });
 

@@ -2,11 +2,14 @@ import type { Language } from '../language';
 
 const DECIMAL_SEPARATORS: Record<Language, string> = { en: '.', pl: ',', sk: ',' };
 
-/** Returns `h:mm`, such as "4:05", or "≈4:05" for an estimate. `timeMin` must not be negative. */
+/** Distinguishes a duration from a clock time. */
+export const DURATION_SUFFIX = '\u00a0h';
+
+/** Returns "4:05 h", or "≈4:05 h" for an estimate. `timeMin` must not be negative. */
 export function formatDuration(timeMin: number, isEstimated = false): string {
     const wholeMinutes = Math.round(timeMin);
     const minutes = String(wholeMinutes % 60).padStart(2, '0');
-    return `${isEstimated ? '≈' : ''}${Math.floor(wholeMinutes / 60)}:${minutes}`;
+    return `${isEstimated ? '≈' : ''}${Math.floor(wholeMinutes / 60)}:${minutes}${DURATION_SUFFIX}`;
 }
 
 /** Returns kilometres with one decimal, such as "12.3 km", and "<0.1 km" from 1 to 49 m. */

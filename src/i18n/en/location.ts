@@ -37,7 +37,7 @@ export const location = {
             message: 'Too rough to tell where you are on the trail. Open sky helps.',
         },
     },
-    age: { now: 'just now', minutes: '{{minutes}} min ago', hours: '{{duration}} h ago' },
+    age: { now: 'just now', minutes: '{{minutes}} min ago', hours: '{{duration}} ago' },
     displacement: '{{distance}} {{direction}}',
     direction: {
         n: 'north',

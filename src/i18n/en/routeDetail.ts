@@ -11,7 +11,6 @@ export const routeDetail = {
         fromTo: '{{from}} to {{to}}',
         waypoint: 'Stop {{number}}',
         midSection: 'Start on the trail',
-        elapsed: '{{duration}} h',
         arrival: 'arrival at {{time}}',
         walked: 'Walked',
         rowHint: 'Opens the profile of this section',

@@ -38,7 +38,7 @@ export const location = {
             message: 'To za mało, by wskazać miejsce na szlaku. Pomaga odsłonięte niebo.',
         },
     },
-    age: { now: 'teraz', minutes: '{{minutes}} min temu', hours: '{{duration}} h temu' },
+    age: { now: 'teraz', minutes: '{{minutes}} min temu', hours: '{{duration}} temu' },
     displacement: '{{distance}} na {{direction}}',
     direction: {
         n: 'północ',

@@ -11,7 +11,6 @@ export const routeDetail = {
         fromTo: '{{from}} – {{to}}',
         waypoint: 'Punkt {{number}}',
         midSection: 'Start na szlaku',
-        elapsed: '{{duration}} h',
         arrival: 'dojście o {{time}}',
         walked: 'Pokonany',
         rowHint: 'Otwiera profil tego odcinka',

@@ -11,7 +11,6 @@ export const routeDetail = {
         fromTo: '{{from}} – {{to}}',
         waypoint: 'Bod {{number}}',
         midSection: 'Štart na chodníku',
-        elapsed: '{{duration}} h',
         arrival: 'príchod o {{time}}',
         walked: 'Prejdený',
         rowHint: 'Otvorí profil tohto úseku',

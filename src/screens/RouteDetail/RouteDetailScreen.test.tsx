@@ -58,7 +58,7 @@ describe('listing', () => {
         await renderDetail();
 
         expect(await findRow('A')).toHaveAccessibleName(
-            'A to B, Red trail, Green trail, Time: 0:50, Distance: 1.0 km, Ascent: 300 m, ' +
+            'A to B, Red trail, Green trail, Time: 0:50 h, Distance: 1.0 km, Ascent: 300 m, ' +
                 'Descent: 20 m, Difficulty 2 of 5: Moderate',
         );
     });
@@ -107,7 +107,7 @@ describe('listing during a hike', () => {
         );
     }
 
-    it('ticks off the walked section and marks the last known position', async () => {
+    it('marks the walked section and the last known position', async () => {
         await renderHike(1500);
 
         expect(await findRow('A')).toHaveAccessibleName(/Walked/);
@@ -120,7 +120,7 @@ describe('listing during a hike', () => {
         expect(await findRow('A')).toHaveAccessibleName(/^A to B, Red trail/);
     });
 
-    it('ticks off the last section at the finish', async () => {
+    it('marks the last section as walked at the finish', async () => {
         await renderHike(2000);
 
         expect(await findRow('B')).toHaveAccessibleName(/Walked/);
@@ -141,8 +141,8 @@ describe('section detail', () => {
         await pressButton(/^A to B/);
 
         expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
-            'To B, Time: 1:00, Distance: 1.0 km, Ascent: 300 m, Descent: 20 m',
-            'To A, Time: 0:36, Distance: 1.0 km, Ascent: 20 m, Descent: 300 m',
+            'To B, Time: 1:00\u00a0h, Distance: 1.0 km, Ascent: 300 m, Descent: 20 m',
+            'To A, Time: 0:36\u00a0h, Distance: 1.0 km, Ascent: 20 m, Descent: 300 m',
         ]);
     });
 

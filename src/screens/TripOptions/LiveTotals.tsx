@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { DifficultyDots } from '../../components/DifficultyDots';
+import { DurationText } from '../../components/DurationText';
 import { formatDistance, formatDuration } from '../../domain/format/quantities';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlannedRoute, selectRouteFailure } from '../../store/planning/routeSelectors';
@@ -33,12 +34,7 @@ export function LiveTotals(): ReactElement {
     const time = formatDuration(totals.timeMin, totals.isTimeEstimated);
     return (
         <View style={styles.totals}>
-            <AppText variant="heading" color="onPrimary">
-                {time}
-                <AppText variant="label" color="onPrimaryMuted">
-                    {'\u00a0h'}
-                </AppText>
-            </AppText>
+            <DurationText duration={time} variant="heading" />
             <AppText variant="labelStrong" color="onPrimary">
                 {formatDistance(totals.distanceM, language)}
             </AppText>

@@ -75,7 +75,7 @@ export function NextPoint(): ReactElement | null {
                     </AppText>
                     <View style={styles.figureDivider} />
                     <AppText {...figureProps}>
-                        {formatDuration(toNextPoint.timeMin, toNextPoint.isTimeEstimated)} h
+                        {formatDuration(toNextPoint.timeMin, toNextPoint.isTimeEstimated)}
                     </AppText>
                     {currentStep.section.hasChains && (
                         <View>

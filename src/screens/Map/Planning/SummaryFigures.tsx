@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { DifficultyDots } from '../../../components/DifficultyDots';
+import { DurationText } from '../../../components/DurationText';
 import { ProfileSparkline } from '../../../components/ElevationProfile/ProfileSparkline';
 import { Icon, type IconName } from '../../../components/Icon';
 import { StatRow } from '../../../components/StatRow';
@@ -51,12 +52,10 @@ export function SummaryFigures({ route, noticeTitles }: SummaryFiguresProps): Re
             onPress={() => navigation.navigate('RouteDetail')}
         >
             <View style={styles.headline}>
-                <AppText variant={isCompact ? 'title' : 'display'} color="onPrimary">
-                    {stats.time.value}
-                    <AppText variant="bodyMedium" color="onPrimaryMuted">
-                        {'\u00a0h'}
-                    </AppText>
-                </AppText>
+                <DurationText
+                    duration={stats.time.value}
+                    variant={isCompact ? 'title' : 'display'}
+                />
                 <View style={styles.difficulty}>
                     <DifficultyDots difficulty={difficulty} isOnPrimary />
                     {!isCompact && (

@@ -49,7 +49,7 @@ export function PointHeading({
                     </AppText>
                 ) : (
                     <AppText variant="label" color="textMuted" style={styles.elapsedTime}>
-                        {t('routeDetail.listing.elapsed', { duration: formatDuration(timeMin) })}
+                        {formatDuration(timeMin)}
                     </AppText>
                 )}
                 <AppText variant="caption" color="textMuted">

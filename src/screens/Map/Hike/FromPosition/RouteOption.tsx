@@ -63,7 +63,7 @@ export function RouteOption({ route, isEasier = false, onPress }: RouteOptionPro
                         {name}
                     </AppText>
                     <View style={styles.details}>
-                        <AppText variant="title">{time.value} h</AppText>
+                        <AppText variant="title">{time.value}</AppText>
                         <AppText variant="label" color="textMuted">
                             {distance.value} · +{ascent.value}
                         </AppText>
