@@ -98,7 +98,7 @@ export function TrailRow({ trail, onPress }: TrailRowProps): ReactElement {
                     {timeThere === null ? (
                         <Icon name="minus-circle" color="dangerText" />
                     ) : (
-                        <AppText variant="heading">{timeThere}</AppText>
+                        <AppText variant="bodyStrong">{timeThere}</AppText>
                     )}
                 </View>
                 <View style={styles.trailFigures}>
