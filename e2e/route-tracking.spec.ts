@@ -18,7 +18,7 @@ test('walks an out-and-back route to its finish, across a restart', async ({ app
 
     await walkRoute(page, 0.7);
     await app.restart();
-    await expect(app.getButton('Switch to the way out')).toBeVisible();
+    await expect(app.getButton('Switch to way out')).toBeVisible();
 
     await walkRoute(page, 1);
     await expect(page.getByText('You have arrived')).toBeVisible();

@@ -8,10 +8,11 @@ export const hike = {
         nearSunset: 'near sunset ({{time}})',
         afterSunset: 'after sunset ({{time}})',
     },
-    leg: { later: 'Switch to the way back', earlier: 'Switch to the way out' },
+    leg: { later: 'Switch to way back', earlier: 'Switch to way out' },
     offRoute: {
         title: 'Off route',
         message: 'The route is {{displacement}}.',
+        notReached: 'Not on the route yet',
         replan: 'Replan from here',
     },
     closedAhead: 'Seasonal closure ahead',

@@ -12,6 +12,7 @@ export const hike = {
     offRoute: {
         title: 'Poza trasą',
         message: 'Trasa jest {{displacement}}.',
+        notReached: 'Jeszcze poza trasą',
         replan: 'Wyznacz trasę stąd',
     },
     closedAhead: 'Sezonowe zamknięcie na trasie',

@@ -12,6 +12,7 @@ export const hike = {
     offRoute: {
         title: 'Mimo trasy',
         message: 'Trasa je {{displacement}}.',
+        notReached: 'Ešte mimo trasy',
         replan: 'Preplánovať odtiaľto',
     },
     closedAhead: 'Sezónna uzávera na trase',

@@ -22,11 +22,12 @@ function LegCorrectionButton(): ReactElement | null {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const dispatch = useAppDispatch();
+    const isCompact = useIsCompact();
     const otherPassOrder = useAppSelector(selectOtherPassOrder);
     return (
         otherPassOrder && (
             <Button
-                icon="swap-vertical"
+                icon={isCompact ? undefined : 'swap-vertical'}
                 label={t(`hike.leg.${otherPassOrder}`)}
                 variant="tonal"
                 style={styles.legButton}

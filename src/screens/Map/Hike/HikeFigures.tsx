@@ -1,21 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { type Stat, StatRow } from '../../../components/StatRow';
 import { Touchable } from '../../../components/Touchable';
-import { useIsCompact } from '../../../components/useIsCompact';
 import { useAppNavigation } from '../../../navigation/types';
 import { useStyles } from '../../../theme/theme';
+import type { TextVariant } from '../../../theme/tokens';
 import { createStyles } from './styles';
+
+const MIN_TITLE_WIDTH = 360;
+const MIN_HEADING_WIDTH = 300;
+
+/** The largest type in which three figures fit on one line. */
+function useFigureVariant(): TextVariant {
+    const { width, fontScale } = useWindowDimensions();
+    const scaledWidth = width / fontScale;
+    if (scaledWidth >= MIN_TITLE_WIDTH) {
+        return 'title';
+    }
+    return scaledWidth >= MIN_HEADING_WIDTH ? 'heading' : 'bodyStrong';
+}
 
 /** Opens Route detail. */
 export function HikeFigures({ stats }: { stats: readonly Stat[] }): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const navigation = useAppNavigation();
-    const isCompact = useIsCompact();
+    const figureVariant = useFigureVariant();
     const figures = stats.map(({ caption, value }) => `${caption}: ${value}`).join(', ');
     return (
         <Touchable
@@ -24,7 +37,7 @@ export function HikeFigures({ stats }: { stats: readonly Stat[] }): ReactElement
             onPress={() => navigation.navigate('RouteDetail')}
         >
             <View style={styles.fill}>
-                <StatRow stats={stats} valueVariant={isCompact ? 'heading' : 'title'} isOnPrimary />
+                <StatRow stats={stats} valueVariant={figureVariant} isOnPrimary />
             </View>
             <View style={styles.chevron}>
                 <Icon name="chevron-right" color="onPrimaryMuted" />

@@ -9,6 +9,8 @@ import { useTextContext } from '../../../components/RouteNotices/textContext';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact } from '../../../components/useIsCompact';
 import type { CompassDirection, Displacement } from '../../../domain/geo/compass';
+import { selectHikeProgress } from '../../../store/hike/hikeSlice';
+import { useAppSelector } from '../../../store/hooks';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
 
@@ -34,7 +36,10 @@ export function OffRouteAlert({ displacement, onReplan }: OffRouteAlertProps): R
     const { t } = context;
     const styles = useStyles(createStyles);
     const isCompact = useIsCompact();
-    useAnnouncement(t('hike.offRoute.title'));
+    // A route that was just planned from beside a trail has not been left, only not reached yet.
+    const hasReachedRoute = useAppSelector(selectHikeProgress).matchedAtMs !== null;
+    const title = t(hasReachedRoute ? 'hike.offRoute.title' : 'hike.offRoute.notReached');
+    useAnnouncement(title);
     return (
         <>
             <View style={styles.row}>
@@ -51,7 +56,7 @@ export function OffRouteAlert({ displacement, onReplan }: OffRouteAlertProps): R
                         color="dangerText"
                         role="heading"
                     >
-                        {t('hike.offRoute.title')}
+                        {title}
                     </AppText>
                     <AppText variant={isCompact ? 'label' : 'bodyMedium'}>
                         {t('hike.offRoute.message', {
@@ -60,7 +65,12 @@ export function OffRouteAlert({ displacement, onReplan }: OffRouteAlertProps): R
                     </AppText>
                 </View>
             </View>
-            <Button icon="directions" label={t('hike.offRoute.replan')} onPress={onReplan} />
+            <Button
+                icon="directions"
+                label={t('hike.offRoute.replan')}
+                variant={hasReachedRoute ? 'filled' : 'tonal'}
+                onPress={onReplan}
+            />
         </>
     );
 }

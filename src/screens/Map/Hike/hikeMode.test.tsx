@@ -21,6 +21,12 @@ async function renderHikeBelowHut() {
     return services;
 }
 
+async function leaveRoute(services) {
+    for (let fixCount = 0; fixCount < 3; fixCount++) {
+        await emitFix(services, NEIGHBOURING_VALLEY);
+    }
+}
+
 describe('hike mode', () => {
     it('leaves the permission prompt to the location button on its card', async () => {
         const services = await renderApp();
@@ -38,10 +44,10 @@ describe('hike mode', () => {
         await renderHikeBelowHut();
         expect(queryHeading('Téryho chata')).toBeOnTheScreen();
 
-        await pressButton('Switch to the way back');
+        await pressButton('Switch to way back');
 
         expect(queryHeading('Téryho chata')).toBeNull();
-        expect(screen.getByText('Switch to the way out')).toBeOnTheScreen();
+        expect(screen.getByText('Switch to way out')).toBeOnTheScreen();
     });
 
     it('keeps the trail and route lines as they are when a fix arrives', async () => {
@@ -53,6 +59,17 @@ describe('hike mode', () => {
 
         expect(getMapLines('trails')[0]).toBe(trailLine);
         expect(getMapLines('route')[0]).toBe(routeLine);
+    });
+
+    it('tells a route not yet reached from one that was left', async () => {
+        const services = await renderAppWithAccess('precise', HIKE_IDS);
+
+        await leaveRoute(services);
+        expect(queryHeading('Not on the route yet')).toBeOnTheScreen();
+
+        await emitFix(services, BELOW_HUT);
+        await leaveRoute(services);
+        expect(queryHeading('Off route')).toBeOnTheScreen();
     });
 
     it('shows the age of a stale fix', async () => {
@@ -89,9 +106,7 @@ describe('hike mode', () => {
 describe('routes from the position', () => {
     it('replans through the remaining stops from another valley', async () => {
         const services = await renderHikeBelowHut();
-        for (let fixCount = 0; fixCount < 3; fixCount++) {
-            await emitFix(services, NEIGHBOURING_VALLEY);
-        }
+        await leaveRoute(services);
 
         await pressButton('Replan from here');
         await pressButton(/^Start the hike to Téryho chata – Hrebienok/);
