@@ -15,6 +15,7 @@ import {
 import { tapMapSection } from '../support/map';
 import { openPointBySearch } from '../support/search';
 import { expect, test } from '../support/test';
+import { makeEntryUnreadable } from '../support/unreadableStorage';
 
 const MESSAGE = 'The signpost here gives 1:10 to the summit, not 0:55.';
 const LONG_MESSAGE = 'Please mark the springs where a bottle can be filled on the way up. '.repeat(
@@ -117,14 +118,7 @@ test('full feedback queue', async ({ app, page }) => {
 });
 
 test('unreadable feedback list', async ({ app, page }) => {
-    await page.addInitScript(() => {
-        Storage.prototype.getItem = (key) => {
-            if (key.startsWith('limba/feedback')) {
-                throw new Error(`key "${key}" is unreadable`);
-            }
-            return null;
-        };
-    });
+    await makeEntryUnreadable(page, 'feedback');
     await app.open();
     await app.pressButton(app.t('storage.unreadable.later'));
     await openFeedback(app);

@@ -9,6 +9,7 @@ import {
     pressDialogButton,
 } from '../support/savedRoutes';
 import { expect, test } from '../support/test';
+import { makeEntryUnreadable } from '../support/unreadableStorage';
 
 const ROUTES = [
     createSavedRoute(1, {
@@ -44,14 +45,7 @@ test('empty list', async ({ app, page }) => {
 });
 
 test('unreadable list', async ({ app, page }) => {
-    await page.addInitScript(() => {
-        Storage.prototype.getItem = (key) => {
-            if (key.startsWith('limba/routes')) {
-                throw new Error(`key "${key}" is unreadable`);
-            }
-            return null;
-        };
-    });
+    await makeEntryUnreadable(page, 'routes');
     await app.open();
     await app.pressButton(app.t('storage.unreadable.later'));
     await openSavedRoutes(app);

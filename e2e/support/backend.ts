@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a destructured first parameter. */
 import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';

@@ -7,14 +7,9 @@ export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];
 export const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 2000;
 
-/** U+0000 and unpaired surrogates. Pasted text can contain them, and the server rejects them. */
-const UNSUPPORTED_CODE_POINT = /^[\0\uD800-\uDFFF]$/;
-
+/** Also removes U+0000 and unpaired surrogates, which pasted text can have and the server rejects. */
 function normalizeMessage(text: string): string {
-    return [...text]
-        .filter((codePoint) => !UNSUPPORTED_CODE_POINT.test(codePoint))
-        .join('')
-        .trim();
+    return text.replace(/([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g, '$1').trim();
 }
 
 /** Returns the length that the limits apply to. */

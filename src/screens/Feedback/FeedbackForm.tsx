@@ -40,7 +40,7 @@ export function FeedbackForm({
     const isQueueFull = useAppSelector(selectIsFeedbackQueueFull);
     const [attachment, setAttachment] = useState(initialAttachment);
     const feature = useAttachedFeature(attachment);
-    const { control, formState, handleSubmit, reset } = useForm({
+    const { control, formState, handleSubmit, reset } = useForm<FeedbackDraft>({
         resolver,
         defaultValues: { category: feature ? 'wrong_information' : 'suggestion', message: '' },
     });

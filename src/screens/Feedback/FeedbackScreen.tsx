@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FIXED_SCROLL_OFFSET } from '../../components/fixedScrollOffset';
 import { Footnote } from '../../components/Footnote';
 import { Screen, useContentPadding } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
@@ -19,9 +20,6 @@ import { FeedbackCard } from './FeedbackCard';
 import { FeedbackForm } from './FeedbackForm';
 import { createStyles } from './styles';
 import { useFormScrolling } from './useFormScrolling';
-
-/** The default would scroll the form away when it grows or a card is added below it. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 export function FeedbackScreen({ route }: ScreenProps<'Feedback'>): ReactElement {
     const { t } = useTranslation();

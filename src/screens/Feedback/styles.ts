@@ -11,8 +11,8 @@ export function createStyles(colors: ThemeColors) {
         listNote: { marginTop: spacing.sm },
         snackbarSpacer: { height: 2 * spacing.xxl },
         category: { gap: 2 },
-        // On a small phone, a taller input would not fit above the keyboard with its counter.
-        compactInput: { maxHeight: 132 },
+        // On a small phone, a taller input would not fit above the keyboard with the button.
+        compactInput: { minHeight: 112, maxHeight: 112 },
         attachment: {
             flexDirection: 'row',
             alignItems: 'center',

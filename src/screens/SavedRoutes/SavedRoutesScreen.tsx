@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FIXED_SCROLL_OFFSET } from '../../components/fixedScrollOffset';
 import { Screen, useContentPadding } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
@@ -12,9 +13,6 @@ import { selectSortedSavedRoutes } from '../../store/savedRoutes/savedRouteSelec
 import { EmptyRouteList } from './EmptyRouteList';
 import { RouteCard } from './RouteCard';
 import { RouteMenu } from './RouteMenu';
-
-/** The default would scroll to follow a card that a rename moves to the top of the list. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 export function SavedRoutesScreen(): ReactElement {
     const { t } = useTranslation();
