@@ -28,7 +28,7 @@ function selectHasUnsavedRoute(state: RootState): boolean {
 export function startPlanning(): AppThunk {
     return (dispatch, getState) => {
         if (!selectIsPlanning(getState())) {
-            dispatch(loadPlan({ pointIds: [] }));
+            dispatch(requestPlan({ pointIds: [] }));
         }
     };
 }

@@ -1,5 +1,7 @@
 import { i18n } from '../../i18n/i18n';
+import type { Hike } from '../../storage/hikeEntry';
 import type { PlanDraft } from '../../storage/planEntry';
+import { selectHike } from '../hike/hikeSlice';
 import { selectSnackbarContent, snackbarDismissed, snackbarShown } from '../snackbar/snackbarSlice';
 import type { AppThunk, RootState } from '../types';
 import { type Watcher, watchState } from '../watchState';
@@ -22,9 +24,13 @@ export function selectUndoDraft(state: RootState): PlanDraft | null {
     return draftRestored.match(action) ? action.payload : null;
 }
 
-/** Withdraws an undo offer once the draft changes again, since it would discard that change. */
+function selectHikeOrDraft(state: RootState): Hike | PlanDraft | null {
+    return selectHike(state) ?? selectPlanDraft(state);
+}
+
+/** Dismisses the undo snackbar when it would revert a later edit, or open a plan during a hike. */
 export const watchPlanUndo: Watcher = (store) =>
-    watchState(store, selectPlanDraft, () => {
+    watchState(store, selectHikeOrDraft, () => {
         if (selectUndoDraft(store.getState())) {
             store.dispatch(snackbarDismissed());
         }
