@@ -48,7 +48,7 @@ test('plans in January for July, without chains, to be down before dark', async 
         await getNoticeChips(app).click();
         await app.pressButton(/^Start at 0\d:\d\d$/);
         await expect(getNoticeChips(app)).toHaveAccessibleName(
-            /^Before you go: Easier detour \+\d:\d\d$/,
+            /^Before you go: Easier detour \+\d:\d\d\sh$/,
         );
         expect((await getSummaryFigures(app)).difficulty).toBeLessThanOrEqual(3);
     });
@@ -56,7 +56,9 @@ test('plans in January for July, without chains, to be down before dark', async 
     await test.step('the options are still shown after a restart', async () => {
         await app.restart();
         await expect(
-            page.getByLabel(/^Active options: 15 July, 0\d:\d\d, Max\. difficulty 3, Time 110%$/),
+            page.getByLabel(
+                /^Active options: 15 July, 0\d:\d\d–19:\d\d, Max\. difficulty 3, Time 110%$/,
+            ),
         ).toBeVisible();
     });
 });

@@ -1,3 +1,6 @@
+import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
+import { getTraversalsFrom } from '../../src/domain/network/traversal';
+import { settingsEntry } from '../../src/storage/settingsEntry';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
 import { tapMapPoint } from '../support/map';
 import { createStoredPlan, getNoticeChips } from '../support/planning';
@@ -47,6 +50,22 @@ test('active options, a detour and a blocked route', async ({ app, page }) => {
     await tapMapPoint(page, 'rysy', { zoom: 12 });
     await expect(page.getByText(app.t('planning.blocked.title'))).toBeVisible();
     await app.captureScreenshot('planning-blocked');
+});
+
+test('every option at once, on a scramble without chains', async ({ app }) => {
+    const [{ section }] = getTraversalsFrom(loadBundledNetwork(), 'zawrat');
+    const plan = createStoredPlan(['strbske-pleso', 'krivan', 'strbske-pleso'], {
+        startTime: '15:00',
+        maxDifficulty: 4,
+        avoidedSectionIds: [section.id],
+    });
+    const settings = { ...settingsEntry.defaultValue, pacePercent: 120 };
+    await app.open({ now: '2027-07-15T14:00:00+02:00', stored: { plan, settings } });
+    await app.captureScreenshot('planning-all-options');
+
+    await getNoticeChips(app).click();
+    await expect(app.getButton(app.t('common.action.close'))).toBeVisible();
+    await app.captureScreenshot('planning-late-start');
 });
 
 test('a full route', async ({ app, page }) => {

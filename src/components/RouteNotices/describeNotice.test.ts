@@ -37,7 +37,7 @@ describe('warnings', () => {
 
         expect(notice).toMatchObject({
             title: 'Seasonally closed section',
-            message: 'Closed 1 November – 31 May:\n•\u00a0a – b',
+            message: 'Closed 1\u00a0November – 31\u00a0May:\n•\u00a0a – b',
             action: { label: 'Plan for 1 June', options: { tripDate: '2027-06-01' } },
         });
     });

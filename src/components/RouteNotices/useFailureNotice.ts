@@ -72,7 +72,7 @@ export function useFailureNotice(): NoticeContent | null {
         icon: 'alert-circle-outline',
         tone: 'warning',
         title: t('planning.blocked.title'),
-        message: [t('planning.blocked.leg', { leg }), ...reasons].join(' '),
+        message: [t('planning.blocked.leg', { leg }), ...reasons].join('\n'),
         action: {
             label:
                 reasons.length > 1

@@ -28,7 +28,7 @@ describe('formatMonthDay', () => {
 describe('formatClosurePeriod', () => {
     it('gives the first and last closed days', () => {
         expect(formatClosurePeriod({ from: '11-01', to: '05-31' }, 'sk')).toBe(
-            '1. novembra – 31. mája',
+            '1.\u00a0novembra – 31.\u00a0mája',
         );
     });
 });

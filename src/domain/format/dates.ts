@@ -29,9 +29,11 @@ export function formatDate(date: string, language: Language): string {
     return `${formatMonthDay(date, language)} ${date.slice(0, 4)}`;
 }
 
-/** Returns the inclusive period, such as "1 November – 31 May". */
+/** Returns the inclusive period, such as "1 November – 31 May". Neither date wraps. */
 export function formatClosurePeriod({ from, to }: SeasonalClosure, language: Language): string {
-    return `${formatMonthDay(from, language)} – ${formatMonthDay(to, language)}`;
+    return [from, to]
+        .map((date) => formatMonthDay(date, language).replace(' ', '\u00a0'))
+        .join(' – ');
 }
 
 /** Returns 24-hour Tatra time, such as "07:05", or "07:05 (+1)" on the day after `tripDate`. */

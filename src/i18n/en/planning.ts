@@ -56,7 +56,7 @@ export const planning = {
         leg: 'No way found for {{leg}}.',
         maxDifficulty: 'The route needs difficulty {{required}}, and your limit is\u00a0{{limit}}.',
         avoidedSections: 'The route needs what you avoid:\n{{sections}}',
-        raiseLimit: 'Allow difficulty {{level}}',
+        raiseLimit: 'Allow difficulty\u00a0{{level}}',
         allowSections: 'Stop avoiding',
         liftBoth: 'Allow both',
     },

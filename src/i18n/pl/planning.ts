@@ -58,7 +58,7 @@ export const planning = {
         leg: 'Brak przejścia: {{leg}}.',
         maxDifficulty: 'Trasa wymaga trudności {{required}}, a Twój limit to\u00a0{{limit}}.',
         avoidedSections: 'Trasa musi prowadzić przez to, co omijasz:\n{{sections}}',
-        raiseLimit: 'Dopuść trudność {{level}}',
+        raiseLimit: 'Dopuść trudność\u00a0{{level}}',
         allowSections: 'Przestań omijać',
         liftBoth: 'Dopuść jedno i drugie',
     },

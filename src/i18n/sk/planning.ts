@@ -58,7 +58,7 @@ export const planning = {
         leg: 'Chýba spojenie: {{leg}}.',
         maxDifficulty: 'Trasa vyžaduje náročnosť {{required}} a váš limit je\u00a0{{limit}}.',
         avoidedSections: 'Trasa musí viesť cez to, čo ste vynechali:\n{{sections}}',
-        raiseLimit: 'Povoliť náročnosť {{level}}',
+        raiseLimit: 'Povoliť náročnosť\u00a0{{level}}',
         allowSections: 'Prestať vynechávať',
         liftBoth: 'Povoliť oboje',
     },

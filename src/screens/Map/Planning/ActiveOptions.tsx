@@ -4,14 +4,15 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
+import { useTripDateText } from '../../../components/TripDatePicker';
+import { DIFFICULTY_LIMITS } from '../../../components/useDifficultyLimitOptions';
 import { useIsCompact } from '../../../components/useIsCompact';
-import { formatMonthDay } from '../../../domain/format/dates';
+import { formatClockTime } from '../../../domain/format/dates';
 import { DEFAULT_PACE_PERCENT } from '../../../domain/plan/pace';
 import { selectToday } from '../../../store/environment/environmentSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPlanOptions } from '../../../store/planning/planningSlice';
-import { selectTripDate } from '../../../store/planning/routeSelectors';
-import { selectLanguage } from '../../../store/settings/language';
+import { selectPlannedSchedule, selectTripDate } from '../../../store/planning/routeSelectors';
 import { selectPacePercent } from '../../../store/settings/settingsSlice';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
@@ -24,20 +25,23 @@ interface ActiveOption {
 
 function useActiveOptions(): ActiveOption[] {
     const { t } = useTranslation();
-    const language = useAppSelector(selectLanguage);
     const today = useAppSelector(selectToday);
     const tripDate = useAppSelector(selectTripDate);
+    const dateText = useTripDateText(tripDate);
+    const schedule = useAppSelector(selectPlannedSchedule);
     const pacePercent = useAppSelector(selectPacePercent);
     const { startTime, maxDifficulty, avoidedSectionIds } = useAppSelector(selectPlanOptions);
 
     const options: ActiveOption[] = [];
-    if (tripDate !== today) {
-        options.push({ icon: 'calendar-blank-outline', label: formatMonthDay(tripDate, language) });
+    if (tripDate !== today || startTime) {
+        const label = tripDate === today ? t('tripOptions.day.today') : dateText;
+        options.push({ icon: 'calendar-blank-outline', label });
     }
     if (startTime) {
-        options.push({ icon: 'clock-outline', label: startTime });
+        const endText = schedule ? `–${formatClockTime(schedule.endMs, tripDate)}` : '';
+        options.push({ icon: 'clock-outline', label: startTime + endText });
     }
-    if (maxDifficulty) {
+    if (maxDifficulty && DIFFICULTY_LIMITS.includes(maxDifficulty)) {
         const label = t('planning.activeOption.maxDifficulty', { level: maxDifficulty });
         options.push({ icon: 'stairs', label, shortLabel: `≤${maxDifficulty}` });
     }
@@ -53,7 +57,7 @@ function useActiveOptions(): ActiveOption[] {
     return options;
 }
 
-/** Lists each option that differs from its default. */
+/** A band along the top of the summary, with each option that differs from its default. */
 export function ActiveOptions(): ReactElement | null {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
@@ -68,12 +72,12 @@ export function ActiveOptions(): ReactElement | null {
             accessible
             role="group"
             aria-label={t('planning.activeOption.label', { options: labels })}
-            style={styles.activeOptions}
+            style={[styles.activeOptions, isCompact && styles.compactActiveOptions]}
         >
             {options.map(({ icon, label, shortLabel = label }) => (
                 <View key={icon} style={styles.iconLabel}>
                     <Icon name={icon} size={14} color="highlight" />
-                    <AppText variant="caption" color="highlight">
+                    <AppText variant="caption" color="onPrimary">
                         {isCompact ? shortLabel : label}
                     </AppText>
                 </View>

@@ -7,7 +7,6 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectWaypointIds } from '../../../store/planning/planningSlice';
 import { getWaypointName } from '../../../store/planning/waypointName';
 import { useStyles } from '../../../theme/theme';
-import { ActiveOptions } from './ActiveOptions';
 import { createStyles } from './styles';
 import { OptionsButton } from './SummaryButton';
 
@@ -17,25 +16,18 @@ export function EmptySummary(): ReactElement {
     const styles = useStyles(createStyles);
     const startPointId = useAppSelector(selectWaypointIds).at(0);
     return (
-        <>
-            <View style={styles.row}>
-                <View style={styles.fill}>
-                    <AppText variant="caption" color="onPrimaryMuted">
-                        {t(
-                            startPointId
-                                ? 'planning.summary.startPoint'
-                                : 'planning.summary.newRoute',
-                        )}
-                    </AppText>
-                    <AppText variant="bodyStrong" color="onPrimary" numberOfLines={2}>
-                        {startPointId
-                            ? getWaypointName(network, startPointId, language)
-                            : t('planning.summary.hint')}
-                    </AppText>
-                </View>
-                <OptionsButton isIconOnly />
+        <View style={styles.row}>
+            <View style={styles.fill}>
+                <AppText variant="caption" color="onPrimaryMuted">
+                    {t(startPointId ? 'planning.summary.startPoint' : 'planning.summary.newRoute')}
+                </AppText>
+                <AppText variant="bodyStrong" color="onPrimary" numberOfLines={2}>
+                    {startPointId
+                        ? getWaypointName(network, startPointId, language)
+                        : t('planning.summary.hint')}
+                </AppText>
             </View>
-            <ActiveOptions />
-        </>
+            <OptionsButton isStacked />
+        </View>
     );
 }

@@ -36,7 +36,7 @@ export function FailureSummary({ notice }: { notice: NoticeContent }): ReactElem
             <AppText variant={isCompact ? 'caption' : 'bodySmall'} color="onPrimary">
                 {message}
             </AppText>
-            <View style={styles.row}>
+            <View style={styles.actions}>
                 {action && (
                     <Button
                         label={action.label}
@@ -45,7 +45,7 @@ export function FailureSummary({ notice }: { notice: NoticeContent }): ReactElem
                         onPress={() => dispatch(changeOptionsWithUndo(action.options))}
                     />
                 )}
-                <OptionsButton isIconOnly={action !== undefined} />
+                <OptionsButton isStacked={action !== undefined} />
             </View>
         </>
     );

@@ -27,11 +27,11 @@ export function GoalButton({ goal, totals }: GoalAlternative): ReactElement {
     return (
         <Touchable
             aria-label={t('planning.summary.switchGoal', { goal: goalLabel, figures })}
-            style={styles.goalButton}
+            style={[styles.stackedButton, styles.goalButton]}
             onPress={() => dispatch(settingsChanged({ goal }))}
         >
             <View style={styles.iconLabel}>
-                {!isCompact && <Icon name="swap-horizontal" size={16} color="highlight" />}
+                {!isCompact && <Icon name="swap-horizontal" size={20} color="highlight" />}
                 <AppText
                     variant="caption"
                     color="highlight"

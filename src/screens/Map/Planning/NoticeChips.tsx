@@ -10,8 +10,16 @@ import type { NoticeContent } from '../../../components/RouteNotices/noticeConte
 import { RouteNotices } from '../../../components/RouteNotices/RouteNotices';
 import { Touchable } from '../../../components/Touchable';
 import { useIsCompact } from '../../../components/useIsCompact';
+import type { ColorName } from '../../../theme/colors';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
+
+/** Only a danger chip is filled with its colour, so that it stands out among several. */
+const CHIP_TEXT_COLORS: Record<NoticeContent['tone'], ColorName> = {
+    danger: 'onHighlight',
+    warning: 'warningOnPrimary',
+    neutral: 'onPrimary',
+};
 
 /** The chips wrap, so that none is ever off-screen, and together form one touch target. */
 export function NoticeChips({ notices }: { notices: readonly NoticeContent[] }): ReactElement {
@@ -30,9 +38,12 @@ export function NoticeChips({ notices }: { notices: readonly NoticeContent[] }):
                 onPress={() => setIsDialogOpen(true)}
             >
                 {notices.map(({ icon, tone, title, shortTitle = title }) => {
-                    const color = tone === 'neutral' ? 'onPrimary' : 'onHighlight';
+                    const color = CHIP_TEXT_COLORS[tone];
                     return (
-                        <View key={title} style={[styles.chip, styles[`${tone}Chip`]]}>
+                        <View
+                            key={title}
+                            style={[styles.chip, tone === 'danger' && styles.dangerChip]}
+                        >
                             <Icon name={icon} size={14} color={color} />
                             <AppText variant="caption" color={color} style={styles.shrink}>
                                 {isCompact ? shortTitle : title}

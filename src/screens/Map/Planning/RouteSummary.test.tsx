@@ -42,10 +42,21 @@ it('names the limit that blocks a pick, and draws the route only once it is lift
     expect(screen.getByText(/needs difficulty 4, and your limit is\s3/)).toBeOnTheScreen();
     expect(screen.queryByText('No trail connects these points')).toBeNull();
     expect(getMapLines('route')).toEqual([]);
+    expect(screen.getByLabelText('Active options: Max. difficulty 3')).toBeOnTheScreen();
 
     await pressButton('Allow difficulty 4');
 
     expect(getSummaryFigures().difficulty).toBe(4);
+});
+
+it('shows no limit once difficulty 5 is allowed', async () => {
+    await renderApp();
+    await planRoute('zawrat', 'kozia-przelecz');
+    await editTripOptions(() => chooseOption('3 · Demanding'));
+
+    await pressButton('Allow difficulty 5');
+
+    expect(screen.queryByLabelText(/^Active options/)).toBeNull();
 });
 
 it("switches to the other goal's route with the time that it showed", async () => {

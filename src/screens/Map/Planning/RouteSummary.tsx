@@ -16,6 +16,7 @@ import { SummaryFigures } from './SummaryFigures';
 export function RouteSummary(): ReactElement | null {
     return useAppSelector(selectIsPlanning) ? (
         <BottomBar>
+            <ActiveOptions />
             <SummaryContent />
         </BottomBar>
     ) : null;
@@ -35,7 +36,6 @@ function SummaryContent(): ReactElement {
         <>
             <SummaryFigures route={route} noticeTitles={notices.map((notice) => notice.title)} />
             {notices.length > 0 && <NoticeChips notices={notices} />}
-            <ActiveOptions />
             <SummaryActions />
         </>
     );

@@ -25,19 +25,19 @@ export function SummaryActions(): ReactElement {
     const hasAlternative = alternative !== null;
 
     return (
-        <View style={styles.row}>
+        <View style={styles.actions}>
             {alternative && <GoalButton {...alternative} />}
-            <OptionsButton isIconOnly={isCompact || hasAlternative} />
+            <OptionsButton isStacked={isCompact || hasAlternative} />
             <SummaryButton
                 icon="bookmark-outline"
                 label={t('common.action.save')}
-                isIconOnly={isCompact || hasAlternative}
+                isStacked={isCompact || hasAlternative}
                 onPress={() => setIsSaveDialogOpen(true)}
             />
             <SummaryButton
                 icon="navigation-variant"
                 label={t('planning.summary.start')}
-                isIconOnly={isCompact && hasAlternative}
+                isStacked={hasAlternative}
                 isPrimary
                 onPress={() => dispatch(startHike(plan, savedRouteId))}
             />

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import type { IconName } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/types';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
@@ -12,7 +13,8 @@ interface SummaryButtonProps {
     icon: IconName;
     label: string;
     accessibilityLabel?: string;
-    isIconOnly: boolean;
+    /** Puts a small label under the icon, to save width. */
+    isStacked: boolean;
     isPrimary?: boolean;
     onPress(): void;
 }
@@ -21,19 +23,23 @@ export function SummaryButton({
     icon,
     label,
     accessibilityLabel = label,
-    isIconOnly,
+    isStacked,
     isPrimary = false,
     onPress,
 }: SummaryButtonProps): ReactElement {
     const styles = useStyles(createStyles);
-    return isIconOnly ? (
-        <IconButton
-            icon={icon}
-            label={accessibilityLabel}
-            color={isPrimary ? 'onHighlight' : 'onPrimary'}
-            background={isPrimary ? 'highlight' : 'primaryRaised'}
+    const color = isPrimary ? 'onHighlight' : 'onPrimary';
+    return isStacked ? (
+        <Touchable
+            aria-label={accessibilityLabel}
+            style={[styles.stackedButton, isPrimary && styles.primaryButton]}
             onPress={onPress}
-        />
+        >
+            <Icon name={icon} size={20} color={color} />
+            <AppText variant="caption" color={color}>
+                {label}
+            </AppText>
+        </Touchable>
     ) : (
         <Button
             icon={icon}
@@ -46,7 +52,7 @@ export function SummaryButton({
     );
 }
 
-export function OptionsButton({ isIconOnly }: { isIconOnly: boolean }): ReactElement {
+export function OptionsButton({ isStacked }: { isStacked: boolean }): ReactElement {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     return (
@@ -54,7 +60,7 @@ export function OptionsButton({ isIconOnly }: { isIconOnly: boolean }): ReactEle
             icon="tune-variant"
             label={t('planning.summary.options')}
             accessibilityLabel={t('tripOptions.title')}
-            isIconOnly={isIconOnly}
+            isStacked={isStacked}
             onPress={() => navigation.navigate('TripOptions')}
         />
     );

@@ -1,7 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import type { ThemeColors } from '../../../theme/colors';
-import { FLOATING_SHADOW, radius, spacing, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import {
+    FLOATING_SHADOW,
+    radius,
+    SCREEN_MARGIN,
+    spacing,
+    TOUCH_TARGET_SIZE,
+} from '../../../theme/tokens';
 
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
@@ -59,22 +65,39 @@ export function createStyles(colors: ThemeColors) {
             paddingHorizontal: spacing.sm,
             paddingVertical: spacing.xs,
             borderRadius: radius.sheet,
+            backgroundColor: colors.primaryRaised,
         },
-        neutralChip: { backgroundColor: colors.primaryRaised },
-        warningChip: { backgroundColor: colors.warningOnPrimary },
         dangerChip: { backgroundColor: colors.dangerOnPrimary },
-        activeOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
+        activeOptions: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            columnGap: spacing.lg,
+            rowGap: spacing.xs,
+            // The band covers the padding of the bar.
+            marginTop: -spacing.lg,
+            marginHorizontal: -SCREEN_MARGIN,
+            marginBottom: spacing.xs,
+            paddingHorizontal: SCREEN_MARGIN,
+            paddingVertical: spacing.sm,
+            borderTopLeftRadius: radius.sheet,
+            borderTopRightRadius: radius.sheet,
+            backgroundColor: colors.primaryRaised,
+        },
+        compactActiveOptions: { columnGap: spacing.md, paddingVertical: spacing.xs },
         iconLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+        actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: 2 },
         action: { flexGrow: 1, gap: 6, paddingHorizontal: 6 },
-        goalButton: {
-            flexGrow: 1,
-            flexShrink: 1,
+        stackedButton: {
+            minWidth: TOUCH_TARGET_SIZE,
             minHeight: TOUCH_TARGET_SIZE,
             alignItems: 'center',
             justifyContent: 'center',
-            paddingHorizontal: spacing.xs,
+            paddingHorizontal: 6,
+            paddingVertical: spacing.xs,
             borderRadius: radius.card,
             backgroundColor: colors.primaryRaised,
         },
+        primaryButton: { flexGrow: 1, backgroundColor: colors.highlight },
+        goalButton: { flexBasis: 88, flexGrow: 2 },
     });
 }
