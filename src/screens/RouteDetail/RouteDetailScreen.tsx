@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectItinerary } from '../../store/itinerary/selectItinerary';
 import { useStyles } from '../../theme/theme';
-import { RouteHeader } from './RouteHeader';
+import { FullRouteHeader, RouteOverline } from './RouteHeader';
 import { RouteTabs } from './RouteTabs';
 import { ShareButton } from './ShareButton';
 import { createStyles } from './styles';
@@ -50,7 +50,9 @@ export function RouteDetailScreen(): ReactElement {
     }
     const barContent = (
         <>
-            {!hasFullHeader && (
+            {hasFullHeader ? (
+                <RouteOverline itinerary={itinerary} isInBar />
+            ) : (
                 <AppText
                     variant="labelStrong"
                     role="heading"
@@ -65,7 +67,7 @@ export function RouteDetailScreen(): ReactElement {
     );
     return (
         <Screen barContent={barContent}>
-            {hasFullHeader && <RouteHeader itinerary={itinerary} isFull />}
+            {hasFullHeader && <FullRouteHeader itinerary={itinerary} />}
             <RouteTabs itinerary={itinerary} />
         </Screen>
     );

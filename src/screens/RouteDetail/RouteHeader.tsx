@@ -3,50 +3,64 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { DifficultyDots } from '../../components/DifficultyDots';
 import { StatRow } from '../../components/StatRow';
+import { useTripDateText } from '../../components/TripDatePicker';
 import { useRouteStats } from '../../components/useRouteStats';
-import { formatMonthDay } from '../../domain/format/dates';
-import { useAppSelector } from '../../store/hooks';
 import type { Itinerary } from '../../store/itinerary/selectItinerary';
-import { selectLanguage } from '../../store/settings/language';
 import { useStyles } from '../../theme/theme';
 import { createStyles } from './styles';
 
-interface RouteHeaderProps {
+interface HeaderProps {
     itinerary: Itinerary;
-    /** True above the tabs. Inside the listing the header has no title and smaller figures. */
-    isFull: boolean;
 }
 
-export function RouteHeader({ itinerary, isFull }: RouteHeaderProps): ReactElement {
+/** The trip date and the difficulty. */
+export function RouteOverline({
+    itinerary: { totals, tripDate, isHike },
+    isInBar = false,
+}: HeaderProps & { isInBar?: boolean }): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
-    const language = useAppSelector(selectLanguage);
-    const { name, totals, tripDate, isHike } = itinerary;
-    const { time, distance, ascent, descent } = useRouteStats(totals);
-    const date = formatMonthDay(tripDate, language);
+    const date = useTripDateText(tripDate);
     return (
-        <View style={[styles.header, isFull && styles.fullHeader]}>
-            <View>
-                <View style={styles.overlineRow}>
-                    <AppText variant="label" color="textMuted" style={styles.overline}>
-                        {isHike
-                            ? t('routeDetail.hikeOverline')
-                            : t('routeDetail.overline', { date })}
-                    </AppText>
-                    <DifficultyDots difficulty={totals.difficulty} />
-                </View>
-                {isFull && (
-                    <AppText variant="title" role="heading" numberOfLines={2}>
-                        {name}
-                    </AppText>
-                )}
-            </View>
-            <StatRow
-                stats={[time, distance, ascent, descent]}
-                valueVariant={isFull ? 'heading' : 'bodyStrong'}
-            />
+        <View style={isInBar ? styles.barOverline : styles.overline}>
+            <AppText variant="label" color="textMuted">
+                {isHike ? t('routeDetail.hikeOverline') : t('routeDetail.overline', { date })}
+            </AppText>
+            <DifficultyDots difficulty={totals.difficulty} hasLabel={isInBar} />
+        </View>
+    );
+}
+
+function RouteStatRow({ itinerary }: HeaderProps): ReactElement {
+    const { time, distance, ascent, descent } = useRouteStats(itinerary.totals);
+    return <StatRow stats={[time, distance, ascent, descent]} />;
+}
+
+/** Stays above the tabs. The top bar holds the overline. */
+export function FullRouteHeader({ itinerary }: HeaderProps): ReactElement {
+    const styles = useStyles(createStyles);
+    return (
+        <View style={styles.fullHeader}>
+            <AppText variant="title" role="heading" numberOfLines={2}>
+                {itinerary.name}
+            </AppText>
+            <Card style={styles.statsCard}>
+                <RouteStatRow itinerary={itinerary} />
+            </Card>
+        </View>
+    );
+}
+
+/** Scrolls with the listing. The top bar holds the title. */
+export function CompactRouteHeader({ itinerary }: HeaderProps): ReactElement {
+    const styles = useStyles(createStyles);
+    return (
+        <View style={styles.compactHeader}>
+            <RouteOverline itinerary={itinerary} />
+            <RouteStatRow itinerary={itinerary} />
         </View>
     );
 }

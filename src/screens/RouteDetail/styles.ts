@@ -8,10 +8,16 @@ const TAB_UNDERLINE_HEIGHT = 4;
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
         barTitle: { flex: 1 },
-        header: { gap: spacing.sm },
-        fullHeader: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
-        overlineRow: { flexDirection: 'row', gap: spacing.md },
-        overline: { flex: 1 },
+        barOverline: { flex: 1, gap: 2 },
+        overline: {
+            flexDirection: 'row',
+            flexWrap: 'wrap',
+            justifyContent: 'space-between',
+            columnGap: spacing.md,
+        },
+        fullHeader: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
+        statsCard: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+        compactHeader: { gap: spacing.sm },
         tabBar: {
             marginHorizontal: SCREEN_MARGIN,
             backgroundColor: colors.background,

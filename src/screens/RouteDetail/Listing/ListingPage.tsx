@@ -13,7 +13,7 @@ import {
 } from '../../../store/itinerary/itineraryText';
 import type { Itinerary } from '../../../store/itinerary/selectItinerary';
 import { useStyles } from '../../../theme/theme';
-import { RouteHeader } from '../RouteHeader';
+import { CompactRouteHeader } from '../RouteHeader';
 import { useHasFullHeader } from '../useHasFullHeader';
 import { PointHeading } from './PointHeading';
 import { getStepProgress, selectCurrentStepIndex } from './stepProgress';
@@ -31,7 +31,7 @@ function ListingHeader({ itinerary }: ListingProps): ReactElement {
 
     return (
         <View style={styles.header}>
-            {!hasFullHeader && <RouteHeader itinerary={itinerary} isFull={false} />}
+            {!hasFullHeader && <CompactRouteHeader itinerary={itinerary} />}
             {!itinerary.isHike && <RouteNotices />}
             {itinerary.schedule && <Footnote icon="clock-outline" text={formatScheduleNote()} />}
             <View style={styles.cardTop} />
