@@ -1,7 +1,13 @@
 import type { Locator } from '@playwright/test';
 
 import { WINTER_MORNING } from '../test/fakes/FakeClock';
-import { chooseCategory, getIdeaCard, openIdeas, scrollIdeas } from './support/ideas';
+import {
+    chooseCategory,
+    getIdeaCard,
+    openIdeas,
+    scrollIdeas,
+    scrollToIdeaCard,
+} from './support/ideas';
 import { confirmPickerValue, getSummary } from './support/planning';
 import { type AppDriver, expect, test } from './support/test';
 
@@ -41,8 +47,9 @@ test('a closed classic hike opens for its first open day with the same figures',
     app,
 }) => {
     await openIdeas(app, { now: WINTER_MORNING });
-    const card = getIdeaCard(app, 'Popradské pleso');
-    await expect(card).toContainText('Closed until 31 May');
+    await chooseCategory(app, 'lakes');
+    const card = await scrollToIdeaCard(app, 'Popradské pleso');
+    await expect(card).toContainText('closed until 31 May');
     const figureLabels = await readFigureLabels(card);
 
     await card.click();
@@ -57,7 +64,7 @@ test('a summer trip date opens a hike that is closed today', async ({ app }) => 
     await app.pressButton(/^Trip date/);
     await confirmPickerValue(app, '2027-07-15');
 
-    await expect(getIdeaCard(app, 'Popradské pleso')).toContainText('No seasonal closure');
+    await expect(getIdeaCard(app, 'Popradské pleso')).toContainText('start by');
 });
 
 test('the list scrolls to its end while a shorter category replaces it', async ({ app }) => {

@@ -2,10 +2,10 @@ import { MAX_DURATION_HOURS } from '../../src/domain/ideas/classicFilter';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
 import {
     chooseCategory,
-    getIdeaCard,
     getIdeaCards,
     openIdeas,
     scrollIdeas,
+    scrollToIdeaCard,
 } from '../support/ideas';
 import { confirmPickerValue } from '../support/planning';
 import { test } from '../support/test';
@@ -31,18 +31,25 @@ test('filters', async ({ app }) => {
 
 test('winter', async ({ app }) => {
     await openIdeas(app, { now: WINTER_MORNING });
+    await app.captureScreenshot('ideas-winter');
+    await chooseCategory(app, 'summits');
+    await scrollToIdeaCard(app, app.t('classics.kasprowyWierch.name'));
+    await app.captureScreenshot('ideas-winter-warnings');
+    await scrollToIdeaCard(app, app.t('classics.rysyPoland.name'));
+    await app.captureScreenshot('ideas-winter-mountaineering');
+    const closedCard = await scrollToIdeaCard(app, app.t('classics.giewont.name'));
+    await app.captureScreenshot('ideas-closed-card');
+    await closedCard.click();
+    await app.captureScreenshot('ideas-closed');
+});
+
+test('winter suggestions', async ({ app }) => {
+    await openIdeas(app, { now: WINTER_MORNING });
     await app.pressButton(new RegExp(`^${app.t('tripOptions.day.date')}`));
     await confirmPickerValue(app, '2027-01-23');
-    await chooseCategory(app, 'summits');
-    await app.captureScreenshot('ideas-winter');
-    await getIdeaCard(app, app.t('classics.giewont.name')).click();
-    await app.captureScreenshot('ideas-closed');
-    await app.pressButton(app.t('common.action.cancel'));
-    await chooseCategory(app, 'ridges');
-    await scrollIdeas(app, 450);
-    await app.captureScreenshot('ideas-winter-warnings');
     await chooseCategory(app, 'suggestions');
     await app.pressButton('Kuźnice');
+    await app.getButton(app.t('ideas.budget.increase')).click({ clickCount: 3 });
     await app.captureScreenshot('ideas-winter-suggestions');
 });
 

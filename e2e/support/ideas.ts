@@ -1,5 +1,5 @@
 import type { IdeaCategory } from '../../src/store/ideas/ideasSlice';
-import type { AppDriver } from './test';
+import { type AppDriver, expect } from './test';
 
 export async function openIdeas(app: AppDriver, options?: Parameters<AppDriver['open']>[0]) {
     await app.open(options);
@@ -22,4 +22,15 @@ export function getIdeaCard(app: AppDriver, name: string) {
 export async function scrollIdeas(app: AppDriver, deltaY: number) {
     await app.page.mouse.move(10, 400);
     await app.page.mouse.wheel(0, deltaY);
+}
+
+/** The list mounts only the cards near the viewport, so this scrolls down until `name` is one. */
+export async function scrollToIdeaCard(app: AppDriver, name: string) {
+    const card = getIdeaCard(app, name);
+    await expect(async () => {
+        await scrollIdeas(app, 300);
+        await expect(card).toBeVisible({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+    await card.evaluate((element) => element.scrollIntoView());
+    return card;
 }

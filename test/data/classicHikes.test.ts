@@ -1,6 +1,6 @@
 import { CLASSIC_HIKES, CLASSIC_IDS } from '../../src/domain/ideas/classicHikes';
 import { listClassicIdeas } from '../../src/domain/ideas/classicIdeas';
-import { listConditionWarnings } from '../../src/domain/ideas/hikeIdea';
+import { getIdeaStatus } from '../../src/domain/ideas/ideaStatus';
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
 import { classics } from '../../src/i18n/en';
 import { getSectionIds, JANUARY_OPTIONS, JULY_OPTIONS } from '../fixtures/routing';
@@ -42,10 +42,20 @@ describe('classic hikes', () => {
         expect(januaryIdeas.krivan.options.tripDate).toBe('2027-06-01');
     });
 
-    it('warn of winter and daylight on a high trail with no closure', () => {
-        expect(listConditionWarnings(network, januaryIdeas.orlaPerc)).toMatchObject([
-            { kind: 'winter' },
-            { kind: 'daylight' },
+    it.each(['orlaPerc', 'rysyPoland', 'czerwoneWierchy'])(
+        'count %s, which has no closure, as mountaineering in January',
+        (classicId) => {
+            expect(getIdeaStatus(januaryIdeas[classicId])).toBe('winterMountaineering');
+        },
+    );
+
+    it('start with low-level walks and end with closed ones in January', () => {
+        const statuses = Object.values(januaryIdeas).map(getIdeaStatus);
+        expect(statuses.filter((status, index) => status !== statuses[index - 1])).toEqual([
+            'open',
+            'winterHazard',
+            'winterMountaineering',
+            'closed',
         ]);
     });
 

@@ -3,12 +3,12 @@ export type ClassicCategory = (typeof CLASSIC_CATEGORIES)[number];
 
 interface ClassicHike {
     category: ClassicCategory;
-    /** The waypoint that the hike is named for. */
+    /** The waypoint that the picture marks. */
     destinationId: string;
     pointIds: string[];
 }
 
-/** In display order. Each key has a name and a sentence in the `classics` catalogues. */
+/** In summer display order. Each key has a name and a sentence in the `classics` catalogues. */
 export const CLASSIC_HIKES = {
     morskieOko: {
         category: 'lakes',
@@ -95,7 +95,7 @@ export const CLASSIC_HIKES = {
     },
     rusinowaPolana: {
         category: 'valleys',
-        destinationId: 'gesia-szyja',
+        destinationId: 'rusinowa-polana',
         pointIds: ['wierch-poroniec', 'rusinowa-polana', 'gesia-szyja', 'wierch-poroniec'],
     },
     zelenePleso: {

@@ -1,4 +1,4 @@
-import { pairs } from 'd3-array';
+import { pairs, sort } from 'd3-array';
 
 import { findFirstOpenDate, isSectionClosed } from '../network/closure';
 import { getPoint } from '../network/lookup';
@@ -6,6 +6,7 @@ import type { Section, TrailNetwork } from '../network/types';
 import { findPath } from '../routing/findPath';
 import { CLASSIC_HIKES, CLASSIC_IDS } from './classicHikes';
 import { createHikeIdea, type HikeIdea, IDEA_GOAL } from './hikeIdea';
+import { getIdeaStatus, RANKS_BY_STATUS } from './ideaStatus';
 
 function listSectionsIgnoringClosures(network: TrailNetwork, pointIds: string[]): Section[] {
     const path = pairs(pointIds).flatMap(
@@ -14,13 +15,13 @@ function listSectionsIgnoringClosures(network: TrailNetwork, pointIds: string[])
     return [...new Set(path.map((traversal) => traversal.section))];
 }
 
-/** Routes every classic hike, apart from one whose sections are never all open. */
+/** Routes the classic hikes and sorts them by status. Omits one that is never fully open. */
 export function listClassicIdeas(
     network: TrailNetwork,
     tripDate: string,
     pacePercent: number,
 ): HikeIdea[] {
-    return CLASSIC_IDS.flatMap((classicId) => {
+    const ideas = CLASSIC_IDS.flatMap((classicId) => {
         const { destinationId, pointIds } = CLASSIC_HIKES[classicId];
         const sections = listSectionsIgnoringClosures(network, pointIds);
         const openDate = findFirstOpenDate(sections, tripDate);
@@ -32,4 +33,5 @@ export function listClassicIdeas(
         const closedSections = sections.filter((section) => isSectionClosed(section, tripDate));
         return { ...idea, classicId, closedSections };
     });
+    return sort(ideas, (idea) => RANKS_BY_STATUS[getIdeaStatus(idea)]);
 }

@@ -15,12 +15,15 @@ export interface Highlight {
 const WEIGHTS_BY_TYPE: Record<PointType, number> = {
     peak: 1,
     lake: 1,
-    hut: 0.7,
+    hut: 0.8,
     pass: 0.7,
     sight: 0.6,
     junction: 0,
     trailhead: 0,
 };
+
+/** A peak below `MIN_LANDMARK_IMPORTANCE_SCORE` is usually a shoulder of a higher one. */
+const MINOR_PEAK_WEIGHT = 0.4;
 
 /** Makes one point with an `importanceScore` of 100 worth eight with 50. */
 const IMPORTANCE_EXPONENT = 3;
@@ -28,7 +31,9 @@ const IMPORTANCE_EXPONENT = 3;
 const MAX_VIA_POINT_COUNT = 3;
 
 function scorePoint({ type, importanceScore }: Point): number {
-    return WEIGHTS_BY_TYPE[type] * (importanceScore / 100) ** IMPORTANCE_EXPONENT;
+    const isMinorPeak = type === 'peak' && importanceScore < MIN_LANDMARK_IMPORTANCE_SCORE;
+    const weight = isMinorPeak ? MINOR_PEAK_WEIGHT : WEIGHTS_BY_TYPE[type];
+    return weight * (importanceScore / 100) ** IMPORTANCE_EXPONENT;
 }
 
 /** Iterates in order of descending score. */

@@ -1,7 +1,5 @@
 import type { Point, Section, TrailNetwork } from '../network/types';
-import { listDaylightWarnings, type RouteNotice } from '../plan/routeNotices';
 import { computeRoute } from '../routing/computeRoute';
-import { getRouteWarnings } from '../routing/routeWarnings';
 import type { ComputedRoute, RouteGoal, RoutingOptions } from '../routing/types';
 import type { ClassicId } from './classicHikes';
 
@@ -11,7 +9,7 @@ export const IDEA_GOAL: RouteGoal = 'quickest';
 export interface HikeIdea {
     /** Absent for a suggestion. */
     classicId?: ClassicId;
-    /** The point that the hike is named for. */
+    /** The point that the picture marks, and that a suggestion is named for. */
     destination: Point;
     route: ComputedRoute;
     /** Planning mode computes `route` from `route.pointIds` and these options. */
@@ -36,18 +34,4 @@ export function createHikeIdea(
         throw new Error(`pointIds [${pointIds.join(', ')}] have no route`);
     }
     return { destination, route: result.route, options, closedSections: [] };
-}
-
-/** Planning mode's winter and daylight warnings. A closed idea has none for the requested date. */
-export function listConditionWarnings(
-    network: TrailNetwork,
-    { route, options, closedSections }: HikeIdea,
-): RouteNotice[] {
-    if (closedSections.length > 0) {
-        return [];
-    }
-    return [
-        ...getRouteWarnings(route, options.tripDate).filter((warning) => warning.kind === 'winter'),
-        ...listDaylightWarnings(network, route, options.tripDate),
-    ];
 }

@@ -14,7 +14,7 @@ const DETOUR_EXPONENT = 0.75;
 /** A destination that takes a smaller fraction of the budget loses score in proportion. */
 const FULL_SCORE_BUDGET_FRACTION = 0.6;
 /** A destination loses score when another trailhead is nearer to it by more than this. */
-const APPROACH_TOLERANCE_MIN = 40;
+const APPROACH_TOLERANCE_MIN = 30;
 /** How steeply the score falls with the fraction of the distance on unmarked road links. */
 const ROAD_EXPONENT = 3;
 

@@ -3,10 +3,14 @@ import { JANUARY_OPTIONS, JULY_OPTIONS, WINTER_CLOSURE } from '../../../test/fix
 import { suggestHikes } from './suggestHikes';
 
 const JANUARY = { tripDate: JANUARY_OPTIONS.tripDate };
-const HIGH_GEOMETRY = [
-    [49.2, 20, 1000],
-    [49.209, 20, 2000],
-];
+
+function createClimb(toPointId, elevationM, overrides = {}) {
+    const geometry = [
+        [49.2, 20, 1000],
+        [49.209, 20, elevationM],
+    ];
+    return createSection('start', toPointId, { geometry, ...overrides });
+}
 
 function createPeak(id, importanceScore = 80) {
     return createPoint(id, { type: 'peak', importanceScore });
@@ -126,12 +130,35 @@ describe('suggestHikes', () => {
         ['2027-05-31', 'low start'],
         ['2027-06-01', 'high start'],
     ])('on %s, ranks "%s" first', (tripDate, expected) => {
-        const sections = [
-            createSection('start', 'low'),
-            createSection('start', 'high', { geometry: HIGH_GEOMETRY }),
-        ];
+        const sections = [createSection('start', 'low'), createClimb('high', 1700)];
         const points = [createPeak('low', 60), createPeak('high', 100)];
         expect(listSuggestedPaths(sections, points, { tripDate })[0]).toBe(expected);
+    });
+
+    it.each([
+        [1700, 2, 3, 1],
+        [1700, 3, 3, 0],
+        [1900, 2, 3, 0],
+        [1900, 3, 4, 1],
+        [1400, 3, 3, 1],
+    ])(
+        'in January, for %i m at difficulty %i with the limit %i, gives %i hikes',
+        (elevationM, difficulty, maxDifficulty, expectedCount) => {
+            const sections = [createClimb('peak', elevationM, { difficulty })];
+            const paths = listSuggestedPaths(sections, peaks, { ...JANUARY, maxDifficulty });
+            expect(paths).toHaveLength(expectedCount);
+        },
+    );
+
+    it.each([
+        [JULY_OPTIONS.tripDate, ['peak start']],
+        [JANUARY.tripDate, []],
+    ])('limits a seven-hour hike by the daylight of %s', (tripDate, expected) => {
+        const times = { timeForwardMin: 210, timeBackwardMin: 210 };
+        const sections = [createSection('start', 'peak', times)];
+        expect(listSuggestedPaths(sections, peaks, { maxTimeMin: 540, tripDate })).toEqual(
+            expected,
+        );
     });
 
     it('suggests nothing from a point that is not on a trail', () => {

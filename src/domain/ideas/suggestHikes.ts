@@ -1,26 +1,43 @@
-import { sum } from 'd3-array';
+import { sort, sum } from 'd3-array';
 
-import { isWinterSeason } from '../calendar/tripDate';
 import type { Section, TrailNetwork } from '../network/types';
 import { computeRouteTotals } from '../routing/routeTotals';
-import { WINTER_WARNING_ELEVATION_M } from '../routing/routeWarnings';
+import { MIN_WARNING_DIFFICULTY } from '../routing/routeWarnings';
 import { createHikeIdea, type HikeIdea } from './hikeIdea';
+import { computeDaylightBudgetMin } from './ideaDaylight';
+import { getSeasonStatus, RANKS_BY_STATUS, type SeasonStatus } from './ideaStatus';
 import { listRoundTrips, type RoundTrip, type SuggestionRequest } from './roundTrips';
 import { scoreTrip } from './scoreTrip';
 
 export const MAX_SUGGESTION_COUNT = 5;
 /** The largest fraction of its trails that a suggestion may share with a better one. */
-export const MAX_SHARED_FRACTION = 0.7;
+const MAX_SHARED_FRACTION = 0.7;
 
 const MIN_HIKE_TIME_MIN = 30;
 /** A longer day hike is mostly forest road. */
 const MAX_HIKE_DISTANCE_M = 25_000;
-/** A suggestion needs this fraction of the first one's score: a short list beats a padded one. */
-const MIN_RELATIVE_SCORE = 0.12;
+/** The longest return from a destination, as a multiple of the time to its nearest trailhead. */
+const MAX_RETURN_FACTOR = 3;
+/** A return up to this time is exempt from `MAX_RETURN_FACTOR`. */
+const MAX_SHORT_RETURN_MIN = 90;
+/** The minimum score of a suggestion, as a fraction of the first one's. */
+const MIN_RELATIVE_SCORE = 0.15;
+
+interface RankedTrip {
+    trip: RoundTrip;
+    status: SeasonStatus;
+    score: number;
+}
 
 function isDayHike({ path, timeMin }: RoundTrip): boolean {
     const distanceM = sum(path, (traversal) => traversal.section.distanceM);
     return timeMin >= MIN_HIKE_TIME_MIN && distanceM <= MAX_HIKE_DISTANCE_M;
+}
+
+/** False for a destination that hikers reach from another trailhead. */
+function isLocalHike({ destination, trailheadTimeMin }: RoundTrip): boolean {
+    const maxReturnMin = Math.max(MAX_SHORT_RETURN_MIN, MAX_RETURN_FACTOR * trailheadTimeMin);
+    return destination.inbound.timeMin <= maxReturnMin;
 }
 
 function getSections({ path }: RoundTrip): Set<Section> {
@@ -39,25 +56,34 @@ function isCoveredBy(trip: RoundTrip, betterTrip: RoundTrip): boolean {
     return sharedDistanceM > MAX_SHARED_FRACTION * sum(sections, (section) => section.distanceM);
 }
 
-function isHighLevel({ path }: RoundTrip): boolean {
-    return computeRouteTotals(path).maxElevationM > WINTER_WARNING_ELEVATION_M;
+/** Returns the candidate trips by status, then by descending score. */
+function rankTrips(network: TrailNetwork, request: SuggestionRequest): RankedTrip[] {
+    const { maxTimeMin, maxDifficulty = Infinity, tripDate } = request;
+    // Grades assume summer conditions, so winter mountaineering needs the same limit as chains.
+    const isMountaineeringAllowed = maxDifficulty >= MIN_WARNING_DIFFICULTY;
+    const rankedTrips = listRoundTrips(network, request)
+        .filter((trip) => isDayHike(trip) && isLocalHike(trip))
+        .map((trip) => ({
+            trip,
+            status: getSeasonStatus(computeRouteTotals(trip.path), tripDate),
+            score: scoreTrip(network, trip, maxTimeMin),
+        }))
+        .filter(({ status }) => isMountaineeringAllowed || status !== 'winterMountaineering');
+    return sort(
+        rankedTrips,
+        ({ status }) => RANKS_BY_STATUS[status],
+        ({ score }) => -score,
+    );
 }
 
 /**
  * Returns up to `MAX_SUGGESTION_COUNT` different hikes that return to the start, best first.
- * In the winter season, every low-level hike ranks before every high-level one.
+ * Each fits both `request.maxTimeMin` and the daylight of `request.tripDate`.
  */
 export function suggestHikes(network: TrailNetwork, request: SuggestionRequest): HikeIdea[] {
-    const { maxTimeMin, maxDifficulty, tripDate, pacePercent } = request;
-    const isWinter = isWinterSeason(tripDate);
-    const candidates = listRoundTrips(network, request)
-        .filter(isDayHike)
-        .map((trip) => ({
-            trip,
-            tier: isWinter && isHighLevel(trip) ? 1 : 0,
-            score: scoreTrip(network, trip, maxTimeMin),
-        }))
-        .sort((first, second) => first.tier - second.tier || second.score - first.score);
+    const { maxDifficulty, tripDate, pacePercent } = request;
+    const maxTimeMin = Math.min(request.maxTimeMin, computeDaylightBudgetMin(tripDate));
+    const candidates = rankTrips(network, { ...request, maxTimeMin });
 
     const selectedTrips: RoundTrip[] = [];
     for (const { trip, score } of candidates) {

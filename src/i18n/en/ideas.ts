@@ -3,6 +3,7 @@ export const ideas = {
     title: 'Hike ideas',
     hikeCount_one: '{{count}} hike',
     hikeCount_other: '{{count}} hikes',
+    sunset: 'Sunset {{time}}',
     loading: 'Finding hikes',
     category: {
         label: 'Kind of hike',
@@ -36,6 +37,7 @@ export const ideas = {
     budget: {
         value: '{{hours}}\u00a0h',
         caption: 'at most, without breaks',
+        daylightCaption: 'daylight allows {{duration}}',
         decrease: 'One hour less',
         increase: 'One hour more',
     },
@@ -47,18 +49,22 @@ export const ideas = {
         start: 'Start: {{start}}',
         startAndFinish: 'Start: {{start}} · Finish: {{finish}}',
         via: 'On the way: {{names}}',
-        open: 'No seasonal closure',
-        closed: 'Closed until {{date}}',
+        startBy: 'Daylight: start by {{time}}',
+        tooLate: 'Too late for today',
+        closed: 'Part of this route is closed until {{date}}',
+        winter: 'Climbs to {{elevation}}: avalanche risk, winter gear needed',
+        mountaineering: 'Avalanche risk. Only with ice axe, crampons and winter experience',
         hint: 'Opens the hike on the map',
     },
     closedTitle: 'This hike is closed on {{date}}',
     winter: {
         title: 'Expect snow, ice and avalanches',
-        classics: 'Times and grades assume summer conditions.',
-        suggestions: 'Times and grades assume summer conditions. Low-level walks come first.',
+        message:
+            'Times and grades assume summer conditions. Check the avalanche report, even for valleys.',
     },
+    goalChanged: 'This hike switches your route goal to “{{goal}}”',
     footnote:
-        'Times are at your pace ({{percent}}%), without breaks. Limba knows only the seasonal closures, so check the park’s notices and the weather.',
+        'Times are at your pace ({{percent}}%), without breaks. The latest start allows for breaks and an hour of daylight, but not for storms or snow. Limba knows only the seasonal closures, so check the park’s notices and the weather.',
     noClassics: {
         title: 'No hikes match',
         message: 'No hike of this kind meets all your filters.',

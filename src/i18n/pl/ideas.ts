@@ -5,6 +5,7 @@ export const ideas = {
     hikeCount_few: '{{count}} wycieczki',
     hikeCount_many: '{{count}} wycieczek',
     hikeCount_other: '{{count}} wycieczki',
+    sunset: 'Zachód {{time}}',
     loading: 'Szukanie wycieczek',
     category: {
         label: 'Rodzaj wycieczki',
@@ -38,6 +39,7 @@ export const ideas = {
     budget: {
         value: '{{hours}}\u00a0h',
         caption: 'maksymalnie, bez\u00a0postojów',
+        daylightCaption: 'dnia wystarczy na\u00a0{{duration}}',
         decrease: 'Godzinę mniej',
         increase: 'Godzinę więcej',
     },
@@ -49,18 +51,21 @@ export const ideas = {
         start: 'Start: {{start}}',
         startAndFinish: 'Start: {{start}} · Meta: {{finish}}',
         via: 'Po drodze: {{names}}',
-        open: 'Bez zamknięć sezonowych',
-        closed: 'Zamknięta do {{date}}',
+        startBy: 'Za dnia: start do {{time}}',
+        tooLate: 'Na dziś za późno',
+        closed: 'Część tej trasy jest zamknięta do {{date}}',
+        winter: 'Sięga {{elevation}}: ryzyko lawin, potrzebny sprzęt zimowy',
+        mountaineering: 'Ryzyko lawin. Tylko z czekanem, rakami i zimowym doświadczeniem',
         hint: 'Otwiera wycieczkę na mapie',
     },
     closedTitle: '{{date}} ta trasa jest zamknięta',
     winter: {
         title: 'Licz się ze śniegiem i lawinami',
-        classics: 'Czasy i trudności dotyczą warunków letnich.',
-        suggestions: 'Czasy i trudności dotyczą warunków letnich. Najpierw trasy położone nisko.',
+        message: 'Czasy i trudności dotyczą lata. Sprawdź komunikat lawinowy, także idąc w doliny.',
     },
+    goalChanged: 'Ta wycieczka zmienia wybór trasy na „{{goal}}”',
     footnote:
-        'Czasy uwzględniają Twoje tempo ({{percent}}%), bez postojów. Limba zna tylko zamknięcia sezonowe, więc sprawdź komunikaty parku i pogodę.',
+        'Czasy uwzględniają Twoje tempo ({{percent}}%), bez postojów. Najpóźniejszy start uwzględnia postoje i godzinę dnia w zapasie, ale nie bierze pod uwagę burz ani śniegu. Limba zna tylko zamknięcia sezonowe, więc sprawdź komunikaty parku i pogodę.',
     noClassics: {
         title: 'Brak pasujących wycieczek',
         message: 'Żadna wycieczka tego rodzaju nie spełnia wszystkich filtrów.',

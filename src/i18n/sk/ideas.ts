@@ -5,6 +5,7 @@ export const ideas = {
     hikeCount_few: '{{count}} túry',
     hikeCount_many: '{{count}} túry',
     hikeCount_other: '{{count}} túr',
+    sunset: 'Západ slnka {{time}}',
     loading: 'Hľadajú sa túry',
     category: {
         label: 'Druh túry',
@@ -38,6 +39,7 @@ export const ideas = {
     budget: {
         value: '{{hours}}\u00a0h',
         caption: 'najviac, bez\u00a0prestávok',
+        daylightCaption: 'svetlo vystačí na\u00a0{{duration}}',
         decrease: 'O hodinu menej',
         increase: 'O hodinu viac',
     },
@@ -49,18 +51,22 @@ export const ideas = {
         start: 'Štart: {{start}}',
         startAndFinish: 'Štart: {{start}} · Cieľ: {{finish}}',
         via: 'Po ceste: {{names}}',
-        open: 'Bez sezónnej uzávery',
-        closed: 'Uzavretá do {{date}}',
+        startBy: 'Za svetla: štart do {{time}}',
+        tooLate: 'Na dnes je neskoro',
+        closed: 'Časť tejto trasy je uzavretá do {{date}}',
+        winter: 'Stúpa do {{elevation}}: riziko lavín, nutný zimný výstroj',
+        mountaineering: 'Riziko lavín. Len s čakanom, mačkami a zimnými skúsenosťami',
         hint: 'Otvorí túru na mape',
     },
     closedTitle: '{{date}} je táto túra uzavretá',
     winter: {
         title: 'Rátajte so snehom a lavínami',
-        classics: 'Časy a náročnosť platia pre letné podmienky.',
-        suggestions: 'Časy a náročnosť platia pre letné podmienky. Nižšie položené túry sú prvé.',
+        message:
+            'Časy a náročnosť platia pre leto. Overte si lavínovú situáciu, aj keď idete do doliny.',
     },
+    goalChanged: 'Táto túra mení výber trasy na „{{goal}}“',
     footnote:
-        'Časy zodpovedajú vášmu tempu ({{percent}} %), bez prestávok. Limba pozná len sezónne uzávery, preto si overte oznamy parku a počasie.',
+        'Časy zodpovedajú vášmu tempu ({{percent}} %), bez prestávok. Najneskorší štart ráta s prestávkami a hodinou svetla v rezerve, nie s búrkami či snehom. Limba pozná len sezónne uzávery, preto si overte oznamy parku a počasie.',
     noClassics: {
         title: 'Nenašla sa žiadna túra',
         message: 'Žiadna túra tohto druhu nespĺňa všetky filtre.',

@@ -7,7 +7,9 @@ import { ListRow } from '../../components/ListRow';
 import { Stepper } from '../../components/Stepper';
 import { useDifficultyLimitOptions } from '../../components/useDifficultyLimitOptions';
 import { usePointName } from '../../components/usePointName';
+import { formatDuration } from '../../domain/format/quantities';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectDaylightLimitMin } from '../../store/ideas/ideaSelectors';
 import {
     criteriaChanged,
     MAX_BUDGET_HOURS,
@@ -26,11 +28,16 @@ export function CriteriaCard(): ReactElement {
     const getName = usePointName();
     const limitOptions = useDifficultyLimitOptions();
     const { startPointId, budgetHours, maxDifficulty } = useAppSelector(selectSuggestionCriteria);
+    const daylightLimitMin = useAppSelector(selectDaylightLimitMin);
     const [isLimitDialogOpen, setIsLimitDialogOpen] = useState(false);
     if (!startPointId) {
         return <StartPicker />;
     }
 
+    const budgetCaption =
+        daylightLimitMin === undefined
+            ? t('ideas.budget.caption')
+            : t('ideas.budget.daylightCaption', { duration: formatDuration(daylightLimitMin) });
     return (
         <Card style={styles.criteria}>
             <ListRow
@@ -43,7 +50,7 @@ export function CriteriaCard(): ReactElement {
             <View style={styles.budget}>
                 <Stepper
                     valueText={t('ideas.budget.value', { hours: budgetHours })}
-                    caption={t('ideas.budget.caption')}
+                    caption={budgetCaption}
                     decrement={{
                         label: t('ideas.budget.decrease'),
                         disabled: budgetHours <= MIN_BUDGET_HOURS,

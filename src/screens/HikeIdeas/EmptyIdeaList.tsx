@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectDaylightLimitMin } from '../../store/ideas/ideaSelectors';
 import {
     criteriaChanged,
     filterCleared,
@@ -48,6 +49,8 @@ function NoClassics(): ReactElement {
 function NoSuggestions({ budgetHours }: { budgetHours: number }): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const daylightLimitMin = useAppSelector(selectDaylightLimitMin);
+    const canAddTime = budgetHours < MAX_BUDGET_HOURS && daylightLimitMin === undefined;
     const addTimeAction = {
         label: t('ideas.noSuggestions.addTime'),
         onPress: () => dispatch(criteriaChanged({ budgetHours: budgetHours + 1 })),
@@ -62,7 +65,7 @@ function NoSuggestions({ budgetHours }: { budgetHours: number }): ReactElement {
             icon="clock-outline"
             title={t('ideas.noSuggestions.title')}
             message={t('ideas.noSuggestions.message')}
-            action={budgetHours < MAX_BUDGET_HOURS ? addTimeAction : changeStartAction}
+            action={canAddTime ? addTimeAction : changeStartAction}
         />
     );
 }

@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FIXED_SCROLL_OFFSET } from '../../components/fixedScrollOffset';
 import { Footnote } from '../../components/Footnote';
 import { Screen, useContentPadding } from '../../components/Screen';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
@@ -15,9 +16,6 @@ import { EmptyIdeaList } from './EmptyIdeaList';
 import { IdeaCard } from './IdeaCard';
 import { IdeasHeader } from './IdeasHeader';
 import { useIdeas } from './useIdeas';
-
-/** The default would scroll the header away to follow a card that a filter moves down the list. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 export function HikeIdeasScreen(): ReactElement {
     const { t } = useTranslation();

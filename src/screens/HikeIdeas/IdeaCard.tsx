@@ -2,37 +2,26 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { DifficultyDots } from '../../components/DifficultyDots';
+import { ProfileSparkline } from '../../components/ElevationProfile/ProfileSparkline';
 import { useTextContext } from '../../components/RouteNotices/textContext';
 import { RoutePicture } from '../../components/RoutePicture/RoutePicture';
 import { StatRow } from '../../components/StatRow';
 import { Touchable } from '../../components/Touchable';
 import { useIsCompact } from '../../components/useIsCompact';
 import { useRouteStats } from '../../components/useRouteStats';
-import { addDays } from '../../domain/calendar/tripDate';
-import { formatMonthDay } from '../../domain/format/dates';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
 import { useStyles } from '../../theme/theme';
+import { DaylightTag } from './DaylightTag';
 import { describeIdea } from './describeIdea';
-import { IdeaTags } from './IdeaTags';
+import { StatusBanner } from './StatusBanner';
 import { createStyles } from './styles';
+
+const SPARKLINE_HEIGHT = 36;
 
 interface IdeaCardProps {
     idea: HikeIdea;
     onPress(idea: HikeIdea): void;
-}
-
-function ClosedBanner({ openDate }: { openDate: string }): ReactElement {
-    const { t, language } = useTextContext();
-    const styles = useStyles(createStyles);
-    return (
-        <View style={styles.closedBanner}>
-            <Icon name="calendar-remove" size={18} color="dangerText" />
-            <AppText variant="labelStrong" color="dangerText" style={styles.fill}>
-                {t('ideas.card.closed', { date: formatMonthDay(addDays(openDate, -1), language) })}
-            </AppText>
-        </View>
-    );
 }
 
 /** The card has no label of its own, so a screen reader reads out its whole content. */
@@ -40,7 +29,8 @@ export const IdeaCard = memo(function IdeaCard({ idea, onPress }: IdeaCardProps)
     const context = useTextContext();
     const styles = useStyles(createStyles);
     const isCompact = useIsCompact();
-    const { time, distance, ascent, descent } = useRouteStats(idea.route.totals);
+    const { steps, totals } = idea.route;
+    const { time, distance, ascent, descent } = useRouteStats(totals);
     const { overline, name, summary, itinerary } = describeIdea(idea, context);
 
     return (
@@ -50,25 +40,42 @@ export const IdeaCard = memo(function IdeaCard({ idea, onPress }: IdeaCardProps)
             style={styles.card}
             onPress={() => onPress(idea)}
         >
-            {idea.closedSections.length > 0 && <ClosedBanner openDate={idea.options.tripDate} />}
+            <StatusBanner idea={idea} />
             <View style={styles.picture}>
-                <RoutePicture steps={idea.route.steps} destination={idea.destination} />
+                <RoutePicture steps={steps} destination={idea.destination} />
             </View>
-            <View style={styles.cardBody}>
-                <View style={styles.cardText}>
-                    <AppText variant="label" color="textMuted">
+            <View style={styles.titleBlock}>
+                <View style={styles.titleText}>
+                    <AppText variant="label" color="highlight">
                         {overline}
                     </AppText>
-                    <AppText variant={isCompact ? 'heading' : 'title'}>{name}</AppText>
+                    <AppText variant={isCompact ? 'heading' : 'title'} color="onPrimary">
+                        {name}
+                    </AppText>
+                </View>
+                <View style={styles.titleText}>
+                    <StatRow
+                        isOnPrimary
+                        stats={
+                            isCompact ? [time, distance, ascent] : [time, distance, ascent, descent]
+                        }
+                    />
+                </View>
+                <ProfileSparkline isOnPrimary steps={steps} height={SPARKLINE_HEIGHT} />
+            </View>
+            <View style={styles.cardBody}>
+                <View style={styles.tags}>
+                    <View style={styles.difficulty}>
+                        <DifficultyDots difficulty={totals.difficulty} hasLabel />
+                    </View>
+                    {idea.closedSections.length === 0 && <DaylightTag idea={idea} />}
+                </View>
+                <View style={styles.cardText}>
                     <AppText variant="bodySmall" color="textMuted">
                         {summary}
                     </AppText>
                     {itinerary !== undefined && <AppText variant="label">{itinerary}</AppText>}
                 </View>
-                <StatRow
-                    stats={isCompact ? [time, distance, ascent] : [time, distance, ascent, descent]}
-                />
-                <IdeaTags idea={idea} />
             </View>
         </Touchable>
     );

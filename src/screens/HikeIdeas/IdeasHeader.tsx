@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { computeDaylight } from '../../domain/calendar/daylight';
 import { isWinterSeason } from '../../domain/calendar/tripDate';
+import { formatClockTime } from '../../domain/format/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectIdeaDate } from '../../store/ideas/ideaSelectors';
 import { selectIdeaCategory } from '../../store/ideas/ideasSlice';
@@ -19,21 +21,23 @@ export function IdeasHeader({ ideaCount }: { ideaCount: number }): ReactElement 
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const isSuggesting = useAppSelector(selectIdeaCategory) === 'suggestions';
-    const isWinter = isWinterSeason(useAppSelector(selectIdeaDate));
+    const tripDate = useAppSelector(selectIdeaDate);
+    const sunsetTime = formatClockTime(computeDaylight(tripDate).sunsetMs);
     const countText = ideaCount > 0 ? t('ideas.hikeCount', { count: ideaCount }) : undefined;
+    const overline = `${countText ?? t('ideas.overline')} · ${t('ideas.sunset', { time: sunsetTime })}`;
     useAnnouncement(countText);
 
     return (
         <View style={styles.header}>
-            <ScreenTitle overline={countText ?? t('ideas.overline')} title={t('ideas.title')} />
+            <ScreenTitle overline={overline} title={t('ideas.title')} />
             <CategoryRow />
             {isSuggesting ? <CriteriaCard /> : <FilterRow />}
-            {isWinter && (
+            {isWinterSeason(tripDate) && (
                 <Notice
                     icon="snowflake"
                     tone="warning"
                     title={t('ideas.winter.title')}
-                    message={t(isSuggesting ? 'ideas.winter.suggestions' : 'ideas.winter.classics')}
+                    message={t('ideas.winter.message')}
                 />
             )}
         </View>

@@ -5,7 +5,7 @@ import { radius, SCREEN_MARGIN, spacing, SQUARE_BUTTON_SIZE } from '../../theme/
 
 export const CATEGORY_PICTURE_SIZE = { width: 64, height: 72 };
 
-const PICTURE_ASPECT_RATIO = 1.5;
+const PICTURE_ASPECT_RATIO = 4 / 3;
 
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
@@ -42,15 +42,16 @@ export function createStyles(colors: ThemeColors) {
             overflow: 'hidden',
             backgroundColor: colors.surface,
         },
-        closedBanner: {
+        banner: {
             flexDirection: 'row',
             alignItems: 'center',
             gap: spacing.sm,
             paddingHorizontal: spacing.xl,
             paddingVertical: spacing.sm,
-            backgroundColor: colors.dangerSurface,
         },
         picture: { aspectRatio: PICTURE_ASPECT_RATIO, backgroundColor: colors.surfaceMuted },
+        titleBlock: { gap: spacing.sm, paddingTop: spacing.md, backgroundColor: colors.primary },
+        titleText: { paddingHorizontal: spacing.xl },
         cardBody: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.lg },
         cardText: { gap: spacing.xs },
         tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { resolveTripDate } from '../../domain/calendar/tripDate';
+import { computeDaylightBudgetMin } from '../../domain/ideas/ideaDaylight';
 import { findNearestStartPoint } from '../../domain/ideas/startPoints';
 import { selectToday } from '../environment/environmentSlice';
 import { selectCurrentFix } from '../location/locationSelectors';
@@ -36,6 +37,15 @@ export const selectIdeaQuery = createSelector(
         tripDate,
         pacePercent,
     }),
+);
+
+/** The walking time that daylight allows. Undefined when the user's budget is within it. */
+export const selectDaylightLimitMin = createSelector(
+    [selectIdeaDate, selectSuggestionCriteria],
+    (tripDate, { budgetHours }) => {
+        const daylightBudgetMin = computeDaylightBudgetMin(tripDate);
+        return daylightBudgetMin < 60 * budgetHours ? daylightBudgetMin : undefined;
+    },
 );
 
 /** Undefined without a current fix. */

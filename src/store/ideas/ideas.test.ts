@@ -9,9 +9,10 @@ import {
 } from '../planning/planningSlice';
 import { selectPlannedRoute } from '../planning/routeSelectors';
 import { selectNetwork } from '../selectNetwork';
-import { settingsChanged } from '../settings/settingsSlice';
+import { selectGoal, settingsChanged } from '../settings/settingsSlice';
+import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { findIdeas } from './findIdeas';
-import { selectIdeaDate, selectIdeaQuery } from './ideaSelectors';
+import { selectDaylightLimitMin, selectIdeaDate, selectIdeaQuery } from './ideaSelectors';
 import { categorySelected, criteriaChanged, filterChanged, ideaDateSelected } from './ideasSlice';
 import { openIdea } from './openIdea';
 
@@ -22,6 +23,10 @@ async function startIdeas(...actions) {
     actions.forEach((action) => store.dispatch(action));
     const state = store.getState();
     return { store, ideas: findIdeas(selectNetwork(state), selectIdeaQuery(state)) };
+}
+
+function findClassic(ideas, classicId) {
+    return ideas.find((idea) => idea.classicId === classicId);
 }
 
 describe('findIdeas', () => {
@@ -69,9 +74,29 @@ describe('selectIdeaDate', () => {
         expect(selectIdeaDate(store.getState())).toBe('2027-08-03');
     });
 
+    it('stays in winter after a closed hike is planned for summer', async () => {
+        const winterPlanStart = planningStarted({ options: { tripDate: JANUARY_DATE } });
+        const { store, ideas } = await startIdeas(winterPlanStart);
+        store.dispatch(openIdea(findClassic(ideas, 'krivan')));
+        expect(selectIdeaDate(store.getState())).toBe(JANUARY_DATE);
+    });
+
     it('counts a past date as today', async () => {
         const { store } = await startIdeas(ideaDateSelected('2027-07-14'));
         expect(selectIdeaDate(store.getState())).toBe('2027-07-15');
+    });
+});
+
+describe('selectDaylightLimitMin', () => {
+    it.each([
+        [6, undefined],
+        [7, expect.any(Number)],
+    ])('for %i hours in January returns %s', async (budgetHours, expected) => {
+        const { store } = await startIdeas(
+            ideaDateSelected(JANUARY_DATE),
+            criteriaChanged({ budgetHours }),
+        );
+        expect(selectDaylightLimitMin(store.getState())).toEqual(expected);
     });
 });
 
@@ -88,6 +113,21 @@ describe('openIdea', () => {
             const { legs, totals } = idea.route;
             expect(selectPlannedRoute(store.getState())).toMatchObject({ legs, totals });
         }
+    });
+
+    it('keeps the shortest goal when it gives the same route', async () => {
+        const { store, ideas } = await startIdeas(settingsChanged({ goal: 'shortest' }));
+        store.dispatch(openIdea(findClassic(ideas, 'morskieOko')));
+        expect(selectGoal(store.getState())).toBe('shortest');
+        expect(selectSnackbarContent(store.getState())).toBeNull();
+    });
+
+    it('reports a change of the goal', async () => {
+        const { store, ideas } = await startIdeas(settingsChanged({ goal: 'shortest' }));
+        ideas.forEach((idea) => store.dispatch(openIdea(idea)));
+        expect(selectSnackbarContent(store.getState())).toEqual({
+            message: 'This hike switches your route goal to “Quickest”',
+        });
     });
 
     it('drops the options of the previous plan', async () => {

@@ -2,6 +2,7 @@ import { cross } from 'd3-array';
 import * as fc from 'fast-check';
 
 import { startStore } from '../../../test/support/startStore';
+import { getDaylightStatus } from '../../domain/ideas/ideaDaylight';
 import { isStartPoint } from '../../domain/ideas/startPoints';
 import { MAX_SUGGESTION_COUNT, suggestHikes } from '../../domain/ideas/suggestHikes';
 import { loadBundledNetwork } from '../../domain/network/bundledNetwork';
@@ -75,6 +76,11 @@ describe('suggestions from every trailhead and hut', () => {
             'use no closed section',
             ({ steps }, { tripDate }) =>
                 !steps.some((step) => isSectionClosed(step.section, tripDate)),
+        ],
+        [
+            'fit the daylight',
+            ({ totals }, { tripDate }) =>
+                getDaylightStatus(totals.timeMin, tripDate, 0).kind === 'startBy',
         ],
         [
             'return to the start',
