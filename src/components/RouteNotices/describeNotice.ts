@@ -1,3 +1,4 @@
+import { BREAK_ALLOWANCE_PERCENT } from '../../domain/calendar/daySchedule';
 import { formatElevation } from '../../domain/format/quantities';
 import { EASIER_ROUTE_DIFFICULTY, type RouteNotice } from '../../domain/plan/routeNotices';
 import {
@@ -59,6 +60,20 @@ export function describeNotice(notice: RouteNotice, context: NoticeContext): Not
             };
         case 'daylight':
             return describeDaylight(notice.schedule, context);
+        case 'tooLate':
+            return {
+                icon: 'weather-sunset-down',
+                tone: 'warning',
+                title: t('planning.daylight.tooLate.title'),
+                shortTitle: t('planning.daylight.tooLate.short'),
+                message: t('planning.daylight.tooLate.message', {
+                    percent: BREAK_ALLOWANCE_PERCENT,
+                }),
+                action: {
+                    label: t('planning.daylight.tooLate.action'),
+                    options: { tripDate: notice.tomorrow },
+                },
+            };
         case 'detour':
             return describeDetour(notice, context);
     }

@@ -15,6 +15,8 @@ export type RouteNotice =
     | Exclude<RouteWarning, { kind: 'difficult' }>
     | { kind: 'difficult'; steps: RouteStep[]; difficulty: Difficulty; isAvoidable: boolean }
     | { kind: 'daylight'; schedule: DaySchedule }
+    /** No start time is set, and the latest start of today has passed. */
+    | { kind: 'tooLate'; tomorrow: string }
     | DetourNotice;
 
 export interface DetourNotice {
@@ -57,7 +59,7 @@ function listWarnings(
 }
 
 /** Without a `startTime`, assumes a start at sunrise: only a route longer than the day warns. */
-export function listDaylightWarnings(
+function listDaylightWarnings(
     network: TrailNetwork,
     route: ComputedRoute,
     tripDate: string,

@@ -110,6 +110,13 @@ export const planning = {
             passedMessage: 'To keep an hour of daylight in reserve, you had to start by {{time}}.',
             tomorrowAction: 'Start tomorrow at {{time}}',
         },
+        tooLate: {
+            title: 'Too late for today',
+            short: 'Too late',
+            message:
+                'If you start now and add {{percent}}% for breaks, you finish within an hour of sunset or after it.',
+            action: 'Plan for tomorrow',
+        },
         exceedsDaylight: {
             title: 'Too long for daylight',
             short: 'Day too short',

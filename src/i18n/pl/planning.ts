@@ -113,6 +113,13 @@ export const planning = {
             passedMessage: 'Aby mieć godzinę dnia w zapasie, trzeba było wyruszyć do {{time}}.',
             tomorrowAction: 'Wyrusz jutro o {{time}}',
         },
+        tooLate: {
+            title: 'Na dziś za późno',
+            short: 'Za późno',
+            message:
+                'Jeśli wyruszysz teraz i doliczysz {{percent}}% na postoje, skończysz w ostatniej godzinie przed zachodem słońca lub później.',
+            action: 'Zaplanuj na jutro',
+        },
         exceedsDaylight: {
             title: 'Za długa na jeden dzień',
             short: 'Za krótki dzień',

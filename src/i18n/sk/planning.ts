@@ -80,7 +80,7 @@ export const planning = {
                 title: 'Strmá skala',
                 short: 'Skala',
                 message:
-                    'Strmá skala, kde treba ruky a odolnosť voči závratom. S reťazami nerátajte:\n{{sections}}',
+                    'Strmá skala, ktorá vyžaduje použitie rúk a odolnosť voči závratom. S reťazami nerátajte:\n{{sections}}',
             },
             exposure: { title: 'Exponovaný terén', short: 'Expozícia' },
             action: 'Nájsť ľahšiu cestu',
@@ -112,6 +112,13 @@ export const planning = {
             action: 'Vyraziť o {{time}}',
             passedMessage: 'Aby ostala hodina svetla v rezerve, bolo treba vyraziť do {{time}}.',
             tomorrowAction: 'Vyraziť zajtra o {{time}}',
+        },
+        tooLate: {
+            title: 'Na dnes je neskoro',
+            short: 'Neskoro',
+            message:
+                'Ak vyrazíte teraz a prirátate {{percent}} % na prestávky, skončíte v poslednej hodine pred západom slnka alebo neskôr.',
+            action: 'Naplánovať na zajtra',
         },
         exceedsDaylight: {
             title: 'Pridlhá na jeden deň',

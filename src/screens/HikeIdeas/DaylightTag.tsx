@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Tag } from '../../components/Tag';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
-import { getDaylightStatus } from '../../domain/ideas/ideaDaylight';
+import { getDaylightStatus } from '../../domain/calendar/daylightStatus';
 import { selectNowMs } from '../../store/environment/environmentSlice';
 import { useAppSelector } from '../../store/hooks';
 

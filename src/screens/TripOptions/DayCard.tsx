@@ -15,13 +15,15 @@ export function DayCard(): ReactElement {
     const context = useNoticeContext();
     const schedule = useAppSelector(selectPlannedSchedule);
     const notices = useAppSelector(selectRouteNotices);
-    const closureWarning = notices.find((notice) => notice.kind === 'closed');
+    const dateWarnings = notices.filter(({ kind }) => kind === 'closed' || kind === 'tooLate');
     const daylightWarning = notices.find((notice) => notice.kind === 'daylight');
     const assessedSchedule = schedule ?? daylightWarning?.schedule;
     return (
         <Card title={context.t('tripOptions.day.title')}>
             <TripDateField />
-            {closureWarning && <PlanNotice content={describeNotice(closureWarning, context)} />}
+            {dateWarnings.map((notice) => (
+                <PlanNotice key={notice.kind} content={describeNotice(notice, context)} />
+            ))}
             <StartTimeField />
             <DaylightBar schedule={schedule} />
             {assessedSchedule && (

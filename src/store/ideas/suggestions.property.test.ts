@@ -2,7 +2,7 @@ import { cross } from 'd3-array';
 import * as fc from 'fast-check';
 
 import { startStore } from '../../../test/support/startStore';
-import { getDaylightStatus } from '../../domain/ideas/ideaDaylight';
+import { getDaylightStatus } from '../../domain/calendar/daylightStatus';
 import { isStartPoint } from '../../domain/ideas/startPoints';
 import { MAX_SUGGESTION_COUNT, suggestHikes } from '../../domain/ideas/suggestHikes';
 import { loadBundledNetwork } from '../../domain/network/bundledNetwork';

@@ -1,4 +1,6 @@
+import { startPlanningStore } from '../../../test/fixtures/planning';
 import { startStore } from '../../../test/support/startStore';
+import { environmentChanged } from '../environment/environmentSlice';
 import { planningStarted, planOptionsChanged } from './planningSlice';
 import { selectPlannedRoute, selectRouteNotices } from './routeSelectors';
 
@@ -44,3 +46,18 @@ describe('Kuźnice to Dolina Pięciu Stawów', () => {
         expect(selectPlannedRoute(getState())).toBe(route);
     });
 });
+
+it.each([
+    [{}, [{ kind: 'tooLate', tomorrow: '2027-07-16' }]],
+    [{ tripDate: '2027-07-16' }, []],
+    [{ startTime: '08:00' }, []],
+])(
+    'at 19:30, gives a route of one hour with options %j the notices %j',
+    async (options, expected) => {
+        const { dispatch, getState } = await startPlanningStore(['a', 'd'], options);
+
+        dispatch(environmentChanged({ nowMs: Date.parse('2027-07-15T19:30:00+02:00') }));
+
+        expect(selectRouteNotices(getState())).toEqual(expected);
+    },
+);

@@ -1,14 +1,15 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { getDaylightStatus } from '../../domain/calendar/daylightStatus';
 import { computeDaySchedule } from '../../domain/calendar/daySchedule';
-import { resolveTripDate } from '../../domain/calendar/tripDate';
+import { addDays, resolveTripDate } from '../../domain/calendar/tripDate';
 import { findGoalAlternative } from '../../domain/plan/goalAlternative';
 import { relaxConstraints } from '../../domain/plan/relaxConstraints';
-import { listRouteNotices } from '../../domain/plan/routeNotices';
+import { listRouteNotices, type RouteNotice } from '../../domain/plan/routeNotices';
 import type { RoutePlan } from '../../domain/plan/routePlan';
 import { computeRoute } from '../../domain/routing/computeRoute';
 import type { ComputedRoute, RouteFailure, RoutingOptions } from '../../domain/routing/types';
-import { selectToday } from '../environment/environmentSlice';
+import { selectNowMs, selectToday } from '../environment/environmentSlice';
 import { selectNetwork } from '../selectNetwork';
 import { selectGoal, selectPacePercent } from '../settings/settingsSlice';
 import type { RootState } from '../types';
@@ -78,10 +79,27 @@ export const selectPlannedSchedule = createSelector(
         route && startTime ? computeDaySchedule(network, route.steps, tripDate, startTime) : null,
 );
 
-export const selectRouteNotices = createSelector(
+const selectPlanNotices = createSelector(
     [selectNetwork, selectPlannedRoute, selectRoutingOptions, selectStartTime],
     (network, route, options, startTime) =>
         route ? listRouteNotices(network, route, options, startTime) : [],
+);
+
+const selectIsTooLateToday = createSelector(
+    [selectPlannedRoute, selectStartTime, selectTripDate, selectNowMs],
+    (route, startTime, tripDate, nowMs) =>
+        route !== null &&
+        startTime === undefined &&
+        getDaylightStatus(route.totals.timeMin, tripDate, nowMs).kind === 'tooLate',
+    // The default cache would keep a result for each value of `nowMs`.
+    { memoize: lruMemoize },
+);
+
+/** Only `tooLate` depends on the clock, so that a tick does not route the plan again. */
+export const selectRouteNotices = createSelector(
+    [selectPlanNotices, selectIsTooLateToday, selectToday],
+    (notices, isTooLate, today): RouteNotice[] =>
+        isTooLate ? [{ kind: 'tooLate', tomorrow: addDays(today, 1) }, ...notices] : notices,
 );
 
 export const selectGoalAlternative = createSelector(

@@ -14,6 +14,9 @@ import type { ColorName } from '../../../theme/colors';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
 
+/** More full titles than this can take a third row. */
+const MAX_FULL_TITLE_COUNT = 3;
+
 /** Only a danger chip is filled with its colour, so that it stands out among several. */
 const CHIP_TEXT_COLORS: Record<NoticeContent['tone'], ColorName> = {
     danger: 'onHighlight',
@@ -25,7 +28,7 @@ const CHIP_TEXT_COLORS: Record<NoticeContent['tone'], ColorName> = {
 export function NoticeChips({ notices }: { notices: readonly NoticeContent[] }): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
-    const isCompact = useIsCompact();
+    const hasShortTitles = useIsCompact() || notices.length > MAX_FULL_TITLE_COUNT;
     const [isDialogOpen, setIsDialogOpen] = useState(false);
     const closeDialog = (): void => setIsDialogOpen(false);
     const titles = notices.map((notice) => notice.title).join(', ');
@@ -46,7 +49,7 @@ export function NoticeChips({ notices }: { notices: readonly NoticeContent[] }):
                         >
                             <Icon name={icon} size={14} color={color} />
                             <AppText variant="caption" color={color} style={styles.shrink}>
-                                {isCompact ? shortTitle : title}
+                                {hasShortTitles ? shortTitle : title}
                             </AppText>
                         </View>
                     );
