@@ -46,6 +46,7 @@ export function PointSearch({
                     key={point.id}
                     point={point}
                     matchedName={matchedName}
+                    query={query}
                     onPress={() => onSelect(point.id)}
                 />
             ))}

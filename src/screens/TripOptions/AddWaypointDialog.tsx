@@ -41,6 +41,7 @@ export function AddWaypointDialog({ index, onDismiss }: AddWaypointDialogProps):
 
     return (
         <Dialog
+            isForm
             title={t('tripOptions.stops.add')}
             message={nextName && t('tripOptions.addStop.before', { name: nextName })}
             onDismiss={onDismiss}
