@@ -32,9 +32,10 @@ test('filters', async ({ app }) => {
 test('winter', async ({ app }) => {
     await openIdeas(app, { now: WINTER_MORNING });
     await app.captureScreenshot('ideas-winter');
-    await chooseCategory(app, 'summits');
-    await scrollToIdeaCard(app, app.t('classics.kasprowyWierch.name'));
+    await chooseCategory(app, 'lakes');
+    await scrollToIdeaCard(app, app.t('classics.halaGasienicowa.name'));
     await app.captureScreenshot('ideas-winter-warnings');
+    await chooseCategory(app, 'summits');
     await scrollToIdeaCard(app, app.t('classics.rysyPoland.name'));
     await app.captureScreenshot('ideas-winter-mountaineering');
     const closedCard = await scrollToIdeaCard(app, app.t('classics.giewont.name'));

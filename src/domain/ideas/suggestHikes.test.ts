@@ -161,6 +161,19 @@ describe('suggestHikes', () => {
         );
     });
 
+    it.each([
+        [JULY_OPTIONS.tripDate, 'peak pass start'],
+        [JANUARY.tripDate, 'peak start'],
+    ])('on %s, returns from 1,700 m by "%s"', (tripDate, expected) => {
+        const quickTimes = { timeForwardMin: 12, timeBackwardMin: 12 };
+        const sections = [
+            createClimb('peak', 1700),
+            createSection('peak', 'pass', quickTimes),
+            createSection('pass', 'start', quickTimes),
+        ];
+        expect(listSuggestedPaths(sections, peaks, { tripDate })).toEqual([expected]);
+    });
+
     it('suggests nothing from a point that is not on a trail', () => {
         expect(listSuggestedPaths(triangle, peaks, { startPointId: 'unknown' })).toEqual([]);
     });

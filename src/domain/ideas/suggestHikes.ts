@@ -56,11 +56,18 @@ function isCoveredBy(trip: RoundTrip, betterTrip: RoundTrip): boolean {
     return sharedDistanceM > MAX_SHARED_FRACTION * sum(sections, (section) => section.distanceM);
 }
 
+function isSuitableForSeason({ trip, status }: RankedTrip, maxDifficulty = Infinity): boolean {
+    // Grades assume summer conditions, so winter mountaineering needs the same limit as chains.
+    if (status === 'winterMountaineering' && maxDifficulty < MIN_WARNING_DIFFICULTY) {
+        return false;
+    }
+    // A detour would add slopes that the hiker has not seen on the way up.
+    return status === 'open' || trip.timeMin === trip.destination.directTimeMin;
+}
+
 /** Returns the candidate trips by status, then by descending score. */
 function rankTrips(network: TrailNetwork, request: SuggestionRequest): RankedTrip[] {
-    const { maxTimeMin, maxDifficulty = Infinity, tripDate } = request;
-    // Grades assume summer conditions, so winter mountaineering needs the same limit as chains.
-    const isMountaineeringAllowed = maxDifficulty >= MIN_WARNING_DIFFICULTY;
+    const { maxTimeMin, maxDifficulty, tripDate } = request;
     const rankedTrips = listRoundTrips(network, request)
         .filter((trip) => isDayHike(trip) && isLocalHike(trip))
         .map((trip) => ({
@@ -68,7 +75,7 @@ function rankTrips(network: TrailNetwork, request: SuggestionRequest): RankedTri
             status: getSeasonStatus(computeRouteTotals(trip.path), tripDate),
             score: scoreTrip(network, trip, maxTimeMin),
         }))
-        .filter(({ status }) => isMountaineeringAllowed || status !== 'winterMountaineering');
+        .filter((rankedTrip) => isSuitableForSeason(rankedTrip, maxDifficulty));
     return sort(
         rankedTrips,
         ({ status }) => RANKS_BY_STATUS[status],

@@ -56,7 +56,7 @@ export const ideas = {
         mountaineering: 'Avalanche risk. Only with ice axe, crampons and winter experience',
         hint: 'Opens the hike on the map',
     },
-    closedTitle: 'This hike is closed on {{date}}',
+    closedTitle: 'Part of this route is closed',
     winter: {
         title: 'Expect snow, ice and avalanches',
         message:

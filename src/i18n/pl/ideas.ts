@@ -58,7 +58,7 @@ export const ideas = {
         mountaineering: 'Ryzyko lawin. Tylko z czekanem, rakami i zimowym doświadczeniem',
         hint: 'Otwiera wycieczkę na mapie',
     },
-    closedTitle: '{{date}} ta trasa jest zamknięta',
+    closedTitle: 'Część tej trasy jest zamknięta',
     winter: {
         title: 'Licz się ze śniegiem i lawinami',
         message: 'Czasy i trudności dotyczą lata. Sprawdź komunikat lawinowy, także idąc w doliny.',

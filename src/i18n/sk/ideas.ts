@@ -58,7 +58,7 @@ export const ideas = {
         mountaineering: 'Riziko lavín. Len s čakanom, mačkami a zimnými skúsenosťami',
         hint: 'Otvorí túru na mape',
     },
-    closedTitle: '{{date}} je táto túra uzavretá',
+    closedTitle: 'Časť tejto trasy je uzavretá',
     winter: {
         title: 'Rátajte so snehom a lavínami',
         message:

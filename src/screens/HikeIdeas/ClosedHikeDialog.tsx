@@ -5,8 +5,6 @@ import { describeClosure } from '../../components/RouteNotices/describeClosure';
 import { useTextContext } from '../../components/RouteNotices/textContext';
 import { formatMonthDay } from '../../domain/format/dates';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
-import { useAppSelector } from '../../store/hooks';
-import { selectIdeaDate } from '../../store/ideas/ideaSelectors';
 
 interface ClosedHikeDialogProps {
     idea: HikeIdea;
@@ -18,11 +16,10 @@ interface ClosedHikeDialogProps {
 export function ClosedHikeDialog({ idea, ...handlers }: ClosedHikeDialogProps): ReactElement {
     const context = useTextContext();
     const { t, language } = context;
-    const tripDate = useAppSelector(selectIdeaDate);
     const openDate = idea.options.tripDate;
     return (
         <ConfirmDialog
-            title={t('ideas.closedTitle', { date: formatMonthDay(tripDate, language) })}
+            title={t('ideas.closedTitle')}
             message={describeClosure(idea.closedSections, openDate, context).message}
             confirmLabel={t('planning.notice.planForDate', {
                 date: formatMonthDay(openDate, language),

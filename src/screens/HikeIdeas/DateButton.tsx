@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { TripDatePicker, useTripDateText } from '../../components/TripDatePicker';
+import { useIsCompact } from '../../components/useIsCompact';
 import { selectToday } from '../../store/environment/environmentSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIdeaDate } from '../../store/ideas/ideaSelectors';
@@ -19,7 +20,9 @@ export function DateButton(): ReactElement {
     const isToday = useAppSelector(selectToday) === tripDate;
     const dateText = useTripDateText(tripDate);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const label = isToday ? `${t('tripOptions.day.today')}, ${dateText}` : dateText;
+    const isCompact = useIsCompact();
+    const todayText = t('tripOptions.day.today');
+    const label = isToday ? `${todayText}, ${dateText}` : dateText;
 
     function selectDate(date: string): void {
         setIsPickerOpen(false);
@@ -30,7 +33,7 @@ export function DateButton(): ReactElement {
         <>
             <Button
                 icon="calendar-blank-outline"
-                label={label}
+                label={isToday && isCompact ? todayText : label}
                 aria-label={`${t('tripOptions.day.date')}: ${label}`}
                 variant={isToday ? 'tonal' : 'highlight'}
                 style={[styles.dateButton, isToday && styles.surface]}

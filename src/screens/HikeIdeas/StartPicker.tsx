@@ -41,6 +41,7 @@ function StartSearchDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
     const network = useAppSelector(selectNetwork);
     return (
         <Dialog
+            isForm
             title={t('ideas.start.title')}
             actions={
                 <Button label={t('common.action.cancel')} variant="tonal" onPress={onDismiss} />
