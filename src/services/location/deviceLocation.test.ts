@@ -87,8 +87,18 @@ describe('subscribe', () => {
             lon: 20,
             accuracyM: 5,
             altitudeM: Platform.OS === 'android' ? 2000 : 2042,
-            timestampMs: 1000,
+            timestampMs: expect.any(Number),
         });
+    });
+
+    it('stamps a live fix with the device clock on Android only', () => {
+        const startMs = Date.now();
+        deviceLocation.subscribe(listener);
+
+        emitLocation(createLocation(startMs - 300_000));
+
+        const { timestampMs } = listener.onFix.mock.lastCall[0];
+        expect(timestampMs >= startMs).toBe(Platform.OS === 'android');
     });
 
     it.each([0, -1, null])('omits an altitude whose accuracy is %s', (altitudeAccuracy) => {

@@ -6,7 +6,7 @@ import type { LocationAccess, LocationFix } from '../../domain/location/location
 import type { Unsubscribe } from '../subscription';
 import type { LocationListener, LocationService } from './locationService';
 
-/** The approximate height of sea level above the WGS 84 ellipsoid in the Tatras. */
+/** Sea level above the WGS 84 ellipsoid. The EGM96 geoid gives 41.5 to 42.7 m across the Tatras. */
 const GEOID_HEIGHT_M = 42;
 /** Large enough that the fix is shown as inaccurate. */
 const UNKNOWN_ACCURACY_M = 500;
@@ -53,6 +53,14 @@ function createFix({ coords, timestamp }: Location.LocationObject): LocationFix 
     };
 }
 
+/**
+ * Android may stamp a fix with satellite time, so a phone clock that runs a minute fast would make
+ * every fix stale. Its watch delivers no fix older than `timeInterval`; that of iOS may.
+ */
+function applyDeviceClock(location: Location.LocationObject): Location.LocationObject {
+    return Platform.OS === 'android' ? { ...location, timestamp: Date.now() } : location;
+}
+
 function subscribeToFixes({ onFix, onError }: LocationListener): Unsubscribe {
     let isSubscribed = true;
     let hasFix = false;
@@ -77,7 +85,7 @@ function subscribeToFixes({ onFix, onError }: LocationListener): Unsubscribe {
     );
     const pendingWatch = Location.watchPositionAsync(
         WATCH_OPTIONS,
-        handleLocation,
+        (location) => handleLocation(applyDeviceClock(location)),
         handleError,
     ).catch(handleError);
 
