@@ -1,4 +1,4 @@
-import { ascending, minIndex, pairs } from 'd3-array';
+import { ascending, minIndex, range } from 'd3-array';
 import Flatbush from 'flatbush';
 
 import {
@@ -11,6 +11,9 @@ import { projectOntoSegment } from '../geo/segmentProjection';
 import { memoizeByObject } from '../memoizeByObject';
 import type { Traversal } from '../network/traversal';
 import { getRouteGeometry } from '../profile/routeGeometry';
+
+/** One box for each segment would make the first fix of a hike several times slower. */
+const SEGMENTS_PER_BOX = 12;
 
 export interface RouteProjection {
     /** From the start of the route. */
@@ -25,15 +28,37 @@ function convertToMeters({ lat, lon }: LatLon): [x: number, y: number] {
     return [lon * METERS_PER_DEGREE_LON, lat * METERS_PER_DEGREE_LAT];
 }
 
-const getSegmentTree = memoizeByObject((steps: readonly Traversal[]) => {
-    const segments = pairs(getRouteGeometry(steps).map(convertToMeters));
-    const tree = new Flatbush(segments.length);
-    for (const [[x1, y1], [x2, y2]] of segments) {
-        tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
+const getBoxTree = memoizeByObject((steps: readonly Traversal[]) => {
+    const vertices = getRouteGeometry(steps);
+    const xs = vertices.map(({ lon }) => lon * METERS_PER_DEGREE_LON);
+    const ys = vertices.map(({ lat }) => lat * METERS_PER_DEGREE_LAT);
+    const startIndexes = range(0, vertices.length - 1, SEGMENTS_PER_BOX);
+    const tree = new Flatbush(startIndexes.length);
+    for (const startIndex of startIndexes) {
+        const boxXs = xs.slice(startIndex, startIndex + SEGMENTS_PER_BOX + 1);
+        const boxYs = ys.slice(startIndex, startIndex + SEGMENTS_PER_BOX + 1);
+        tree.add(Math.min(...boxXs), Math.min(...boxYs), Math.max(...boxXs), Math.max(...boxYs));
     }
     tree.finish();
     return tree;
 });
+
+/** Returns, in ascending order, a superset of the segments within `radiusM` of `position`. */
+function findSegmentIndexes(
+    steps: readonly Traversal[],
+    position: LatLon,
+    radiusM: number,
+): number[] {
+    const segmentCount = getRouteGeometry(steps).length - 1;
+    const [x, y] = convertToMeters(position);
+    return getBoxTree(steps)
+        .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
+        .sort(ascending)
+        .flatMap((boxIndex) => {
+            const startIndex = boxIndex * SEGMENTS_PER_BOX;
+            return range(startIndex, Math.min(startIndex + SEGMENTS_PER_BOX, segmentCount));
+        });
+}
 
 /** Returns, in walking order, each local minimum of the deviation that is within `radiusM`. */
 export function findRouteProjections(
@@ -42,14 +67,7 @@ export function findRouteProjections(
     radiusM: number,
 ): RouteProjection[] {
     const vertices = getRouteGeometry(steps);
-    const [x, y] = convertToMeters(position);
-    const segmentIndexes = getSegmentTree(steps).search(
-        x - radiusM,
-        y - radiusM,
-        x + radiusM,
-        y + radiusM,
-    );
-    return segmentIndexes.sort(ascending).flatMap((index) => {
+    return findSegmentIndexes(steps, position, radiusM).flatMap((index) => {
         const from = vertices[index];
         const to = vertices[index + 1];
         const next = vertices.at(index + 2);
@@ -76,8 +94,9 @@ export function findNearestProjection(
     position: LatLon,
 ): RouteProjection {
     // Any vertex gives an upper bound on the deviation. The added metre absorbs rounding errors.
-    const [segmentIndex] = getSegmentTree(steps).neighbors(...convertToMeters(position), 1);
-    const radiusM = computeDistanceM(position, getRouteGeometry(steps)[segmentIndex]) + 1;
+    const [boxIndex] = getBoxTree(steps).neighbors(...convertToMeters(position), 1);
+    const vertex = getRouteGeometry(steps)[boxIndex * SEGMENTS_PER_BOX];
+    const radiusM = computeDistanceM(position, vertex) + 1;
     const projections = findRouteProjections(steps, position, radiusM);
     return projections[minIndex(projections, (projection) => projection.deviationM)];
 }
