@@ -31,9 +31,10 @@ function readTrack(trackPath: string): LocationFix[] {
     }));
 }
 
-function formatResult({ fixCount, correctLegCount, offRouteCount }: ReplayResult): string {
+function formatResult(result: ReplayResult): string {
+    const { fixCount, correctLegCount, offRouteCount, wrongWayCount } = result;
     const correctPercent = ((100 * correctLegCount) / fixCount).toFixed(2);
-    return `${correctLegCount} of ${fixCount} on the right leg (${correctPercent}%), ${offRouteCount} falsely off route`;
+    return `${correctLegCount} of ${fixCount} on the right leg (${correctPercent}%), ${offRouteCount} reported off route, ${wrongWayCount} reported as wrong way`;
 }
 
 function runReplay([trackPath, ...pointIds]: string[]): void {

@@ -19,10 +19,11 @@ export interface ReplayResult {
     fixCount: number;
     correctLegCount: number;
     offRouteCount: number;
+    wrongWayCount: number;
 }
 
 export function replayTrack(route: ComputedRoute, track: readonly LabelledFix[]): ReplayResult {
-    const result = { fixCount: 0, correctLegCount: 0, offRouteCount: 0 };
+    const result = { fixCount: 0, correctLegCount: 0, offRouteCount: 0, wrongWayCount: 0 };
     let progress = INITIAL_PROGRESS;
     for (const { fix, legIndexes, deviationM } of track) {
         progress = advanceProgress(route, progress, fix);
@@ -31,6 +32,7 @@ export function replayTrack(route: ComputedRoute, track: readonly LabelledFix[])
             result.fixCount++;
             result.correctLegCount += Number(legIndexes.includes(route.steps[stepIndex].legIndex));
             result.offRouteCount += Number(isOffRoute(progress));
+            result.wrongWayCount += Number(progress.isWrongWay);
         }
     }
     return result;
@@ -58,5 +60,6 @@ export function replaySparseTrack(
         fixCount: sum(results, (result) => result.fixCount),
         correctLegCount: sum(results, (result) => result.correctLegCount),
         offRouteCount: sum(results, (result) => result.offRouteCount),
+        wrongWayCount: sum(results, (result) => result.wrongWayCount),
     };
 }

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 import { z } from 'zod';
 
-import { MINUTE_MS } from '../calendar/tatraTime';
+import { getTatraDate, MINUTE_MS } from '../calendar/tatraTime';
 import { computeDistanceM } from '../geo/geometry';
 import type { LocationFix } from '../location/locationFix';
 import { getRoutePosition } from '../profile/routePosition';
@@ -10,6 +10,7 @@ import {
     advanceCandidates,
     type Candidate,
     candidateSchema,
+    MAX_BACKTRACK_M,
     promoteCandidate,
     START_CANDIDATE,
 } from './matchCandidates';
@@ -22,6 +23,12 @@ const ACCURACY_CIRCLE_CLEARANCE_M = 40;
 /** Below `OFF_ROUTE_DISTANCE_M`, so that walking along that limit does not repeat the alert. */
 const REJOIN_DISTANCE_M = 50;
 const FINISH_DISTANCE_M = 30;
+/** A fix on the route and this far from its end revokes a finish. */
+const RESUME_DISTANCE_M = 150;
+/** Below `MAX_BACKTRACK_M`, at which the alert begins, so that jitter does not repeat it. */
+const WRONG_WAY_RESET_M = 100;
+/** A gap this long that includes midnight is taken for a night's rest. */
+const MIN_OVERNIGHT_GAP_MIN = 3 * 60;
 const SAME_POSITION_RADIUS_M = 5;
 const MIN_PASS_SEPARATION_M = 100;
 
@@ -32,6 +39,8 @@ export const hikeProgressSchema = z.object({
     matchedAtMs: z.number().nullable(),
     finishedAtMs: z.number().nullable(),
     offRouteFixCount: z.int(),
+    /** True while the hiker walks against the route's direction, and no other pass explains it. */
+    isWrongWay: z.boolean(),
 });
 
 export type HikeProgress = z.infer<typeof hikeProgressSchema>;
@@ -41,6 +50,7 @@ export const INITIAL_PROGRESS: HikeProgress = {
     matchedAtMs: null,
     finishedAtMs: null,
     offRouteFixCount: 0,
+    isWrongWay: false,
 };
 
 export function getMatchedDistanceM(progress: HikeProgress): number {
@@ -51,15 +61,19 @@ export function isOffRoute(progress: HikeProgress): boolean {
     return progress.offRouteFixCount >= OFF_ROUTE_FIX_COUNT;
 }
 
-/** `fix` must be recent and accurate. A finished hike no longer changes. */
-export function advanceProgress(
-    route: ComputedRoute,
-    progress: HikeProgress,
-    fix: LocationFix,
-): HikeProgress {
-    if (progress.finishedAtMs !== null) {
-        return progress;
+/** Null for the first fix and after a night. */
+function computeElapsedMin({ matchedAtMs }: HikeProgress, timestampMs: number): number | null {
+    if (matchedAtMs === null) {
+        return null;
     }
+    const elapsedMin = (timestampMs - matchedAtMs) / MINUTE_MS;
+    const isOvernight =
+        elapsedMin >= MIN_OVERNIGHT_GAP_MIN &&
+        getTatraDate(matchedAtMs) !== getTatraDate(timestampMs);
+    return isOvernight ? null : elapsedMin;
+}
+
+function matchFix(route: ComputedRoute, progress: HikeProgress, fix: LocationFix): HikeProgress {
     const { accuracyM, timestampMs } = fix;
     const radiusM = isOffRoute(progress)
         ? REJOIN_DISTANCE_M
@@ -68,25 +82,46 @@ export function advanceProgress(
     if (projections.length === 0) {
         return { ...progress, offRouteFixCount: progress.offRouteFixCount + 1 };
     }
-    const elapsedMin = (timestampMs - (progress.matchedAtMs ?? -Infinity)) / MINUTE_MS;
     const candidates = advanceCandidates(progress.candidates, {
         projections,
         accuracyM,
-        elapsedMin,
+        elapsedMin: computeElapsedMin(progress, timestampMs),
     });
-    const isFinished = route.totals.distanceM - candidates[0].distanceM <= FINISH_DISTANCE_M;
+    const [{ distanceM, backtrackM }] = candidates;
+    const wrongWayLimitM = progress.isWrongWay ? WRONG_WAY_RESET_M : MAX_BACKTRACK_M;
     return {
         candidates,
         matchedAtMs: timestampMs,
-        finishedAtMs: isFinished ? timestampMs : null,
+        finishedAtMs: route.totals.distanceM - distanceM <= FINISH_DISTANCE_M ? timestampMs : null,
         offRouteFixCount: 0,
+        isWrongWay: backtrackM >= wrongWayLimitM && !findOtherPass(route, { candidates }),
     };
+}
+
+/**
+ * `fix` must be recent and accurate. A finish holds until the hiker walks away along the route:
+ * one who only went back to the car still needs guidance and alerts.
+ */
+export function advanceProgress(
+    route: ComputedRoute,
+    progress: HikeProgress,
+    fix: LocationFix,
+): HikeProgress {
+    if (progress.finishedAtMs === null) {
+        return matchFix(route, progress, fix);
+    }
+    const finish = getRoutePosition(route.steps, route.totals.distanceM);
+    if (computeDistanceM(fix, finish) < RESUME_DISTANCE_M) {
+        return progress;
+    }
+    const resumedProgress = matchFix(route, INITIAL_PROGRESS, fix);
+    return resumedProgress.matchedAtMs === null ? progress : resumedProgress;
 }
 
 /** Returns the route's next pass over the matched position; after the last pass, the first. */
 export function findOtherPass(
     { steps }: ComputedRoute,
-    { candidates }: HikeProgress,
+    { candidates }: Pick<HikeProgress, 'candidates'>,
 ): Candidate | undefined {
     const matched = getRoutePosition(steps, candidates[0].distanceM);
     const otherPasses = sort(candidates, (candidate) => candidate.distanceM).filter(

@@ -1,3 +1,4 @@
+import { minIndex } from 'd3-array';
 import { z } from 'zod';
 
 import type { RouteProjection } from './routeProjection';
@@ -8,13 +9,16 @@ import type { RouteProjection } from './routeProjection';
 const MAX_BACKWARD_COST = 200;
 const MAX_FORWARD_COST = 150;
 const SKIPPED_PASS_COST = 30;
+const UNTIMED_SKIPPED_PASS_COST = 60;
 /** For a walking time that differs from the elapsed time by the whole elapsed time. */
 const TIMING_COST = 100;
 const TIMING_TOLERANCE_MIN = 5;
-/** A longer gap probably includes a night, so it does not predict the distance walked. */
-const MAX_TIMED_GAP_MIN = 8 * 60;
-const REST_RADIUS_M = 50;
+/** A longer move may be a change of pass, or may follow a gap. */
+const MAX_SHORT_MOVE_M = 50;
 const DEPARTURE_DISTANCE_M = 500;
+/** A third of all fixes lie outside their accuracy circle, and few outside twice its radius. */
+const ACCURACY_FACTOR = 2;
+export const MAX_BACKTRACK_M = 150;
 
 /** A position on the route at which the hiker may be. */
 export const candidateSchema = z.object({
@@ -22,18 +26,20 @@ export const candidateSchema = z.object({
     timeMin: z.number(),
     /** Of the cheapest sequence of moves that ends here, relative to the best candidate. */
     cost: z.number(),
+    /** The backward distance in that sequence that no later forward move has cancelled. */
+    backtrackM: z.number(),
 });
 
 export type Candidate = z.infer<typeof candidateSchema>;
 
-export const START_CANDIDATE: Candidate = { distanceM: 0, timeMin: 0, cost: 0 };
+export const START_CANDIDATE: Candidate = { distanceM: 0, timeMin: 0, cost: 0, backtrackM: 0 };
 
-export interface Observation {
+interface Observation {
     /** In walking order. Must not be empty. */
     projections: readonly RouteProjection[];
     accuracyM: number;
-    /** Since the previous observation. Infinity for the first one. */
-    elapsedMin: number;
+    /** Since the previous observation. Null when it does not predict the distance walked. */
+    elapsedMin: number | null;
 }
 
 function computeTimingCost(walkingTimeMin: number, elapsedMin: number): number {
@@ -50,21 +56,39 @@ function computeMoveCost(
     if (advanceM < 0) {
         return Math.min(-advanceM, MAX_BACKWARD_COST);
     }
-    if (advanceM <= REST_RADIUS_M) {
-        return 0;
+    if (advanceM <= MAX_SHORT_MOVE_M) {
+        // Negative, so that the jitter of a resting hiker accumulates no cost.
+        return -Math.min(advanceM, from.backtrackM);
     }
     const skippedPass = projections.find(
         ({ distanceM }) =>
-            distanceM >= from.distanceM - REST_RADIUS_M && distanceM < to.distanceM - REST_RADIUS_M,
+            distanceM >= from.distanceM - MAX_BACKTRACK_M &&
+            distanceM < to.distanceM - MAX_SHORT_MOVE_M,
     );
-    const skipCost = skippedPass ? SKIPPED_PASS_COST : 0;
-    if (elapsedMin > MAX_TIMED_GAP_MIN) {
-        const hasJustDeparted =
-            skippedPass && skippedPass.distanceM - from.distanceM <= DEPARTURE_DISTANCE_M;
-        return hasJustDeparted ? MAX_FORWARD_COST : skipCost;
+    if (elapsedMin === null) {
+        if (!skippedPass) {
+            return 0;
+        }
+        const hasJustDeparted = skippedPass.distanceM - from.distanceM <= DEPARTURE_DISTANCE_M;
+        return hasJustDeparted ? MAX_FORWARD_COST : UNTIMED_SKIPPED_PASS_COST;
     }
-    const timingCost = computeTimingCost(to.timeMin - from.timeMin, elapsedMin);
-    return Math.min(skipCost + timingCost, MAX_FORWARD_COST);
+    const timingCost = Math.min(
+        computeTimingCost(to.timeMin - from.timeMin, elapsedMin),
+        advanceM - MAX_SHORT_MOVE_M,
+        MAX_FORWARD_COST - SKIPPED_PASS_COST,
+    );
+    return timingCost + (skippedPass ? SKIPPED_PASS_COST : 0);
+}
+
+function moveCandidate(from: Candidate, to: RouteProjection, observation: Observation): Candidate {
+    const deviationCost = Math.max(0, to.deviationM - ACCURACY_FACTOR * observation.accuracyM);
+    const backtrackM = from.backtrackM + Math.min(from.distanceM - to.distanceM, MAX_SHORT_MOVE_M);
+    return {
+        distanceM: to.distanceM,
+        timeMin: to.timeMin,
+        cost: from.cost + computeMoveCost(from, to, observation) + deviationCost,
+        backtrackM: Math.max(0, Math.min(backtrackM, MAX_BACKTRACK_M)),
+    };
 }
 
 /** Returns one candidate for each projection of `observation`, the best one first. */
@@ -74,12 +98,10 @@ export function advanceCandidates(
 ): Candidate[] {
     const candidates = observation.projections
         .map((projection) => {
-            const { distanceM, timeMin, deviationM } = projection;
-            const pathCosts = previousCandidates.map(
-                (previous) => previous.cost + computeMoveCost(previous, projection, observation),
+            const moves = previousCandidates.map((previous) =>
+                moveCandidate(previous, projection, observation),
             );
-            const deviationCost = Math.max(0, deviationM - observation.accuracyM);
-            return { distanceM, timeMin, cost: Math.min(...pathCosts) + deviationCost };
+            return moves[minIndex(moves, (move) => move.cost)];
         })
         .sort((first, second) => first.cost - second.cost);
     return candidates.map((candidate) => ({
@@ -92,7 +114,7 @@ export function advanceCandidates(
 export function promoteCandidate(candidates: readonly Candidate[], chosen: Candidate): Candidate[] {
     const others = candidates.filter((candidate) => candidate !== chosen);
     return [
-        { ...chosen, cost: 0 },
-        ...others.map((other) => ({ ...other, cost: MAX_BACKWARD_COST })),
+        { ...chosen, cost: 0, backtrackM: 0 },
+        ...others.map((other) => ({ ...other, cost: MAX_BACKWARD_COST, backtrackM: 0 })),
     ];
 }
