@@ -24,7 +24,7 @@ export async function readCurrentRoute(nowMs: number): Promise<CurrentRoute | nu
     const storage = new JsonStorage(AsyncStorage);
     const { value: hike } = await storage.readValue(hikeEntry);
     if (hike) {
-        const route = createHikeRoute(network, hike.path, hike.options);
+        const route = createHikeRoute(network, hike.path, { tripDate: getTatraDate(nowMs) });
         return { route, startDistanceM: getMatchedDistanceM(hike.checkpoint) };
     }
     const { value: plan } = await storage.readValue(planEntry);

@@ -1,3 +1,4 @@
+import { createStoredHike, getHikePosition } from '../../test/fixtures/storedHike';
 import {
     openHike,
     sendSimulationCommand,
@@ -39,6 +40,30 @@ test('closed, chained and after sunset', async ({ app }) => {
         now: '2027-01-08T13:00:00+01:00',
     });
     await app.captureScreenshot('hike-warnings');
+});
+
+test('not on the route yet, then the wrong way', async ({ app, page }) => {
+    const pointIds = ['hrebienok', 'teryho-chata'];
+    await app.open({
+        stored: { hike: createStoredHike(pointIds) },
+        urlParameters: { position: '49.1545,20.2265' },
+    });
+    await expect(page.getByText(app.t('hike.offRoute.notReached'))).toBeVisible();
+    await app.captureScreenshot('hike-not-reached');
+
+    for (const fraction of [0.8, 0.78, 0.76, 0.74]) {
+        const { lat, lon } = getHikePosition(pointIds, fraction);
+        await switchLocationScenario(app, { position: `${lat},${lon}` });
+    }
+    await expect(page.getByText(app.t('hike.wrongWay.title'))).toBeVisible();
+    await app.captureScreenshot('hike-wrong-way');
+});
+
+test('after a data update', async ({ app }) => {
+    const path = { legs: [[{ sectionId: 'retired', isForward: true }]], startOffsetM: 0 };
+    await app.open({ stored: { hike: { ...createStoredHike(RYSY_RETURN), path } } });
+    await expect(app.page.getByText(app.t('hike.obsolete.title'))).toBeVisible();
+    await app.captureScreenshot('hike-obsolete');
 });
 
 test('finish', async ({ app, page }) => {

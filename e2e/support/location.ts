@@ -43,7 +43,7 @@ export async function openHike(
     const { lat, lon } = getHikePosition(pointIds, fraction);
     await app.open({
         now,
-        stored: { hike: createStoredHike(pointIds, now?.slice(0, 10)) },
+        stored: { hike: createStoredHike(pointIds) },
         urlParameters: { location, position: `${lat},${lon}` },
     });
 }

@@ -9,10 +9,10 @@ import { createValueEntry } from './storageEntry';
 
 const hikeSchema = z.object({
     path: hikePathSchema,
-    /** Used to replan. `tripDate` is the day on which the hike started. */
+    /** Used to replan. */
     options: planOptionsSchema
         .pick({ maxDifficulty: true, avoidedSectionIds: true })
-        .extend({ goal: z.enum(ROUTE_GOALS), tripDate: z.iso.date() }),
+        .extend({ goal: z.enum(ROUTE_GOALS) }),
     savedRouteId: z.string().nullable(),
     /** The plan that was open at the start. It is opened again when the hike ends. */
     suspendedDraft: planDraftSchema.nullable(),

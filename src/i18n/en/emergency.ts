@@ -9,7 +9,7 @@ export const emergency = {
         at: 'At {{name}}',
         near: '{{displacement}} of {{name}}',
         noFix: 'Call anyway. Say where you started, where you were heading, the trail colour and the last signpost you passed.',
-        lastOnRoute: 'At {{time}} you were between {{from}} and {{to}}.',
+        lastOnRoute: 'On {{date}} at {{time}} you were between {{from}} and {{to}}.',
         copy: 'Copy',
         copied: 'Position copied',
         share: 'Share',

@@ -15,7 +15,13 @@ export const hike = {
         notReached: 'Not on the route yet',
         replan: 'Replan from here',
     },
-    closedAhead: 'Seasonal closure ahead',
+    wrongWay: { title: 'Wrong way', message: 'The route runs in the opposite direction.' },
+    obsolete: {
+        title: 'Your hike cannot continue',
+        message:
+            'An update changed a trail on its route. Check the route, then start the hike again.',
+    },
+    closedAhead: 'Closure ahead',
     stop: {
         button: 'End hike',
         title: 'End this hike?',
@@ -29,6 +35,7 @@ export const hike = {
         routeHere: 'Take me there',
         title: 'From your position',
         hut: 'Quickest way to a hut',
+        hutNote: 'A hut may be closed, or may have no beds.',
         trailhead: 'Quickest way to a trailhead',
         plan: 'Through your planned points',
         point: 'To the chosen point',

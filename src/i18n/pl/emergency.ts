@@ -9,7 +9,7 @@ export const emergency = {
         at: 'W punkcie {{name}}',
         near: '{{displacement}} od punktu {{name}}',
         noFix: 'Mimo to dzwoń. Powiedz, skąd i dokąd idziesz, jaki jest kolor szlaku i jaki był ostatni drogowskaz.',
-        lastOnRoute: 'Ostatnio na trasie o {{time}}: odcinek {{from}} – {{to}}.',
+        lastOnRoute: 'Ostatnio na trasie {{date}} o {{time}}: odcinek {{from}} – {{to}}.',
         copy: 'Kopiuj',
         copied: 'Skopiowano pozycję',
         share: 'Wyślij',

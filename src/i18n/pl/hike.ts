@@ -4,7 +4,7 @@ export const hike = {
         time: 'Zostało',
         label: 'Szczegóły trasy. {{figures}}',
         arrival: 'U celu {{time}}',
-        beforeSunset: 'zachód {{time}}',
+        beforeSunset: 'zachód słońca {{time}}',
         nearSunset: 'blisko zachodu ({{time}})',
         afterSunset: 'po zachodzie ({{time}})',
     },
@@ -15,7 +15,13 @@ export const hike = {
         notReached: 'Jeszcze poza trasą',
         replan: 'Wyznacz trasę stąd',
     },
-    closedAhead: 'Sezonowe zamknięcie na trasie',
+    wrongWay: { title: 'Zły kierunek', message: 'Trasa prowadzi w przeciwną stronę.' },
+    obsolete: {
+        title: 'Nie można wznowić wędrówki',
+        message:
+            'Aktualizacja zmieniła szlak na jej trasie. Sprawdź trasę i rozpocznij wędrówkę od nowa.',
+    },
+    closedAhead: 'Zamknięty odcinek',
     stop: {
         button: 'Zakończ wędrówkę',
         title: 'Zakończyć wędrówkę?',
@@ -29,6 +35,7 @@ export const hike = {
         routeHere: 'Prowadź',
         title: 'Z Twojej pozycji',
         hut: 'Najszybciej do schroniska',
+        hutNote: 'Schronisko może być zamknięte lub nie oferować noclegów.',
         trailhead: 'Najszybciej do początku szlaku',
         plan: 'Przez zaplanowane punkty',
         point: 'Do wybranego punktu',

@@ -1,10 +1,10 @@
 export const location = {
-    button: 'Pokaż moje położenie',
+    button: 'Pokaż moją pozycję',
     openSettings: 'Otwórz ustawienia',
     dismiss: 'Ukryj komunikat o lokalizacji',
     status: {
         undetermined: {
-            title: 'Położenie nieznane',
+            title: 'Pozycja nieznana',
             message: 'Dotknij przycisku lokalizacji, aby Limba wiedziała, gdzie jesteś.',
         },
         denied: {

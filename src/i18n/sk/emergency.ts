@@ -9,7 +9,7 @@ export const emergency = {
         at: 'Na mieste {{name}}',
         near: '{{displacement}} od miesta {{name}}',
         noFix: 'Volajte aj tak. Povedzte, odkiaľ a kam idete, akú farbu má značka a ktorý smerovník ste minuli naposledy.',
-        lastOnRoute: 'Naposledy na trase o {{time}}: úsek {{from}} – {{to}}.',
+        lastOnRoute: 'Naposledy na trase {{date}} o {{time}}: úsek {{from}} – {{to}}.',
         copy: 'Kopírovať',
         copied: 'Poloha je skopírovaná',
         share: 'Poslať',

@@ -4,7 +4,7 @@ export const hike = {
         time: 'Zostáva',
         label: 'Podrobnosti trasy. {{figures}}',
         arrival: 'V cieli {{time}}',
-        beforeSunset: 'západ {{time}}',
+        beforeSunset: 'západ slnka {{time}}',
         nearSunset: 'blízko západu ({{time}})',
         afterSunset: 'po západe ({{time}})',
     },
@@ -15,7 +15,13 @@ export const hike = {
         notReached: 'Ešte mimo trasy',
         replan: 'Preplánovať odtiaľto',
     },
-    closedAhead: 'Sezónna uzávera na trase',
+    wrongWay: { title: 'Nesprávny smer', message: 'Trasa vedie opačným smerom.' },
+    obsolete: {
+        title: 'V túre sa nedá pokračovať',
+        message:
+            'Aktualizácia zmenila chodník na jej trase. Skontrolujte trasu a začnite túru znova.',
+    },
+    closedAhead: 'Uzávera na trase',
     stop: {
         button: 'Ukončiť túru',
         title: 'Ukončiť túru?',
@@ -29,6 +35,7 @@ export const hike = {
         routeHere: 'Navigovať',
         title: 'Z vašej polohy',
         hut: 'Najrýchlejšie na chatu',
+        hutNote: 'Chata môže byť zatvorená alebo bez ubytovania.',
         trailhead: 'Najrýchlejšie k východisku',
         plan: 'Cez naplánované body',
         point: 'K zvolenému bodu',

@@ -64,7 +64,9 @@ it('names the last matched section of a resumed hike while there is no fix', asy
     await restartApp(services);
     await pressButton('SOS: emergency');
 
-    expect(screen.getByText(/^At 08:00 you were between .+ and Téryho chata/)).toBeOnTheScreen();
+    expect(
+        screen.getByText(/^On 15 July at 08:00 you were between .+ and Téryho chata/),
+    ).toBeOnTheScreen();
 });
 
 it('opens the official avalanche report', async () => {

@@ -4,24 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LocationNotice } from '../../components/Location/LocationNotice';
+import { useIsCompact } from '../../components/useIsCompact';
 import { usePointName } from '../../components/usePointName';
-import { formatClockTime } from '../../domain/format/dates';
+import { getTatraDate } from '../../domain/calendar/tatraTime';
+import { formatClockTime, formatMonthDay } from '../../domain/format/dates';
 import { selectHikeGuidance } from '../../store/hike/hikeSelectors';
 import { selectHikeProgress } from '../../store/hike/hikeSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectLanguage } from '../../store/settings/language';
 
 /** A hike that was resumed after a restart still knows its last matched section. */
 export function NoPositionCard(): ReactElement {
     const { t } = useTranslation();
     const getPointName = usePointName();
+    const isCompact = useIsCompact();
+    const language = useAppSelector(selectLanguage);
     const step = useAppSelector(selectHikeGuidance)?.currentStep;
     const { matchedAtMs } = useAppSelector(selectHikeProgress);
     return (
         <Card>
-            <LocationNotice />
+            <LocationNotice isBrief={isCompact} />
             {step && matchedAtMs !== null && (
                 <AppText variant="bodyStrong">
                     {t('emergency.position.lastOnRoute', {
+                        date: formatMonthDay(getTatraDate(matchedAtMs), language),
                         time: formatClockTime(matchedAtMs),
                         from: getPointName(step.fromPointId),
                         to: getPointName(step.toPointId),

@@ -13,6 +13,7 @@ import { MAP_MARGIN, spacing, SQUARE_BUTTON_SIZE } from '../../theme/tokens';
 import { FeatureSheet } from './FeatureSheet/FeatureSheet';
 import { HikeBar } from './Hike/HikeBar';
 import { HikeCard } from './Hike/HikeCard';
+import { ObsoleteHikeDialog } from './Hike/ObsoleteHikeDialog';
 import { LocationControls } from './Location/LocationControls';
 import { MapControls } from './MapControls';
 import { PlanningBanner } from './Planning/PlanningBanner';
@@ -61,6 +62,7 @@ export function MapScreen(): ReactElement {
             </View>
             {!isHiking && <SearchPanel top={searchPanelTop} />}
             <FeatureSheet onHeightChange={setSheetHeight} />
+            <ObsoleteHikeDialog />
             <Snackbar bottomInset={bottom + CONTROL_INSET} rightInset={CONTROL_INSET} />
         </View>
     );

@@ -17,7 +17,7 @@ import { settingsChanged } from '../settings/settingsSlice';
 import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { endHike, startHike } from './hikeLifecycle';
 import { selectHikeGuidance } from './hikeSelectors';
-import { selectIsHiking } from './hikeSlice';
+import { selectHasObsoleteHike, selectIsHiking } from './hikeSlice';
 
 jest.useFakeTimers();
 
@@ -34,8 +34,8 @@ function selectSectionIds(state) {
     return getSectionIds(selectDisplayedRoute(state).steps);
 }
 
-async function startPlannedHike() {
-    const context = await startLocationStore();
+async function startPlannedHike(options = {}) {
+    const context = await startLocationStore(options);
     context.dispatch(planningStarted({ pointIds: ['a', 'b'] }));
     context.dispatch(startHike(context.selectValue(selectCurrentPlan)));
     return context;
@@ -116,6 +116,17 @@ it('keeps its route when a closure begins at midnight, also after a restart', as
     expect(secondRun.selectValue(selectSectionIds)).toEqual(['quick']);
 });
 
+it('warns of a closure that begins during the night at a hut', async () => {
+    const { advanceTime, selectValue } = await startHikeStore(['a', 'b'], {
+        network: PARALLEL_NETWORK,
+        services: createFakeServices({ now: '2027-10-31T23:30:00+01:00' }),
+    });
+
+    await advanceTime(HOUR_MS);
+
+    expect(selectValue(selectHikeGuidance).isClosureAhead).toBe(true);
+});
+
 it('warns when a route planned for summer is closed today', async () => {
     const services = createFakeServices({ now: '2027-01-08T08:00:00+01:00' });
     const { dispatch, selectValue } = await startLocationStore({
@@ -137,10 +148,28 @@ it('resumes tracking after a restart', async () => {
     expect(selectValue(selectWalkedDistanceM)).toBeCloseTo(700);
 });
 
-it('drops a stored hike whose section is gone from the trail data', async () => {
-    const { services } = await startHikeStore(['a', 'b'], { network: PARALLEL_NETWORK });
+describe('a stored hike whose section is gone from the trail data', () => {
+    async function restartAfterDataUpdate() {
+        const { services, advanceTime } = await startPlannedHike({ network: PARALLEL_NETWORK });
+        await advanceTime();
+        return startLocationStore({ services });
+    }
 
-    const { selectValue } = await startLocationStore({ services });
+    it('is reported instead of resumed', async () => {
+        const { selectValue } = await restartAfterDataUpdate();
 
-    expect(selectValue(selectIsHiking)).toBe(false);
+        expect(selectValue(selectIsHiking)).toBe(false);
+        expect(selectValue(selectHasObsoleteHike)).toBe(true);
+    });
+
+    it('is replaced in storage by its plan once it is ended', async () => {
+        const { dispatch, advanceTime, services } = await restartAfterDataUpdate();
+
+        dispatch(endHike());
+        await advanceTime();
+        const { selectValue } = await startLocationStore({ services });
+
+        expect(selectValue(selectWaypointIds)).toEqual(['a', 'b']);
+        expect(selectValue(selectHasObsoleteHike)).toBe(false);
+    });
 });

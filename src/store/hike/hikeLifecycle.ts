@@ -18,7 +18,7 @@ import {
 import { selectNetwork } from '../selectNetwork';
 import { snackbarDismissed, snackbarShown } from '../snackbar/snackbarSlice';
 import type { AppThunk } from '../types';
-import { hikeChanged, selectHike, selectHikeProgress } from './hikeSlice';
+import { hikeChanged, selectHike, selectHikeProgress, selectStoredHike } from './hikeSlice';
 import { updateHikeProgress } from './hikeTracking';
 
 /** Enters hike mode. It replaces a hike in progress, which a snackbar offers to bring back. */
@@ -48,7 +48,7 @@ export function startHike(plan: RoutePlan, savedRouteId: string | null = null): 
     return (dispatch, getState) => {
         const today = selectToday(getState());
         const { maxDifficulty, avoidedSectionIds, tripDate } = plan.options;
-        const options = { goal: plan.goal, maxDifficulty, avoidedSectionIds, tripDate: today };
+        const options = { goal: plan.goal, maxDifficulty, avoidedSectionIds };
         const result = computeRoute(selectNetwork(getState()), plan.pointIds, {
             ...options,
             tripDate: resolveTripDate(tripDate, today),
@@ -63,12 +63,12 @@ export function startHike(plan: RoutePlan, savedRouteId: string | null = null): 
 }
 
 /**
- * Leaves hike mode, and reopens the plan that was open when the hike started. A plan that was
- * requested during the hike is then requested again.
+ * Ends the current or obsolete hike, and reopens the plan that was open when it started. A plan
+ * that was requested during the hike is then requested again.
  */
 export function endHike(): AppThunk {
     return (dispatch, getState) => {
-        const hike = selectHike(getState());
+        const hike = selectStoredHike(getState());
         const pendingDiscard = selectPendingDiscard(getState());
         if (!hike) {
             return;

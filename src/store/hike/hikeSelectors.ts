@@ -6,7 +6,7 @@ import { createHikeRoute } from '../../domain/hike/hikePath';
 import { findOtherPass, getMatchedDistanceM, isOffRoute } from '../../domain/hike/hikeProgress';
 import { findNearestProjection } from '../../domain/hike/routeProjection';
 import { getRoutePosition } from '../../domain/profile/routePosition';
-import { selectNowMs } from '../environment/environmentSlice';
+import { selectNowMs, selectToday } from '../environment/environmentSlice';
 import { selectCurrentFix } from '../location/locationSelectors';
 import { selectNetwork } from '../selectNetwork';
 import { selectPacePercent } from '../settings/settingsSlice';
@@ -16,15 +16,11 @@ import { selectFinishedAtMs, selectHike, selectHikeProgress } from './hikeSlice'
 /** The default cache never evicts a result whose key is a number, and each fix gives a new one. */
 const LAST_RESULT_CACHE = { memoize: lruMemoize };
 
+/** Its sections never change, but their closures are those of today. */
 export const selectHikeRoute = createSelector(
-    [
-        selectNetwork,
-        (state: RootState) => selectHike(state)?.path,
-        (state: RootState) => selectHike(state)?.options.tripDate,
-        selectPacePercent,
-    ],
+    [selectNetwork, (state: RootState) => selectHike(state)?.path, selectToday, selectPacePercent],
     (network, path, tripDate, pacePercent) =>
-        path && tripDate ? createHikeRoute(network, path, { tripDate, pacePercent }) : null,
+        path ? createHikeRoute(network, path, { tripDate, pacePercent }) : null,
 );
 
 /** 0 before the first fix, and the length of the route after the finish. */
@@ -56,6 +52,11 @@ export function selectOtherPassOrder(state: RootState): 'earlier' | 'later' | nu
         return null;
     }
     return otherPass.distanceM > getMatchedDistanceM(progress) ? 'later' : 'earlier';
+}
+
+/** False without a current fix, since the hiker may have turned round in the meantime. */
+export function selectIsWrongWay(state: RootState): boolean {
+    return selectHikeProgress(state).isWrongWay && selectCurrentFix(state) !== null;
 }
 
 /** From the hiker to the nearest position on the route. Null unless the hiker is off it. */

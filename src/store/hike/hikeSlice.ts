@@ -8,9 +8,11 @@ interface HikeState {
     /** Null outside hike mode. Each change is written to storage. */
     hike: Hike | null;
     progress: HikeProgress;
+    /** A stored hike that the trail data no longer supports, until the user has been told. */
+    obsoleteHike: Hike | null;
 }
 
-const initialState: HikeState = { hike: null, progress: INITIAL_PROGRESS };
+const initialState: HikeState = { hike: null, progress: INITIAL_PROGRESS, obsoleteHike: null };
 
 function updateCheckpoint(state: HikeState): void {
     if (state.hike) {
@@ -26,7 +28,11 @@ export const hikeSlice = createSlice({
         hikeChanged: (_state, { payload: hike }: PayloadAction<Hike | null>) => ({
             hike,
             progress: hike?.checkpoint ?? INITIAL_PROGRESS,
+            obsoleteHike: null,
         }),
+        obsoleteHikeRestored(state, { payload }: PayloadAction<Hike>) {
+            state.obsoleteHike = payload;
+        },
         progressChanged(state, { payload }: PayloadAction<HikeProgress>) {
             state.progress = payload;
         },
@@ -42,12 +48,21 @@ export const hikeSlice = createSlice({
     },
     selectors: {
         selectHike: (state) => state.hike,
+        selectStoredHike: (state) => state.hike ?? state.obsoleteHike,
+        selectHasObsoleteHike: (state) => state.obsoleteHike !== null,
         selectIsHiking: (state) => state.hike !== null,
         selectHikeProgress: (state) => state.progress,
         selectFinishedAtMs: (state) => state.progress.finishedAtMs,
     },
 });
 
-export const { hikeChanged, progressChanged, checkpointReached } = hikeSlice.actions;
-export const { selectHike, selectIsHiking, selectHikeProgress, selectFinishedAtMs } =
-    hikeSlice.selectors;
+export const { hikeChanged, obsoleteHikeRestored, progressChanged, checkpointReached } =
+    hikeSlice.actions;
+export const {
+    selectHike,
+    selectStoredHike,
+    selectHasObsoleteHike,
+    selectIsHiking,
+    selectHikeProgress,
+    selectFinishedAtMs,
+} = hikeSlice.selectors;

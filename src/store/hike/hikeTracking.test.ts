@@ -69,6 +69,14 @@ describe('off route', () => {
     });
 });
 
+it('plays one haptic when the hiker walks the wrong way', async () => {
+    const { services } = await startHikeStore(['a', 'c']);
+
+    walkLine(services, 1000, 500);
+
+    expect(services.haptics.playWarning).toHaveBeenCalledTimes(1);
+});
+
 it('keeps the identity of the route across fixes and checkpoints', async () => {
     const { services, selectValue } = await startHikeStore(['a', 'c']);
     const route = selectValue(selectDisplayedRoute);

@@ -33,7 +33,8 @@ export function updateHikeProgress(): AppThunk {
         if (isCheckpointDue(hike.checkpoint, progress)) {
             dispatch(checkpointReached());
         }
-        if (isOffRoute(progress) && !isOffRoute(previousProgress)) {
+        const hasLeftRoute = isOffRoute(progress) && !isOffRoute(previousProgress);
+        if (hasLeftRoute || (progress.isWrongWay && !previousProgress.isWrongWay)) {
             haptics.playWarning();
         }
     };

@@ -6,7 +6,11 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { LocationNotice } from '../../../components/Location/LocationNotice';
 import { useIsCompact } from '../../../components/useIsCompact';
-import { selectDisplacementToRoute, selectOtherPassOrder } from '../../../store/hike/hikeSelectors';
+import {
+    selectDisplacementToRoute,
+    selectIsWrongWay,
+    selectOtherPassOrder,
+} from '../../../store/hike/hikeSelectors';
 import { selectFinishedAtMs } from '../../../store/hike/hikeSlice';
 import { correctLeg } from '../../../store/hike/hikeTracking';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -15,6 +19,7 @@ import { FinishHeading } from './FinishHeading';
 import { ReplanDialog } from './FromPosition/ReplanDialog';
 import { NextPoint } from './NextPoint';
 import { OffRouteAlert } from './OffRouteAlert';
+import { RouteAlert } from './RouteAlert';
 import { createStyles } from './styles';
 
 /** Shown wherever the route passes more than once. */
@@ -22,12 +27,11 @@ function LegCorrectionButton(): ReactElement | null {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const dispatch = useAppDispatch();
-    const isCompact = useIsCompact();
     const otherPassOrder = useAppSelector(selectOtherPassOrder);
     return (
         otherPassOrder && (
             <Button
-                icon={isCompact ? undefined : 'swap-vertical'}
+                icon="swap-vertical"
                 label={t(`hike.leg.${otherPassOrder}`)}
                 variant="tonal"
                 style={styles.legButton}
@@ -38,16 +42,28 @@ function LegCorrectionButton(): ReactElement | null {
 }
 
 function CardContent({ onReplan }: { onReplan(): void }): ReactElement {
+    const { t } = useTranslation();
+    const isWrongWay = useAppSelector(selectIsWrongWay);
     const finishedAtMs = useAppSelector(selectFinishedAtMs);
     const displacement = useAppSelector(selectDisplacementToRoute);
     if (finishedAtMs !== null) {
         return <FinishHeading finishedAtMs={finishedAtMs} />;
     }
-    return displacement ? (
-        <OffRouteAlert displacement={displacement} onReplan={onReplan} />
-    ) : (
-        <NextPoint />
-    );
+    if (displacement) {
+        return <OffRouteAlert displacement={displacement} onReplan={onReplan} />;
+    }
+    if (isWrongWay) {
+        return (
+            <RouteAlert
+                icon="arrow-u-down-left-bold"
+                tone="warning"
+                title={t('hike.wrongWay.title')}
+                message={t('hike.wrongWay.message')}
+                onReplan={onReplan}
+            />
+        );
+    }
+    return <NextPoint />;
 }
 
 export function HikeCard(): ReactElement {

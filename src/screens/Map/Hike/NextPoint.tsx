@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { Tag } from '../../../components/Tag';
 import { TrailMarks } from '../../../components/TrailMarks';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -51,10 +52,8 @@ export function NextPoint(): ReactElement | null {
         return null;
     }
     const { currentStep, nextStep, toNextPoint, isClosureAhead } = guidance;
-    const figureProps = {
-        variant: isCompact ? 'title' : 'display',
-        color: isCurrent ? 'text' : 'textMuted',
-    } as const;
+    const { hasChains } = currentStep.section;
+    const figureColor = isCurrent ? 'text' : 'textMuted';
     return (
         <>
             <View>
@@ -70,26 +69,30 @@ export function NextPoint(): ReactElement | null {
                     </AppText>
                 </View>
                 <View style={styles.nextFigures}>
-                    <AppText {...figureProps}>
-                        {formatShortDistance(toNextPoint.distanceM, language)}
-                    </AppText>
-                    <View style={styles.figureDivider} />
-                    <AppText {...figureProps}>
+                    <AppText variant={isCompact ? 'title' : 'display'} color={figureColor}>
                         {formatDuration(toNextPoint.timeMin, toNextPoint.isTimeEstimated)}
                     </AppText>
-                    {currentStep.section.hasChains && (
-                        <View>
-                            <Tag
-                                icon="link-variant"
-                                tone="warning"
-                                label={t('routeDetail.tag.chains')}
-                            />
-                        </View>
-                    )}
+                    <View style={styles.nextDistance}>
+                        <Icon name="arrow-left-right" size={20} color="textMuted" />
+                        <AppText variant={isCompact ? 'bodyStrong' : 'heading'} color={figureColor}>
+                            {formatShortDistance(toNextPoint.distanceM, language)}
+                        </AppText>
+                    </View>
                 </View>
             </View>
-            {isClosureAhead && (
-                <Tag icon="calendar-remove" tone="danger" label={t('hike.closedAhead')} />
+            {(hasChains || isClosureAhead) && (
+                <View style={styles.tags}>
+                    {hasChains && (
+                        <Tag
+                            icon="link-variant"
+                            tone="warning"
+                            label={t('routeDetail.tag.chains')}
+                        />
+                    )}
+                    {isClosureAhead && (
+                        <Tag icon="calendar-remove" tone="danger" label={t('hike.closedAhead')} />
+                    )}
+                </View>
             )}
             {nextStep && <OnwardTrail step={nextStep} />}
         </>

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Icon, type IconName } from '../../../components/Icon';
+import type { IconName } from '../../../components/Icon';
 import { formatDisplacement } from '../../../components/Location/locationText';
 import { useTextContext } from '../../../components/RouteNotices/textContext';
-import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useIsCompact } from '../../../components/useIsCompact';
 import type { CompassDirection, Displacement } from '../../../domain/geo/compass';
 import { selectHikeProgress } from '../../../store/hike/hikeSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { useStyles } from '../../../theme/theme';
-import { createStyles } from './styles';
+import { RouteAlert } from './RouteAlert';
 
 /** The arrows agree with the map, on which north is always up. */
 const DIRECTION_ICONS: Record<CompassDirection, IconName> = {
@@ -34,43 +28,17 @@ interface OffRouteAlertProps {
 export function OffRouteAlert({ displacement, onReplan }: OffRouteAlertProps): ReactElement {
     const context = useTextContext();
     const { t } = context;
-    const styles = useStyles(createStyles);
-    const isCompact = useIsCompact();
     // A route that was just planned from beside a trail has not been left, only not reached yet.
     const hasReachedRoute = useAppSelector(selectHikeProgress).matchedAtMs !== null;
-    const title = t(hasReachedRoute ? 'hike.offRoute.title' : 'hike.offRoute.notReached');
-    useAnnouncement(title);
     return (
-        <>
-            <View style={styles.row}>
-                <View style={[styles.symbol, styles.offRouteSymbol]}>
-                    <Icon
-                        name={DIRECTION_ICONS[displacement.direction]}
-                        size={32}
-                        color="dangerText"
-                    />
-                </View>
-                <View style={styles.fill}>
-                    <AppText
-                        variant={isCompact ? 'heading' : 'title'}
-                        color="dangerText"
-                        role="heading"
-                    >
-                        {title}
-                    </AppText>
-                    <AppText variant={isCompact ? 'label' : 'bodyMedium'}>
-                        {t('hike.offRoute.message', {
-                            displacement: formatDisplacement(displacement, context),
-                        })}
-                    </AppText>
-                </View>
-            </View>
-            <Button
-                icon="directions"
-                label={t('hike.offRoute.replan')}
-                variant={hasReachedRoute ? 'filled' : 'tonal'}
-                onPress={onReplan}
-            />
-        </>
+        <RouteAlert
+            icon={DIRECTION_ICONS[displacement.direction]}
+            tone={hasReachedRoute ? 'danger' : 'neutral'}
+            title={t(hasReachedRoute ? 'hike.offRoute.title' : 'hike.offRoute.notReached')}
+            message={t('hike.offRoute.message', {
+                displacement: formatDisplacement(displacement, context),
+            })}
+            onReplan={onReplan}
+        />
     );
 }

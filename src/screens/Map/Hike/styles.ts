@@ -12,7 +12,6 @@ import {
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
         fill: { flex: 1 },
-
         row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
         tightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
         panels: { gap: spacing.xs, pointerEvents: 'box-none' },
@@ -36,9 +35,11 @@ export function createStyles(colors: ThemeColors) {
             flexDirection: 'row',
             flexWrap: 'wrap',
             alignItems: 'center',
+            justifyContent: 'space-between',
             columnGap: spacing.md,
         },
-        figureDivider: { width: 2, height: 22, backgroundColor: colors.border },
+        nextDistance: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+        tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
         onwardRow: {
             flexDirection: 'row',
             alignItems: 'center',
@@ -58,7 +59,6 @@ export function createStyles(colors: ThemeColors) {
         finishSymbol: { backgroundColor: colors.selectedSurface },
         legButton: {
             alignSelf: 'flex-start',
-            maxWidth: '78%',
             marginTop: spacing.xs,
             paddingHorizontal: spacing.md,
             backgroundColor: colors.surface,

@@ -32,21 +32,23 @@ function EmergencyButton(): ReactElement {
     );
 }
 
-/** The buttons in the bottom right corner of the map. In a hike, its card shows the notice. */
+/** The buttons in the bottom corners of the map. In a hike, its card shows the notice. */
 export function LocationControls(): ReactElement {
     const dispatch = useAppDispatch();
     const isHiking = useAppSelector(selectIsHiking);
     const isNoticeEnabled = useAppSelector(selectIsLocationNoticeEnabled);
     return (
         <View style={styles.controls}>
-            {isNoticeEnabled && !isHiking && (
-                <LocationNotice
-                    style={styles.notice}
-                    onDismiss={() => dispatch(locationNoticeDismissed())}
-                />
-            )}
-            <View style={styles.buttons}>
+            <View style={styles.leftColumn}>
                 <FromPositionButton style={styles.button} />
+                {isNoticeEnabled && !isHiking && (
+                    <LocationNotice
+                        style={styles.notice}
+                        onDismiss={() => dispatch(locationNoticeDismissed())}
+                    />
+                )}
+            </View>
+            <View style={styles.rightColumn}>
                 <EmergencyButton />
                 <LocationButton style={styles.button} />
             </View>

@@ -10,19 +10,15 @@ export const styles = StyleSheet.create({
         flex: 1,
         flexDirection: 'row',
         alignItems: 'flex-end',
-        justifyContent: 'flex-end',
         gap: spacing.sm,
+        marginLeft: -BUTTON_PITCH,
         pointerEvents: 'box-none',
     },
-    buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
+    // Lies above the side panel's handle and the scale.
+    leftColumn: { flex: 1, gap: spacing.sm, marginBottom: BUTTON_PITCH, pointerEvents: 'box-none' },
+    rightColumn: { gap: spacing.sm, pointerEvents: 'box-none' },
     button: { boxShadow: FLOATING_SHADOW },
-    // The notice lies above the side panel's handle and the scale.
-    notice: {
-        flex: 1,
-        marginLeft: -BUTTON_PITCH,
-        marginBottom: BUTTON_PITCH,
-        boxShadow: FLOATING_SHADOW,
-    },
+    notice: { boxShadow: FLOATING_SHADOW },
     // The map is light in both themes, so this button takes no theme colour.
     emergencyButton: {
         width: SQUARE_BUTTON_SIZE,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { SquareButton } from '../../../../components/IconButton';
+import type { LocationStatus } from '../../../../domain/location/locationStatus';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectLocationStatus } from '../../../../store/location/locationSelectors';
 import { selectSelectedFeature } from '../../../../store/map/mapSlice';
@@ -14,10 +15,14 @@ import type { RouteQuery } from './RouteOptionGroup';
 
 const SHELTER_POINT_TYPES = ['hut', 'trailhead'] as const;
 
+/** The button stays while the signal comes and goes: its dialog waits for a current fix. */
+const STATUSES_WITH_BUTTON: readonly LocationStatus[] = ['current', 'inaccurate', 'stale'];
+
 /** Without a fix, only a plan that has a single point suggests a route from the position. */
 function selectIsButtonShown(state: RootState): boolean {
     const isUseful =
-        selectLocationStatus(state) === 'current' || selectWaypointIds(state).length === 1;
+        STATUSES_WITH_BUTTON.includes(selectLocationStatus(state)) ||
+        selectWaypointIds(state).length === 1;
     return isUseful && !selectSelectedFeature(state);
 }
 
@@ -34,6 +39,7 @@ function useRouteQueries(): RouteQuery[] {
         title: t(`hike.fromHere.${pointType}`),
         destination: { type: 'nearest', pointType },
         options: { goal: 'quickest' },
+        note: pointType === 'hut' ? t('hike.fromHere.hutNote') : undefined,
     }));
     return pointIds.length > 0 ? [planQuery, ...shelterQueries] : shelterQueries;
 }

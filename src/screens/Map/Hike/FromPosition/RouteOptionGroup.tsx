@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
+import { Footnote } from '../../../../components/Footnote';
 import { Tag } from '../../../../components/Tag';
 import { formatDuration } from '../../../../domain/format/quantities';
 import { findRouteChoices } from '../../../../domain/hike/routeChoices';
@@ -24,7 +25,9 @@ import { createStyles } from './styles';
 export interface RouteQuery {
     title: string;
     destination: Destination;
-    options: Omit<Hike['options'], 'tripDate'>;
+    options: Hike['options'];
+    /** Shown under the routes. */
+    note?: string;
 }
 
 interface RouteOptionGroupProps {
@@ -44,9 +47,10 @@ export function RouteOptionGroup({
     const dispatch = useAppDispatch();
     const network = useAppSelector(selectNetwork);
     const pacePercent = useAppSelector(selectPacePercent);
-    const options = { ...query.options, tripDate: useAppSelector(selectToday) };
+    const tripDate = useAppSelector(selectToday);
+    const { title, destination, options, note } = query;
     const [choices] = useState(() =>
-        findRouteChoices(network, position, query.destination, { ...options, pacePercent }),
+        findRouteChoices(network, position, destination, { ...options, tripDate, pacePercent }),
     );
 
     function renderOption({ path, route }: PositionRoute, isEasier: boolean): ReactElement {
@@ -60,7 +64,7 @@ export function RouteOptionGroup({
     return (
         <View style={styles.group}>
             <AppText variant="label" color="textMuted" role="heading">
-                {query.title}
+                {title}
             </AppText>
             {choices.status === 'found' ? (
                 <>
@@ -81,6 +85,7 @@ export function RouteOptionGroup({
                     )}
                     {renderOption(choices.best, false)}
                     {choices.easier && renderOption(choices.easier, true)}
+                    {note !== undefined && <Footnote icon="information-outline" text={note} />}
                 </>
             ) : (
                 <AppText variant="bodyMedium">{t(`hike.fromHere.${choices.status}`)}</AppText>
