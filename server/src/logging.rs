@@ -1,3 +1,4 @@
+use std::env;
 use std::io::{IsTerminal, stdout};
 
 use tracing::level_filters::LevelFilter;
@@ -5,11 +6,11 @@ use tracing_subscriber::filter::Targets;
 use tracing_subscriber::prelude::*;
 use tracing_subscriber::{EnvFilter, fmt};
 
-/// Logs to standard output, filtered by `RUST_LOG` (default: `info`).
+/// Logs to standard output at the level `info`, except where `RUST_LOG` sets another.
 pub fn init_logging() {
-    let level_filter = EnvFilter::builder()
-        .with_default_directive(LevelFilter::INFO.into())
-        .from_env_lossy();
+    // A misspelt level such as `warning` parses as a target. Alone, it would disable all output.
+    let directives = env::var(EnvFilter::DEFAULT_ENV).unwrap_or_default();
+    let level_filter = EnvFilter::new(format!("info,{directives}"));
     let target_filter = Targets::new()
         .with_default(LevelFilter::TRACE)
         // axum's trace events contain client addresses and parts of rejected bodies.

@@ -32,6 +32,15 @@ async fn logs_no_client_address_or_user_text_at_trace_level(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn logs_at_info_level_when_the_level_is_misspelt(pool: PgPool) {
+    let server = TestServer::start_with(&pool, &[("RUST_LOG", "warning")]).await;
+
+    let log = server.wait_for_log("listening on").await;
+
+    assert!(log.contains("INFO"), "log: {log}");
+}
+
+#[sqlx::test]
 async fn warns_when_mail_is_not_configured(pool: PgPool) {
     let server = TestServer::start(&pool).await;
 
