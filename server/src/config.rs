@@ -1,6 +1,7 @@
 use std::ffi::OsStr;
 use std::net::{IpAddr, SocketAddr};
 use std::num::{NonZeroU16, NonZeroU32};
+use std::time::Duration;
 
 use axum::BoxError;
 use axum::http::HeaderValue;
@@ -70,6 +71,12 @@ pub struct Config {
     pub cors_allowed_origins: Vec<HeaderValue>,
 }
 
+impl Config {
+    pub fn smtp_timeout(&self) -> Duration {
+        Duration::from_secs(self.smtp_timeout_seconds.get().into())
+    }
+}
+
 /// Parses a URL that may contain a password. clap's own parsers quote an invalid value in the
 /// error message; this one does not.
 #[derive(Clone)]
@@ -85,14 +92,22 @@ impl<T: Clone + Send + Sync + 'static> TypedValueParser for SecretUrlParser<T> {
         value: &OsStr,
     ) -> Result<T, clap::Error> {
         let text = StringValueParser::new().parse_ref(command, argument, value)?;
-        Url::parse(&text)
-            .map_err(BoxError::from)
+        parse_connection_url(&text)
             .and_then(|url| self.0(&url))
             .map_err(|error| {
                 let name = argument.map(Arg::to_string).unwrap_or_default();
                 let message = format!("invalid value for '{name}': {error}\n");
                 clap::Error::raw(ErrorKind::ValueValidation, message)
             })
+    }
+}
+
+fn parse_connection_url(text: &str) -> Result<Url, BoxError> {
+    match Url::parse(text) {
+        // After an unescaped "/" in the password, the user name is parsed as the host and the rest
+        // of the password as the path, which lettre and SQLx would send to that host.
+        Ok(url) if !url.path().contains('@') => Ok(url),
+        _ => Err("expected a URL, with reserved characters in the password percent-encoded".into()),
     }
 }
 

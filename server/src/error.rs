@@ -11,6 +11,8 @@ pub type Result<T> = std::result::Result<T, Error>;
 pub enum Error {
     #[error("cannot connect to DATABASE_URL: {0}")]
     DatabaseConnect(Box<Error>),
+    #[error("the database at DATABASE_URL has the encoding {0}; expected UTF8")]
+    DatabaseEncoding(String),
     #[error("cannot migrate the database at DATABASE_URL: {0}")]
     Migration(#[from] sqlx::migrate::MigrateError),
     #[error("cannot listen on BIND_ADDRESS {address}: {source}")]

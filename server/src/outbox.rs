@@ -7,7 +7,7 @@ use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
 
 use crate::Result;
-use crate::database::run_with_timeout;
+use crate::database::{run_with_connection, run_with_timeout};
 use crate::feedback::{FeedbackCategory, FeedbackItem};
 
 pub enum InsertOutcome {
@@ -45,7 +45,11 @@ pub async fn insert_feedback(pool: &PgPool, item: &FeedbackItem) -> Result<Inser
         item.data_version as _,
         item.created_at,
     );
-    match run_with_timeout(query.execute(pool)).await?.rows_affected() {
+    let result = run_with_connection(pool, async |connection| {
+        run_with_timeout(query.execute(connection)).await
+    })
+    .await?;
+    match result.rows_affected() {
         0 => Ok(InsertOutcome::Duplicate),
         _ => Ok(InsertOutcome::Inserted),
     }

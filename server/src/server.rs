@@ -11,7 +11,7 @@ use tokio::time::sleep;
 use tokio_util::sync::CancellationToken;
 use tracing::{info, warn};
 
-use crate::database::{create_pool, run_migrations};
+use crate::database::{create_pool, prepare_database};
 use crate::http::build_router;
 use crate::mail::{Mailer, run_mail_worker};
 use crate::{Config, Error, Result};
@@ -22,11 +22,12 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(8);
 ///
 /// # Errors
 ///
-/// Fails if the database cannot be reached or migrated, if `config.bind_address` cannot be bound,
-/// or if the mail worker panics.
+/// Fails if the database is unreachable, is not UTF-8 or cannot be migrated, if
+/// `config.bind_address` cannot be bound, or if the mail worker panics.
 pub async fn run_server(config: Config) -> Result<()> {
-    run_migrations(&config.database_options).await?;
-    let pool = create_pool(config.database_options.clone());
+    prepare_database(&config.database_options).await?;
+    // The mail worker's transaction is idle while it sends.
+    let pool = create_pool(config.database_options.clone(), config.smtp_timeout());
     let router = build_router(&config, pool.clone());
     let shutdown = register_shutdown_signals()?;
 

@@ -25,7 +25,7 @@ impl Mailer {
             transport: config.smtp_transport.clone()?,
             sender: config.mail_from.clone()?,
             recipient: config.mail_to.clone()?,
-            send_timeout: Duration::from_secs(config.smtp_timeout_seconds.get().into()),
+            send_timeout: config.smtp_timeout(),
         })
     }
 

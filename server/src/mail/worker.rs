@@ -1,13 +1,13 @@
 use std::time::Duration;
 
-use sqlx::PgPool;
+use sqlx::{Connection, PgConnection, PgPool};
 use tokio::time::sleep;
 use tokio_util::sync::CancellationToken;
 use tracing::{error, info, warn};
 
 use super::Mailer;
 use crate::Result;
-use crate::database::run_with_timeout;
+use crate::database::{run_with_connection, run_with_timeout};
 use crate::outbox::{claim_pending_feedback, mark_as_mailed, schedule_retry};
 
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -22,7 +22,8 @@ enum PollOutcome {
 /// Mails pending feedback until `shutdown` is cancelled. An attempt in progress is finished first.
 pub async fn run_mail_worker(pool: &PgPool, mailer: &Mailer, shutdown: &CancellationToken) {
     while !shutdown.is_cancelled() {
-        match poll_outbox(pool, mailer).await {
+        let operation = async |connection: &mut PgConnection| poll_outbox(connection, mailer).await;
+        match run_with_connection(pool, operation).await {
             Ok(PollOutcome::Attempted) => continue,
             Ok(PollOutcome::NothingDue) => {}
             Err(error) => error!(%error, "cannot process the outbox"),
@@ -32,8 +33,8 @@ pub async fn run_mail_worker(pool: &PgPool, mailer: &Mailer, shutdown: &Cancella
 }
 
 /// Claims one due item, sends it and records the result, all in one transaction.
-async fn poll_outbox(pool: &PgPool, mailer: &Mailer) -> Result<PollOutcome> {
-    let mut transaction = run_with_timeout(pool.begin()).await?;
+async fn poll_outbox(connection: &mut PgConnection, mailer: &Mailer) -> Result<PollOutcome> {
+    let mut transaction = run_with_timeout(connection.begin()).await?;
     let Some(feedback) = claim_pending_feedback(&mut transaction).await? else {
         return Ok(PollOutcome::NothingDue);
     };

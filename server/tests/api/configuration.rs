@@ -1,7 +1,8 @@
 use reqwest::StatusCode;
-use sqlx::PgPool;
+use sqlx::{AssertSqlSafe, PgPool, raw_sql};
 use tokio::net::TcpListener;
 use tokio::process::Command;
+use uuid::Uuid;
 
 use crate::support::{TestServer, build_command, get_database_url, run_with_timeout};
 
@@ -81,6 +82,7 @@ async fn omits_the_password_of_an_invalid_url() {
         ("DATABASE_URL", "host=localhost password=secret"),
         ("SMTP_URL", "smtp://user:secret@localhost"),
         ("SMTP_URL", "smtps://user:secret#1@localhost"),
+        ("SMTP_URL", "smtps://localhost:12/secret@localhost"),
         ("SMTP_URL", "user:secret@localhost"),
     ] {
         let output = capture_failure(build_command().env(name, url)).await;
@@ -119,6 +121,26 @@ async fn reports_a_failed_database_connection_without_its_passwords() {
         "output: {output}"
     );
     assert!(!output.contains("secret"), "output: {output}");
+}
+
+#[sqlx::test(migrations = false)]
+async fn rejects_a_database_that_cannot_store_unicode(pool: PgPool) {
+    let execute_sql = async |sql: String| raw_sql(AssertSqlSafe(sql)).execute(&pool).await.unwrap();
+    let name = format!("limba_latin1_{}", Uuid::new_v4().simple());
+    execute_sql(format!(
+        "CREATE DATABASE {name} ENCODING LATIN1 LOCALE 'C' TEMPLATE template0"
+    ))
+    .await;
+    let mut url = get_database_url(&pool);
+    url.set_path(&name);
+
+    let output = capture_failure(build_command().env("DATABASE_URL", url.as_str())).await;
+
+    execute_sql(format!("DROP DATABASE {name} WITH (FORCE)")).await;
+    assert!(
+        output.contains("DATABASE_URL has the encoding LATIN1"),
+        "output: {output}"
+    );
 }
 
 #[sqlx::test]

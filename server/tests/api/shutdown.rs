@@ -3,8 +3,8 @@ use rustix::process::Signal;
 use sqlx::PgPool;
 
 use crate::support::{
-    FakeSmtpServer, SmtpMode, TestServer, build_item, count_mailed, lock_feedback_table,
-    store_pending_items, wait_for_blocked_query,
+    FakeSmtpServer, SmtpMode, TestServer, build_item, count_blocked_queries, count_mailed,
+    lock_feedback_table, store_pending_items, wait_until,
 };
 
 #[sqlx::test]
@@ -23,7 +23,7 @@ async fn finishes_a_request_in_progress(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let lock = lock_feedback_table(&pool).await;
     let request = tokio::spawn(server.build_feedback_request(&build_item()).send());
-    wait_for_blocked_query(&pool).await;
+    wait_until(async || count_blocked_queries(&pool).await > 0).await;
 
     server.send_signal(Signal::TERM);
     server.wait_for_log("shutting down").await;

@@ -1,7 +1,5 @@
 use sqlx::{PgPool, PgTransaction, query, query_scalar};
 
-use super::wait_until;
-
 pub async fn count_feedback(pool: &PgPool) -> i64 {
     fetch_count(pool, "SELECT count(*) FROM feedback").await
 }
@@ -27,10 +25,10 @@ pub async fn lock_feedback_table(pool: &PgPool) -> PgTransaction<'static> {
     transaction
 }
 
-pub async fn wait_for_blocked_query(pool: &PgPool) {
+pub async fn count_blocked_queries(pool: &PgPool) -> i64 {
     let sql = "SELECT count(*) FROM pg_stat_activity
                WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    wait_until(async || fetch_count(pool, sql).await > 0).await;
+    fetch_count(pool, sql).await
 }
 
 async fn fetch_count(pool: &PgPool, sql: &'static str) -> i64 {

@@ -1,15 +1,19 @@
+use std::future::pending;
+
 use sqlx::PgPool;
-use tokio::io::copy_bidirectional;
+use tokio::io::{copy, copy_bidirectional, sink};
 use tokio::net::{TcpListener, TcpStream};
+use tokio::sync::watch;
 use tokio::task::{JoinHandle, JoinSet};
 use tokio_util::sync::CancellationToken;
 use url::Url;
 
-use super::get_database_url;
+use super::{get_database_url, run_with_timeout};
 
 /// A TCP proxy in front of PostgreSQL. Stopping it makes the database unreachable for one server.
 pub struct DatabaseProxy {
     pub url: Url,
+    stall_signal: watch::Sender<()>,
     shutdown: CancellationToken,
     task: JoinHandle<()>,
 }
@@ -24,17 +28,31 @@ impl DatabaseProxy {
 
         let options = pool.connect_options();
         let upstream_address = (options.get_host().to_owned(), options.get_port());
+        let stall_signal = watch::Sender::new(());
         let shutdown = CancellationToken::new();
         let task = tokio::spawn(forward_connections(
             listener,
             upstream_address,
+            stall_signal.clone(),
             shutdown.clone(),
         ));
         Self {
             url,
+            stall_signal,
             shutdown,
             task,
         }
+    }
+
+    /// Stops forwarding on the open connections without closing them, as a failover or a firewall
+    /// can. New connections are forwarded.
+    pub fn stall_connections(&self) {
+        self.stall_signal.send(()).unwrap();
+    }
+
+    /// Returns once the server has closed all its connections.
+    pub async fn wait_for_disconnection(&self) {
+        run_with_timeout(self.stall_signal.closed()).await;
     }
 
     /// Closes the listener and every open connection.
@@ -47,12 +65,33 @@ impl DatabaseProxy {
 async fn forward_connections(
     listener: TcpListener,
     upstream_address: (String, u16),
+    stall_signal: watch::Sender<()>,
     shutdown: CancellationToken,
 ) {
     let mut connections = JoinSet::new();
-    while let Some(Ok((mut client, _))) = shutdown.run_until_cancelled(listener.accept()).await {
-        let mut upstream = TcpStream::connect(&upstream_address).await.unwrap();
-        connections.spawn(async move { copy_bidirectional(&mut client, &mut upstream).await });
+    while let Some(Ok((client, _))) = shutdown.run_until_cancelled(listener.accept()).await {
+        let upstream = TcpStream::connect(&upstream_address).await.unwrap();
+        connections.spawn(forward_connection(
+            client,
+            upstream,
+            stall_signal.subscribe(),
+        ));
     }
     connections.shutdown().await;
+}
+
+/// Drops `stall_receiver` when the client disconnects. A stalled `upstream` stays open.
+async fn forward_connection(
+    mut client: TcpStream,
+    mut upstream: TcpStream,
+    mut stall_receiver: watch::Receiver<()>,
+) {
+    tokio::select! {
+        biased;
+        _ = stall_receiver.changed() => {}
+        _ = copy_bidirectional(&mut client, &mut upstream) => return,
+    }
+    copy(&mut client, &mut sink()).await.ok();
+    drop(stall_receiver);
+    pending::<()>().await;
 }

@@ -7,7 +7,7 @@ mod smtp;
 use std::time::Duration;
 
 pub use database::{
-    count_feedback, count_mailed, fetch_messages, lock_feedback_table, wait_for_blocked_query,
+    count_blocked_queries, count_feedback, count_mailed, fetch_messages, lock_feedback_table,
 };
 pub use database_proxy::DatabaseProxy;
 pub use requests::{assert_error, build_item, build_item_with, get_id};
