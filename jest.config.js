@@ -5,6 +5,7 @@ const ESM_PACKAGES = [
     'd3-[a-z]+',
     'internmap',
     'quick-lru',
+    'get-port',
     'fast-check',
     'pure-rand',
 ];

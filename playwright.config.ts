@@ -12,6 +12,7 @@ const SCREENSHOT_VARIANTS = {
     dark: { ...STANDARD_PHONE, colorScheme: 'dark', locale: 'pl-PL' },
     'small-light': { ...SMALL_PHONE, colorScheme: 'light', locale: 'pl-PL' },
     'small-dark': { ...SMALL_PHONE, colorScheme: 'dark', locale: 'en-GB' },
+    slovak: { ...SMALL_PHONE, viewport: { width: 360, height: 740 }, locale: 'sk-SK' },
     // The browser always reports a font scale of 1. This width selects the same compact layouts.
     'large-text': { ...STANDARD_PHONE, viewport: { width: 338, height: 780 }, fontScale: 1.5 },
 };

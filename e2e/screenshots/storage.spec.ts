@@ -1,4 +1,5 @@
 import { expect, test } from '../support/test';
+import { makeEntryUnreadable } from '../support/unreadableStorage';
 
 test('damaged data dialog', async ({ app, page }) => {
     await app.open({ stored: { settings: '{"mapMode":' } });
@@ -8,14 +9,7 @@ test('damaged data dialog', async ({ app, page }) => {
 });
 
 test('unreadable data dialogs', async ({ app, page }) => {
-    await page.addInitScript(() => {
-        Storage.prototype.getItem = (key) => {
-            if (key.startsWith('limba/settings')) {
-                throw new Error(`key "${key}" is unreadable`);
-            }
-            return null;
-        };
-    });
+    await makeEntryUnreadable(page, 'settings');
     await app.open();
     await app.captureScreenshot('storage-unreadable');
 
