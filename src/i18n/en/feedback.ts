@@ -39,6 +39,7 @@ export const feedback = {
         queued: 'Could not send your message. It is saved, and Limba will try again.',
         failed: 'Could not send your message. You can send it again later.',
     },
+    lastRetryFailed: 'Could not send your message. Open Feedback to send it again.',
     list: {
         title: 'Your messages',
         empty: 'What you send appears here, with its status.',

@@ -39,6 +39,7 @@ export const feedback = {
         queued: 'Nie udało się wysłać zgłoszenia. Jest zapisane, Limba spróbuje ponownie.',
         failed: 'Nie udało się wysłać zgłoszenia. Możesz je wysłać ponownie później.',
     },
+    lastRetryFailed: 'Nie udało się wysłać zgłoszenia. Otwórz Uwagi, aby wysłać je ponownie.',
     list: {
         title: 'Twoje zgłoszenia',
         empty: 'Tu zobaczysz swoje zgłoszenia i ich status.',

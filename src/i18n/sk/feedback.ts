@@ -40,6 +40,7 @@ export const feedback = {
         queued: 'Podnet sa nepodarilo odoslať. Je uložený a Limba to skúsi znova.',
         failed: 'Podnet sa nepodarilo odoslať. Neskôr ho môžete odoslať znova.',
     },
+    lastRetryFailed: 'Podnet sa nepodarilo odoslať. Znova ho odošlete v časti Spätná väzba.',
     list: {
         title: 'Vaše podnety',
         empty: 'Tu uvidíte svoje podnety a ich stav.',

@@ -6,6 +6,7 @@ import {
 } from '../../../test/fixtures/feedback';
 import { readStoredFeedback } from '../../../test/support/feedback';
 import { flushPromises, startFeedbackStore } from '../../../test/support/feedbackStore';
+import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { deleteFeedback, resendFeedback } from './feedbackEditing';
 import { sendQueuedFeedback } from './sendQueuedFeedback';
 
@@ -58,6 +59,20 @@ describe('failures', () => {
             ]);
         },
     );
+
+    it('shows no message while an automatic retry remains', async () => {
+        const { store } = await startSending({ behavior: 'refuse' });
+
+        expect(selectSnackbarContent(store.getState())).toBeNull();
+    });
+
+    it('says where to resend an item whose last automatic retry failed', async () => {
+        const items = [{ ...ITEM, failureCount: 2 }];
+
+        const { store } = await startSending({ items, behavior: 'refuse' });
+
+        expect(selectSnackbarContent(store.getState()).message).toContain('Open Feedback');
+    });
 
     it('continues with the next item after a failure', async () => {
         const { requests } = await startSending({ items: [ITEM, SECOND_ITEM], behavior: 'refuse' });

@@ -1,5 +1,7 @@
 import type { FeedbackItem, FeedbackStatus } from '../../domain/feedback/feedbackItem';
 import { recordFailure, recordSuccess } from '../../domain/feedback/feedbackQueue';
+import { i18n } from '../../i18n/i18n';
+import { snackbarShown } from '../snackbar/snackbarSlice';
 import type { AppThunk } from '../types';
 import {
     selectFeedbackItemById,
@@ -44,12 +46,18 @@ export function sendQueuedItem(itemId: string): AppThunk<Promise<AttemptOutcome>
     };
 }
 
-/** Makes one attempt for each queued item, oldest first and one at a time. */
+/**
+ * Makes one attempt for each queued item, oldest first and one at a time. The user is told only of
+ * an item that becomes `failed`, because nothing retries it.
+ */
 export function sendQueuedFeedback(): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const items = selectFeedbackItems(getState()).filter((item) => item.status === 'queued');
         for (const item of items) {
-            await dispatch(sendQueuedItem(item.id));
+            const outcome = await dispatch(sendQueuedItem(item.id));
+            if (outcome === 'failed') {
+                dispatch(snackbarShown({ message: i18n.t('feedback.lastRetryFailed') }));
+            }
         }
     };
 }

@@ -1,7 +1,7 @@
 import type { FeedbackItem } from '../../domain/feedback/feedbackItem';
 import type { FeedbackGateway, SendResult } from '../../services/feedback/feedbackGateway';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** Resolves within `REQUEST_TIMEOUT_MS`, even when `gateway` ignores the abort signal. */
 export function sendWithTimeout(gateway: FeedbackGateway, item: FeedbackItem): Promise<SendResult> {
