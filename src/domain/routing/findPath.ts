@@ -7,6 +7,9 @@ import { listReachedIndexes, tracePath } from './pathTree';
 import type { Restrictions } from './restrictions';
 import type { RouteGoal } from './types';
 
+/** In minutes or metres. Most searches for the nearest point of a type end within this cost. */
+const NEARBY_COSTS: Record<RouteGoal, number> = { quickest: 5 * 60, shortest: 12_000 };
+
 /** `RoutingOptions` is assignable to it. */
 export interface PathOptions extends Restrictions {
     goal: RouteGoal;
@@ -58,13 +61,22 @@ export function findPathToNearest(
     if (originIndex === undefined) {
         return undefined;
     }
-    return searchWithClosureFallback(options, (restrictions) => {
-        const tree = runDijkstra(graph, { originIndex, goal: options.goal, restrictions });
+    const searchWithinCost = (
+        restrictions: Restrictions,
+        maxCost: number,
+    ): Traversal[] | undefined => {
+        const tree = runDijkstra(graph, { originIndex, goal: options.goal, restrictions, maxCost });
         const targetIndex = listReachedIndexes(tree).find((nodeIndex) =>
             isTarget(getPoint(network, graph.pointIds[nodeIndex])),
         );
         return targetIndex === undefined
             ? undefined
             : tracePath(tree.parentEdges, targetIndex).reverse();
-    });
+    };
+    return searchWithClosureFallback(
+        options,
+        (restrictions) =>
+            searchWithinCost(restrictions, NEARBY_COSTS[options.goal]) ??
+            searchWithinCost(restrictions, Infinity),
+    );
 }

@@ -1,5 +1,3 @@
-import { range } from 'd3-array';
-
 import type { Traversal } from '../network/traversal';
 import type { GraphEdge } from './graph';
 
@@ -23,9 +21,8 @@ export function tracePath(parentEdges: ParentEdges, nodeIndex: number): Traversa
 
 /** Returns the origin and then the other reached nodes, in order of cost. */
 export function listReachedIndexes({ costs, parentEdges }: PathTree): number[] {
-    return range(costs.length)
-        .filter((nodeIndex) => costs[nodeIndex] === 0 || parentEdges[nodeIndex] !== undefined)
-        .sort((a, b) => costs[a] - costs[b]);
+    const targetIndexes = parentEdges.flatMap((edge) => edge?.targetIndex ?? []);
+    return [costs.indexOf(0), ...targetIndexes.sort((a, b) => costs[a] - costs[b])];
 }
 
 function sumAscentM(parentEdges: ParentEdges, lastEdge: GraphEdge | undefined): number {

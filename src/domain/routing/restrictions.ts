@@ -25,9 +25,10 @@ export function createTraversalFilter({
     maxDifficulty,
     avoidedSectionIds,
 }: Restrictions): (traversal: Traversal) => boolean {
+    const avoidedIds = new Set(avoidedSectionIds);
     return (traversal) =>
         (isOneWayIgnored || isTraversalAllowed(traversal)) &&
         (tripDate === undefined || !isSectionClosed(traversal.section, tripDate)) &&
         (maxDifficulty === undefined || traversal.section.difficulty <= maxDifficulty) &&
-        !avoidedSectionIds?.includes(traversal.section.id);
+        !avoidedIds.has(traversal.section.id);
 }
