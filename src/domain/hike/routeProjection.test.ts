@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { createGridSection, getGridPosition, LINE_NETWORK } from '../../../test/fixtures/hike';
 import { createNetwork } from '../../../test/fixtures/network';
 import { computeTestRoute } from '../../../test/fixtures/routing';
@@ -16,7 +18,22 @@ it.each([
     expect(projections.map(({ distanceM }) => Math.round(distanceM))).toEqual(expectedM);
 });
 
-it('finds the nearest segment when another has the nearer bounding box', () => {
+it('finds every segment of a route with many vertices', () => {
+    const corners = range(41).map((index) => [index * 100, 0]);
+    const route = computeTestRoute(createNetwork([createGridSection('a', 'b', corners)]), [
+        'a',
+        'b',
+    ]);
+    const northingsM = range(50, 4000, 100);
+
+    const projections = northingsM.flatMap((northM) =>
+        findRouteProjections(route.steps, getGridPosition(northM), 10),
+    );
+
+    expect(projections.map(({ distanceM }) => Math.round(distanceM))).toEqual(northingsM);
+});
+
+it('finds the nearest position between two vertices', () => {
     const diagonal = createGridSection('a', 'b', [
         [0, 0],
         [1000, 1000],

@@ -1,5 +1,4 @@
-import { ascending, minIndex, range } from 'd3-array';
-import Flatbush from 'flatbush';
+import { minIndex, range } from 'd3-array';
 
 import {
     computeDistanceM,
@@ -12,8 +11,7 @@ import { memoizeByObject } from '../memoizeByObject';
 import type { Traversal } from '../network/traversal';
 import { getRouteGeometry } from '../profile/routeGeometry';
 
-/** One box for each segment would make the first fix of a hike several times slower. */
-const SEGMENTS_PER_BOX = 12;
+const SEGMENTS_PER_CHUNK = 16;
 
 export interface RouteProjection {
     /** From the start of the route. */
@@ -24,40 +22,43 @@ export interface RouteProjection {
     deviationM: number;
 }
 
-function convertToMeters({ lat, lon }: LatLon): [x: number, y: number] {
-    return [lon * METERS_PER_DEGREE_LON, lat * METERS_PER_DEGREE_LAT];
-}
-
-const getBoxTree = memoizeByObject((steps: readonly Traversal[]) => {
+/** Bounding boxes of consecutive segments. A route has too few for a spatial index to pay off. */
+const getRouteChunks = memoizeByObject((steps: readonly Traversal[]) => {
     const vertices = getRouteGeometry(steps);
-    const xs = vertices.map(({ lon }) => lon * METERS_PER_DEGREE_LON);
-    const ys = vertices.map(({ lat }) => lat * METERS_PER_DEGREE_LAT);
-    const startIndexes = range(0, vertices.length - 1, SEGMENTS_PER_BOX);
-    const tree = new Flatbush(startIndexes.length);
-    for (const startIndex of startIndexes) {
-        const boxXs = xs.slice(startIndex, startIndex + SEGMENTS_PER_BOX + 1);
-        const boxYs = ys.slice(startIndex, startIndex + SEGMENTS_PER_BOX + 1);
-        tree.add(Math.min(...boxXs), Math.min(...boxYs), Math.max(...boxXs), Math.max(...boxYs));
-    }
-    tree.finish();
-    return tree;
+    const lats = vertices.map((vertex) => vertex.lat);
+    const lons = vertices.map((vertex) => vertex.lon);
+    return range(0, vertices.length - 1, SEGMENTS_PER_CHUNK).map((startIndex) => {
+        const endIndex = Math.min(startIndex + SEGMENTS_PER_CHUNK, vertices.length - 1);
+        const chunkLats = lats.slice(startIndex, endIndex + 1);
+        const chunkLons = lons.slice(startIndex, endIndex + 1);
+        return {
+            startIndex,
+            endIndex,
+            south: Math.min(...chunkLats),
+            north: Math.max(...chunkLats),
+            west: Math.min(...chunkLons),
+            east: Math.max(...chunkLons),
+        };
+    });
 });
 
-/** Returns, in ascending order, a superset of the segments within `radiusM` of `position`. */
+/** Returns, in ascending order, a superset of the segments within `radiusM` of the position. */
 function findSegmentIndexes(
     steps: readonly Traversal[],
-    position: LatLon,
+    { lat, lon }: LatLon,
     radiusM: number,
 ): number[] {
-    const segmentCount = getRouteGeometry(steps).length - 1;
-    const [x, y] = convertToMeters(position);
-    return getBoxTree(steps)
-        .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
-        .sort(ascending)
-        .flatMap((boxIndex) => {
-            const startIndex = boxIndex * SEGMENTS_PER_BOX;
-            return range(startIndex, Math.min(startIndex + SEGMENTS_PER_BOX, segmentCount));
-        });
+    const latRadius = radiusM / METERS_PER_DEGREE_LAT;
+    const lonRadius = radiusM / METERS_PER_DEGREE_LON;
+    return getRouteChunks(steps)
+        .filter(
+            ({ south, north, west, east }) =>
+                south <= lat + latRadius &&
+                north >= lat - latRadius &&
+                west <= lon + lonRadius &&
+                east >= lon - lonRadius,
+        )
+        .flatMap(({ startIndex, endIndex }) => range(startIndex, endIndex));
 }
 
 /** Returns, in walking order, each local minimum of the deviation that is within `radiusM`. */
@@ -94,9 +95,11 @@ export function findNearestProjection(
     position: LatLon,
 ): RouteProjection {
     // Any vertex gives an upper bound on the deviation. The added metre absorbs rounding errors.
-    const [boxIndex] = getBoxTree(steps).neighbors(...convertToMeters(position), 1);
-    const vertex = getRouteGeometry(steps)[boxIndex * SEGMENTS_PER_BOX];
-    const radiusM = computeDistanceM(position, vertex) + 1;
+    const vertices = getRouteGeometry(steps);
+    const distancesM = getRouteChunks(steps).map(({ startIndex }) =>
+        computeDistanceM(position, vertices[startIndex]),
+    );
+    const radiusM = Math.min(...distancesM) + 1;
     const projections = findRouteProjections(steps, position, radiusM);
     return projections[minIndex(projections, (projection) => projection.deviationM)];
 }
