@@ -90,6 +90,13 @@ describe('findRouteFromPosition', () => {
         ).toEqual(['b', 'nearHut']);
     });
 
+    it('does not lead to a hut all of whose trails are closed', () => {
+        const closure = { seasonalClosure: WINTER_CLOSURE };
+        const overrides = { 'a-b': closure, 'b-nearHut': closure, 'nearHut-farHut': closure };
+
+        expect(listVisitedIds(findRoute(500, NEAREST_HUT, overrides))).toEqual(['a', 'farHut']);
+    });
+
     it('reports a destination at the position', () => {
         expect(findRoute(990, createDestination('b')).status).toBe('alreadyThere');
     });

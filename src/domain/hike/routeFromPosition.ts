@@ -2,8 +2,13 @@ import { least, pairs } from 'd3-array';
 
 import { isSectionClosed } from '../network/closure';
 import type { NearestSection } from '../network/nearestSection';
-import { createTraversal, isTraversalAllowed, type Traversal } from '../network/traversal';
-import type { PointType, TrailNetwork } from '../network/types';
+import {
+    createTraversal,
+    getTraversalsFrom,
+    isTraversalAllowed,
+    type Traversal,
+} from '../network/traversal';
+import type { Point, PointType, TrailNetwork } from '../network/types';
 import { findPath, findPathToNearest, type PathOptions } from '../routing/findPath';
 import type { ComputedRoute, RoutingOptions } from '../routing/types';
 import { createHikePath, createHikeRoute, type HikePath } from './hikePath';
@@ -52,19 +57,37 @@ function listApproaches({ section, offsetM }: TrailPosition, isOneWayIgnored: bo
         }));
 }
 
+/** True when every trail to `point` is closed, as for a hut that shuts for the winter. */
+function isPointClosed(network: TrailNetwork, point: Point, tripDate: string | undefined): boolean {
+    return (
+        tripDate !== undefined &&
+        getTraversalsFrom(network, point.id).every(({ section }) =>
+            isSectionClosed(section, tripDate),
+        )
+    );
+}
+
 function findPathVia(
     network: TrailNetwork,
     { pointId, traversals, startOffsetM }: Approach,
     destination: Destination,
-    options: PathOptions,
+    requestedOptions: PathOptions,
 ): HikePath | undefined {
+    const { tripDate } = requestedOptions;
+    // No fully open path starts on a closed section, so closures must not cause a detour.
+    const isApproachClosed =
+        tripDate !== undefined &&
+        traversals.some(({ section }) => isSectionClosed(section, tripDate));
+    const options = { ...requestedOptions, tripDate: isApproachClosed ? undefined : tripDate };
     const legPaths =
         destination.type === 'nearest'
             ? [
                   findPathToNearest(
                       network,
                       pointId,
-                      (point) => point.type === destination.pointType,
+                      (point) =>
+                          point.type === destination.pointType &&
+                          !isPointClosed(network, point, tripDate),
                       options,
                   ),
               ]
@@ -101,15 +124,12 @@ export function findRouteFromPosition(
     destination: Destination,
     { areParkRulesIgnored = false, ...options }: PositionRoutingOptions,
 ): PositionRouteResult {
-    const paths = listApproaches(position, areParkRulesIgnored).flatMap((approach) => {
-        // No fully open path starts on a closed section, so closures must not cause a detour.
-        const isClosed = approach.traversals.some(({ section }) =>
-            isSectionClosed(section, options.tripDate),
-        );
-        const tripDate = isClosed || areParkRulesIgnored ? undefined : options.tripDate;
-        const pathOptions = { ...options, tripDate, isOneWayIgnored: areParkRulesIgnored };
-        return findPathVia(network, approach, destination, pathOptions) ?? [];
-    });
+    const pathOptions = areParkRulesIgnored
+        ? { ...options, tripDate: undefined, isOneWayIgnored: true }
+        : options;
+    const paths = listApproaches(position, areParkRulesIgnored).flatMap(
+        (approach) => findPathVia(network, approach, destination, pathOptions) ?? [],
+    );
     if (paths.some((path) => path.legs.length === 0)) {
         return { status: 'alreadyThere' };
     }
