@@ -39,6 +39,10 @@ it('takes the country from the trail, not from a point across the border', () =>
     expect(createReport(getGridPosition(1800)).country).toBe('SK');
 });
 
+it('takes the country from a nearby trail for an inaccurate fix too', () => {
+    expect(createReport(getGridPosition(1800, 60), { accuracyM: 80 }).country).toBe('SK');
+});
+
 it('takes the elevation from the trail', () => {
     expect(createReport(getGridPosition(300, 10)).elevationM).toBe(1000);
 });

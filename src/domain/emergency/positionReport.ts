@@ -10,6 +10,8 @@ import { findNearestPoint, findNearestTrailPoint } from '../network/nearestPoint
 import type { Country, Point, TrailNetwork } from '../network/types';
 
 const ON_TRAIL_DISTANCE_M = 30;
+/** Within this distance, a trail is the best evidence of the country. */
+const NEAR_TRAIL_DISTANCE_M = 150;
 /** Within this distance a signposted point is named, even if a minor crag is nearer. */
 const PREFERRED_TRAIL_POINT_DISTANCE_M = 500;
 
@@ -50,13 +52,14 @@ export function createPositionReport(network: TrailNetwork, fix: LocationFix): P
     if (!isFixInTatras(fix)) {
         return { elevationM: fix.altitudeM };
     }
-    const trail =
-        fix.accuracyM <= MAX_USABLE_ACCURACY_M
-            ? findNearestTrail(network, fix, ON_TRAIL_DISTANCE_M)
-            : undefined;
+    const trail = findNearestTrail(network, fix, NEAR_TRAIL_DISTANCE_M);
+    const isOnTrail =
+        trail !== undefined &&
+        trail.displacement.distanceM <= ON_TRAIL_DISTANCE_M &&
+        fix.accuracyM <= MAX_USABLE_ACCURACY_M;
     const point = findLandmark(network, fix);
     return {
-        elevationM: trail?.elevationM ?? fix.altitudeM,
+        elevationM: isOnTrail ? trail.elevationM : fix.altitudeM,
         landmark: point && { point, displacement: computeDisplacement(point, fix) },
         country: estimateCountry(network, fix, trail),
     };

@@ -11,6 +11,7 @@ import { formatClockTime, formatMonthDay } from '../../domain/format/dates';
 import { selectHikeGuidance } from '../../store/hike/hikeSelectors';
 import { selectHikeProgress } from '../../store/hike/hikeSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectLocationStatus } from '../../store/location/locationSelectors';
 import { selectLanguage } from '../../store/settings/language';
 
 /** A hike that was resumed after a restart still knows its last matched section. */
@@ -18,12 +19,13 @@ export function NoPositionCard(): ReactElement {
     const { t } = useTranslation();
     const getPointName = usePointName();
     const isCompact = useIsCompact();
+    const isPermissionUndetermined = useAppSelector(selectLocationStatus) === 'undetermined';
     const language = useAppSelector(selectLanguage);
     const step = useAppSelector(selectHikeGuidance)?.currentStep;
     const { matchedAtMs } = useAppSelector(selectHikeProgress);
     return (
         <Card>
-            <LocationNotice isBrief={isCompact} />
+            <LocationNotice isBrief={isCompact && !isPermissionUndetermined} />
             {step && matchedAtMs !== null && (
                 <AppText variant="bodyStrong">
                     {t('emergency.position.lastOnRoute', {
