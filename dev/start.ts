@@ -1,90 +1,58 @@
-import { networkInterfaces } from 'node:os';
-
 import type { CloseEvent } from 'concurrently';
 
-import { DEVELOPMENT_API_PORT } from '../src/services/feedback/apiUrl';
+import { type Addresses, formatLocalUrl, listNetworkUrls, resolveAddresses } from './addresses';
+import {
+    createPhoneCommand,
+    createPreviewCommand,
+    createServerCommand,
+    SERVER_COMMAND_NAME,
+} from './commands';
 import { getDatabaseUrl } from './database';
-import { CARGO_OPTIONS, prepareServer } from './serverPrerequisites';
-
-const METRO_PORT = 8081;
-const PREVIEW_PORT = 8082;
-const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
-const API_URL = `http://127.0.0.1:${DEVELOPMENT_API_PORT}`;
+import { prepareServer } from './serverPrerequisites';
 
 const NO_SERVER_MESSAGE = 'The app runs without the server, but cannot send feedback.';
 
-const POLYFILL_PATH = require.resolve('./promisePolyfill');
-
-const EXPO_ENVIRONMENT = {
-    // With these defaults Expo CLI starts without internet.
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
-    ...process.env,
-    NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require ${JSON.stringify(POLYFILL_PATH)}`,
-};
-
-const SERVER_COMMAND = {
-    name: 'server',
-    command: `cargo run --quiet ${CARGO_OPTIONS.join(' ')}`,
-    env: {
-        DATABASE_URL: getDatabaseUrl(),
-        // A phone connects over the local network.
-        BIND_ADDRESS: `0.0.0.0:${DEVELOPMENT_API_PORT}`,
-        CORS_ALLOWED_ORIGINS: `${PREVIEW_URL},http://127.0.0.1:${PREVIEW_PORT}`,
-    },
-};
-
-const APP_COMMANDS = [
-    { name: 'phone', command: `expo start --port ${METRO_PORT}`, env: EXPO_ENVIRONMENT },
-    {
-        name: 'preview',
-        command: `expo start dev --localhost --port ${PREVIEW_PORT}`,
-        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL },
-    },
-];
-
-function listMetroUrls(): string[] {
-    const hosts = Object.values(networkInterfaces())
-        .flatMap((addresses = []) => addresses)
-        .filter(({ family, internal }) => family === 'IPv4' && !internal)
-        .map(({ address }) => address);
-    return (hosts.length > 0 ? hosts : ['localhost']).map((host) => `http://${host}:${METRO_PORT}`);
-}
-
-function printAddresses(hasServer: boolean): void {
+function printAddresses({ server, metroPort, previewPort }: Addresses, hasServer: boolean): void {
     const serverStatus = hasServer
-        ? `${API_URL} (its first build takes a few minutes)`
+        ? `${formatLocalUrl(server)} (its first build takes a few minutes)`
         : 'not started';
-    console.log(`  Browser preview  ${PREVIEW_URL}`);
-    console.log(`  Phone (Metro)    ${listMetroUrls().join(' or ')}`);
+    console.log(`  Browser preview  http://localhost:${previewPort}`);
+    console.log(`  Phone (Metro)    ${listNetworkUrls(metroPort).join(' or ')}`);
     console.log(`  Feedback server  ${serverStatus}`);
     console.log('\nPress Ctrl-C to stop.\n');
 }
 
-function reportUnexpectedExit({ command, killed }: CloseEvent): void {
-    if (killed) {
+function reportUnexpectedExit({ command, exitCode, killed }: CloseEvent): void {
+    if (killed || exitCode === 0) {
         return;
     }
     console.error(`\n"${command.name}" has stopped. Fix the cause above and restart npm run dev.`);
-    if (command.name === SERVER_COMMAND.name) {
+    if (command.name === SERVER_COMMAND_NAME) {
         console.error(`${NO_SERVER_MESSAGE}\n`);
     }
 }
 
 async function main(): Promise<void> {
-    const errorMessage = await prepareServer(SERVER_COMMAND.env.DATABASE_URL);
+    const addresses = await resolveAddresses(process.env.BIND_ADDRESS);
+    const errorMessage = await prepareServer(getDatabaseUrl());
     const hasServer = errorMessage === null;
-    printAddresses(hasServer);
+    printAddresses(addresses, hasServer);
     if (!hasServer) {
         console.error(`${errorMessage}\n${NO_SERVER_MESSAGE}\n`);
     }
 
     // tsx would convert a static import of this ES module to CommonJS, which breaks it.
     const { concurrently } = await import('concurrently');
+    const appCommands = [createPhoneCommand(addresses), createPreviewCommand(addresses)];
     const { commands, result } = concurrently(
-        hasServer ? [SERVER_COMMAND, ...APP_COMMANDS] : APP_COMMANDS,
-        { prefixColors: ['auto'], padPrefix: true },
+        hasServer ? [createServerCommand(addresses), ...appCommands] : appCommands,
+        {
+            prefixColors: ['auto'],
+            padPrefix: true,
+            // The phone command reads Ctrl-C as a key and exits with 0, so no SIGINT is raised.
+            killOthersOn: 'success',
+            successCondition: 'first',
+        },
     );
     commands.forEach((command) => command.close.subscribe(reportUnexpectedExit));
     await result.catch(() => {
@@ -92,4 +60,7 @@ async function main(): Promise<void> {
     });
 }
 
-void main();
+main().catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+});

@@ -1,11 +1,12 @@
-/** The port on which `npm run dev` starts the server. */
-export const DEVELOPMENT_API_PORT = 8080;
+export const DEFAULT_API_PORT = 8080;
 
 interface ApiUrlSources {
     /** `API_URL` at build time. */
     configuredUrl?: string;
     /** The `host:port` from which a development build loaded its bundle. */
     hostUri?: string;
+    /** The port of the server on that host, set by `npm run dev`. */
+    developmentPort?: string;
     isDevelopment: boolean;
 }
 
@@ -13,6 +14,7 @@ interface ApiUrlSources {
 export function resolveApiUrl({
     configuredUrl,
     hostUri,
+    developmentPort,
     isDevelopment,
 }: ApiUrlSources): string | null {
     if (configuredUrl) {
@@ -20,7 +22,7 @@ export function resolveApiUrl({
     }
     if (isDevelopment && hostUri) {
         const { hostname } = new URL(`http://${hostUri}`);
-        return `http://${hostname}:${DEVELOPMENT_API_PORT}`;
+        return `http://${hostname}:${developmentPort ?? DEFAULT_API_PORT}`;
     }
     return null;
 }

@@ -5,6 +5,10 @@ import { createDeviceFeedbackGateway } from './deviceFeedbackGateway';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 
+beforeEach(() => {
+    delete process.env.EXPO_PUBLIC_API_PORT;
+});
+
 async function sendFromBuild({ isDevelopment, apiUrl = undefined, hostUri = '192.0.2.7:8081' }) {
     jest.replaceProperty(globalThis, '__DEV__', isDevelopment);
     Constants.expoConfig = { hostUri, extra: { apiUrl } };
@@ -25,6 +29,14 @@ describe('development build', () => {
         const { requestedUrls } = await sendFromBuild({ isDevelopment: true, hostUri });
 
         expect(requestedUrls).toEqual([expected]);
+    });
+
+    it('posts to the port that npm run dev selected', async () => {
+        process.env.EXPO_PUBLIC_API_PORT = '8083';
+
+        const { requestedUrls } = await sendFromBuild({ isDevelopment: true });
+
+        expect(requestedUrls).toEqual(['http://192.0.2.7:8083/feedback']);
     });
 
     it('prefers API_URL to the host of Metro', async () => {

@@ -8,6 +8,7 @@ export function createDeviceFeedbackGateway(): FeedbackGateway {
     const apiUrl = resolveApiUrl({
         configuredUrl: Constants.expoConfig?.extra?.apiUrl,
         hostUri: Constants.expoConfig?.hostUri,
+        developmentPort: process.env.EXPO_PUBLIC_API_PORT,
         isDevelopment: __DEV__,
     });
     return createHttpFeedbackGateway(apiUrl);
