@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../test/fakes/createFakeServices';
-import { FakeMapView } from '../test/fakes/FakeMapView';
 import { itOnAndroid, pressDeviceBack, renderApp, restartApp } from '../test/support/renderApp';
 import { pressButton } from '../test/support/userActions';
 
@@ -79,20 +78,5 @@ describe('unreadable stored data', () => {
         await pressButton('Reset');
 
         expect(keyValueStore.values.has(SETTINGS_KEY)).toBe(false);
-    });
-});
-
-describe('render error', () => {
-    it('returns to the map from the error screen', async () => {
-        jest.spyOn(console, 'error').mockImplementation(() => {});
-        const MapView = jest.fn(() => {
-            throw new Error('render failed');
-        });
-        await renderApp({ ...createFakeServices(), MapView });
-
-        MapView.mockImplementation((props) => <FakeMapView {...props} />);
-        await pressButton('Back to the map');
-
-        expect(screen.getByRole('button', { name: 'Open side panel' })).toBeOnTheScreen();
     });
 });

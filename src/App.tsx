@@ -8,40 +8,50 @@ import { StorageDialogs } from './components/StorageDialogs';
 import { loadBundledNetwork } from './domain/network/bundledNetwork';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppProviders } from './providers/AppProviders';
+import { DialogHost } from './providers/DialogHost';
+import { useStoreInitialization } from './providers/useStoreInitialization';
+import { CrashScreen } from './screens/Crash/CrashScreen';
 import type { Services } from './services/services';
 import { createAppStore } from './store/createAppStore';
-import { initializeStore, runDeferredStartup } from './store/startup';
+import { runDeferredStartup } from './store/startup';
 import { FONT_SOURCES } from './theme/fonts';
 
 export function App({ services }: { services: Services }): ReactElement | null {
     const [store] = useState(() => createAppStore(services, loadBundledNetwork()));
-    const [isStoreReady, setIsStoreReady] = useState(false);
+    const { status, retryInitialization } = useStoreInitialization(store, services);
     const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-    const isReady = isStoreReady && (areFontsLoaded || fontError !== null);
+    const canRender = status !== 'pending' && (areFontsLoaded || fontError !== null);
+    const isReady = canRender && status === 'ready';
 
     useEffect(() => {
-        const initialization = initializeStore(store, services);
-        void initialization.then(() => setIsStoreReady(true));
-        return () => void initialization.then((stopWatchers) => stopWatchers());
-    }, [store, services]);
+        if (canRender) {
+            hideSplashScreen();
+        }
+    }, [canRender]);
 
     useEffect(() => {
         if (isReady) {
-            hideSplashScreen();
             store.dispatch(runDeferredStartup());
         }
     }, [isReady, store]);
 
-    if (!isReady) {
+    if (!canRender) {
         return null;
     }
+    // The boundary must enclose DialogHost, which renders the content of every dialog.
     return (
         <AppProviders services={services} store={store}>
             <StatusBar style="auto" />
-            <ErrorBoundary>
-                <RootNavigator />
-                <StorageDialogs />
-            </ErrorBoundary>
+            {isReady ? (
+                <ErrorBoundary Fallback={CrashScreen}>
+                    <DialogHost>
+                        <RootNavigator />
+                        <StorageDialogs />
+                    </DialogHost>
+                </ErrorBoundary>
+            ) : (
+                <CrashScreen hasRetried={false} onRetry={retryInitialization} />
+            )}
         </AppProviders>
     );
 }

@@ -1,58 +1,38 @@
-import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Component, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useAppDispatch } from '../store/hooks';
-import { selectionCleared } from '../store/map/mapSlice';
-import { useColors } from '../theme/theme';
-import { SCREEN_MARGIN } from '../theme/tokens';
-import { EmptyState } from './EmptyState';
+export interface FallbackProps {
+    /** True when an earlier error was already followed by a retry. */
+    hasRetried: boolean;
+    onRetry(): void;
+}
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+    Fallback: ComponentType<FallbackProps>;
+}
 
 interface ErrorBoundaryState {
     hasError: boolean;
+    hasRetried: boolean;
 }
 
-/** Replaces a crashed screen. A reset mounts the navigator again, at the map, with the same store. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
-    override state: ErrorBoundaryState = { hasError: false };
+/** Shows `Fallback` after a render error in `children`. A retry mounts `children` again. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+    override state: ErrorBoundaryState = { hasError: false, hasRetried: false };
 
-    static getDerivedStateFromError(): ErrorBoundaryState {
+    static getDerivedStateFromError(): Partial<ErrorBoundaryState> {
         return { hasError: true };
     }
 
     override render(): ReactNode {
-        if (this.state.hasError) {
-            return <ErrorFallback onReset={() => this.setState({ hasError: false })} />;
+        const { Fallback, children } = this.props;
+        if (!this.state.hasError) {
+            return children;
         }
-        return this.props.children;
-    }
-}
-
-function ErrorFallback({ onReset }: { onReset(): void }): ReactElement {
-    const { t } = useTranslation();
-    const dispatch = useAppDispatch();
-    const colors = useColors();
-
-    function returnToMap(): void {
-        dispatch(selectionCleared());
-        onReset();
-    }
-
-    return (
-        <ScrollView
-            style={{ backgroundColor: colors.background }}
-            contentContainerStyle={styles.content}
-        >
-            <EmptyState
-                icon="weather-lightning"
-                title={t('common.crash.title')}
-                message={t('common.crash.message')}
-                action={{ label: t('common.crash.action'), onPress: returnToMap }}
+        return (
+            <Fallback
+                hasRetried={this.state.hasRetried}
+                onRetry={() => this.setState({ hasError: false, hasRetried: true })}
             />
-        </ScrollView>
-    );
+        );
+    }
 }
-
-const styles = StyleSheet.create({
-    content: { flexGrow: 1, justifyContent: 'center', padding: SCREEN_MARGIN },
-});

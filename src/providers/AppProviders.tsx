@@ -10,7 +10,6 @@ import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import type { AppStore } from '../store/types';
 import { darkTheme, lightTheme } from '../theme/theme';
-import { DialogHost } from './DialogHost';
 import { ServicesContext } from './ServicesContext';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -26,9 +25,7 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
                 <ServicesContext value={services}>
                     <StoreProvider store={store}>
                         <I18nextProvider i18n={i18n}>
-                            <NavigationContainer theme={theme}>
-                                <DialogHost>{children}</DialogHost>
-                            </NavigationContainer>
+                            <NavigationContainer theme={theme}>{children}</NavigationContainer>
                         </I18nextProvider>
                     </StoreProvider>
                 </ServicesContext>

@@ -11,18 +11,31 @@ import { watchLanguage } from './settings/language';
 import type { AppStore, AppThunk } from './types';
 import type { Watcher } from './watchState';
 
+/** `watchLanguage` is first, so that a failure of any other is reported in the user's language. */
 const WATCHERS: Watcher[] = [
-    watchEnvironment,
     watchLanguage,
+    watchEnvironment,
     watchAutosavedValues,
     watchPlanUndo,
     watchLocation,
 ];
 
+function startWatchers(store: AppStore, services: Services): Unsubscribe {
+    const subscriptions: Unsubscribe[] = [];
+    const stopWatchers = combineSubscriptions(subscriptions);
+    try {
+        WATCHERS.forEach((startWatcher) => subscriptions.push(startWatcher(store, services)));
+    } catch (error) {
+        stopWatchers();
+        throw error;
+    }
+    return stopWatchers;
+}
+
 /** Loads the stored values and starts the watchers. The first frame waits for this. */
 export async function initializeStore(store: AppStore, services: Services): Promise<Unsubscribe> {
     await store.dispatch(restoreStoredValues());
-    return combineSubscriptions(WATCHERS.map((startWatcher) => startWatcher(store, services)));
+    return startWatchers(store, services);
 }
 
 /** Work that waits until the first frame is on screen. */

@@ -4,6 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { App } from '../../src/App';
 import { AppProviders } from '../../src/providers/AppProviders';
+import { DialogHost } from '../../src/providers/DialogHost';
 import { deviceBackButton } from '../../src/services/backButton';
 import { JsonStorage } from '../../src/storage/JsonStorage';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -37,7 +38,7 @@ export async function renderWithProviders(element: ReactElement, storeOptions = 
     await render(element, {
         wrapper: ({ children }) => (
             <AppProviders services={allServices} store={store}>
-                {children}
+                <DialogHost>{children}</DialogHost>
             </AppProviders>
         ),
     });

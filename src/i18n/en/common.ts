@@ -52,5 +52,8 @@ export const common = {
         title: 'Something went wrong',
         message: 'Your saved routes are safe. Go back to the map to carry on.',
         action: 'Back to the map',
+        routeMessage:
+            'The route that is open may be the cause. You can close it, but what you have not saved will be lost.',
+        closeRoute: 'Close the route',
     },
 };

@@ -52,5 +52,8 @@ export const common = {
         title: 'Coś poszło nie tak',
         message: 'Zapisane trasy są bezpieczne. Wróć do mapy, aby kontynuować.',
         action: 'Wróć do mapy',
+        routeMessage:
+            'Przyczyną może być otwarta trasa. Możesz ją zamknąć, ale stracisz niezapisane zmiany.',
+        closeRoute: 'Zamknij trasę',
     },
 };

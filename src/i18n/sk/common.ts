@@ -52,5 +52,8 @@ export const common = {
         title: 'Niečo sa pokazilo',
         message: 'Uložené trasy sú v bezpečí. Vráťte sa na mapu a pokračujte.',
         action: 'Späť na mapu',
+        routeMessage:
+            'Príčinou môže byť otvorená trasa. Môžete ju zavrieť, ale neuložené zmeny sa stratia.',
+        closeRoute: 'Zavrieť trasu',
     },
 };

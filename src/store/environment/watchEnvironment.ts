@@ -16,13 +16,13 @@ export function refreshEnvironment(): AppThunk {
 }
 
 export const watchEnvironment: Watcher = ({ dispatch }, { appLifecycle, connectivity }) => {
-    const refreshTimer = setInterval(() => dispatch(refreshEnvironment()), REFRESH_INTERVAL_MS);
-    return combineSubscriptions([
-        () => clearInterval(refreshTimer),
+    const subscriptions = [
         connectivity.subscribe((isOnline) => dispatch(environmentChanged({ isOnline }))),
         appLifecycle.subscribe((isForeground) => {
             dispatch(refreshEnvironment());
             dispatch(environmentChanged({ isForeground }));
         }),
-    ]);
+    ];
+    const refreshTimer = setInterval(() => dispatch(refreshEnvironment()), REFRESH_INTERVAL_MS);
+    return combineSubscriptions([...subscriptions, () => clearInterval(refreshTimer)]);
 };
