@@ -22,7 +22,7 @@ test('closes on Back before the sheet and the route', async ({ app, page }) => {
     await expect(getSummary(app)).toBeVisible();
 });
 
-test('sets a search mode that one tap lifts', async ({ app, page }) => {
+test('sets a search mode that one tap resets', async ({ app, page }) => {
     await app.open();
     await app.openSidePanel();
     await app.chooseOption('Peaks');

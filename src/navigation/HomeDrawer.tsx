@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import type { LegacyPanGesture } from 'react-native-gesture-handler';
 
 import { MapScreen } from '../screens/Map/MapScreen';
 import { EDGE_SWIPE_WIDTH } from '../screens/Map/styles';
@@ -13,6 +14,10 @@ const MAX_DRAWER_WIDTH = 340;
 const MAX_DRAWER_WIDTH_RATIO = 0.88;
 
 const Drawer = createDrawerNavigator<{ Map: undefined }>();
+
+function addSwipeTestId(gesture: LegacyPanGesture): LegacyPanGesture {
+    return gesture.withTestId('side-panel-swipe');
+}
 
 export function HomeDrawer(): ReactElement {
     const { t } = useTranslation();
@@ -27,6 +32,7 @@ export function HomeDrawer(): ReactElement {
                 headerShown: false,
                 drawerType: 'front',
                 swipeEdgeWidth: EDGE_SWIPE_WIDTH,
+                configureGestureHandler: addSwipeTestId,
                 overlayColor: colors.backdrop,
                 overlayAccessibilityLabel: t('common.sidePanel.close'),
                 drawerStyle: {

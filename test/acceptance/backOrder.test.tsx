@@ -9,7 +9,7 @@ import { pressButton } from '../support/userActions';
 const WAYPOINT_IDS = ['palenica-bialczanska', 'morskie-oko', 'rysy'];
 const INCLUDING_COVERED = { includeHiddenElements: true };
 
-/** Jest cannot tell whether the side panel is open: e2e/side-panel.spec.ts checks that it closes. */
+/** Omits the side panel, whose status HomeDrawer.test.tsx checks. */
 function listOpenLayers() {
     const elementsByLayer = {
         dialog: screen.queryByText('Replace your route?'),

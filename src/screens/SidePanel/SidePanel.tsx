@@ -34,6 +34,7 @@ export function SidePanel({ onClose }: { onClose(): void }): ReactElement {
                 styles.content,
                 { paddingBottom: safeArea.bottom + SCREEN_MARGIN },
             ]}
+            onAccessibilityEscape={onClose}
         >
             <View style={styles.header}>
                 <LimbaMark size={SQUARE_BUTTON_SIZE} />
