@@ -6,7 +6,6 @@ import {
     type PropsWithChildren,
     type ReactElement,
     type RefObject,
-    useEffect,
     useMemo,
     useRef,
     useState,
@@ -14,8 +13,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import type { Unsubscribe } from '../services/subscription';
-
-const DOUBLE_TAP_TIMEOUT_MS = 250;
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface DialogHostValue {
     blurTargetRef?: RefObject<ComponentRef<typeof View> | null>;
@@ -31,39 +29,31 @@ export const DialogHostContext = createContext<DialogHostValue>({});
  */
 export function DialogHost({ children }: PropsWithChildren): ReactElement {
     const blurTargetRef = useRef<ComponentRef<typeof View>>(null);
-    const [dialogCount, setDialogCount] = useState(0);
-    const [isTouchBlocked, setIsTouchBlocked] = useState(false);
+    const [openedCount, setOpenedCount] = useState(0);
+    const [closedCount, setClosedCount] = useState(0);
+    const isDialogOpen = openedCount > closedCount;
     const value = useMemo<DialogHostValue>(
         () => ({
             blurTargetRef,
             registerDialog() {
-                setDialogCount((count) => count + 1);
-                setIsTouchBlocked(true);
-                return () => setDialogCount((count) => count - 1);
+                setOpenedCount((count) => count + 1);
+                return () => setClosedCount((count) => count + 1);
             },
         }),
         [],
     );
 
-    // The second tap of a double tap on a dialog's button must not reach the screen below.
-    useEffect(() => {
-        if (dialogCount > 0 || !isTouchBlocked) {
-            return undefined;
-        }
-        const timer = setTimeout(() => setIsTouchBlocked(false), DOUBLE_TAP_TIMEOUT_MS);
-        return () => clearTimeout(timer);
-    }, [dialogCount, isTouchBlocked]);
-
     return (
         <DialogHostContext value={value}>
             <PortalProvider>
                 <BlurTargetView ref={blurTargetRef} style={styles.fill}>
-                    <View style={styles.fill} aria-hidden={dialogCount > 0} collapsable={false}>
+                    <View style={styles.fill} aria-hidden={isDialogOpen} collapsable={false}>
                         {children}
                     </View>
                 </BlurTargetView>
-                {isTouchBlocked && <View style={StyleSheet.absoluteFill} collapsable={false} />}
             </PortalProvider>
+            {/* Opening or closing a dialog puts another control under the finger. */}
+            {openedCount > 0 && <DoubleTapGuard key={openedCount + closedCount} />}
         </DialogHostContext>
     );
 }
