@@ -4,6 +4,9 @@ import { browserFiles } from './browserFiles';
 export const browserSystem: SystemService = {
     ...deviceSystem,
 
+    // A browser exposes no accessibility settings.
+    getAccessibleTimeoutMs: async (timeoutMs) => timeoutMs,
+
     async openUrl(url) {
         // A computer with a calling app would really dial mountain rescue.
         if (url.startsWith('tel:')) {

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { useServices } from '../providers/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
     selectSnackbarContent,
@@ -32,6 +33,26 @@ export function Snackbar(insets: SnackbarProps): ReactElement | null {
     return content && isFocused ? <SnackbarView content={content} {...insets} /> : null;
 }
 
+function useDismissTimeout(content: SnackbarContent): void {
+    const dispatch = useAppDispatch();
+    const { system } = useServices();
+
+    useEffect(() => {
+        let isCancelled = false;
+        let timer: ReturnType<typeof setTimeout> | undefined;
+        const defaultTimeoutMs = content.button ? BUTTON_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+        void system.getAccessibleTimeoutMs(defaultTimeoutMs).then((timeoutMs) => {
+            if (!isCancelled) {
+                timer = setTimeout(() => dispatch(snackbarDismissed()), timeoutMs);
+            }
+        });
+        return () => {
+            isCancelled = true;
+            clearTimeout(timer);
+        };
+    }, [content, dispatch, system]);
+}
+
 function SnackbarView({
     content,
     bottomInset,
@@ -41,12 +62,7 @@ function SnackbarView({
     const colors = useColors();
     const { message, button } = content;
     useAnnouncement(message);
-
-    useEffect(() => {
-        const timeoutMs = content.button ? BUTTON_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
-        const timer = setTimeout(() => dispatch(snackbarDismissed()), timeoutMs);
-        return () => clearTimeout(timer);
-    }, [content, dispatch]);
+    useDismissTimeout(content);
 
     return (
         <Animated.View

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
 
 import { deviceSystem } from './system';
 
@@ -23,4 +23,17 @@ it('shares text as the message of the share sheet', async () => {
     await deviceSystem.shareText('Rysy');
 
     expect(share).toHaveBeenCalledWith({ message: 'Rysy' });
+});
+
+it.each([
+    { hasScreenReader: false, settingMs: 0, expectedMs: 8000 },
+    { hasScreenReader: true, settingMs: 0, expectedMs: 60_000 },
+    { hasScreenReader: false, settingMs: 30_000, expectedMs: 30_000 },
+])('adjusts a timeout of 8 s for %j', async ({ hasScreenReader, settingMs, expectedMs }) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(hasScreenReader);
+    AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(async (timeoutMs) =>
+        Math.max(timeoutMs, settingMs),
+    );
+
+    expect(await deviceSystem.getAccessibleTimeoutMs(8000)).toBe(expectedMs);
 });

@@ -2,12 +2,17 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Linking, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
+
+/** A screen reader reaches a control one element at a time. */
+const MIN_SCREEN_READER_TIMEOUT_MS = 60_000;
 
 export interface SystemService {
     appVersion: string;
     /** ISO 639 codes, most preferred first. */
     getLanguageCodes(): string[];
+    /** Extends the `timeoutMs` of a temporary message as the accessibility settings require. */
+    getAccessibleTimeoutMs(timeoutMs: number): Promise<number>;
     createUuid(): string;
     /** Rejects when no installed app handles `url`. */
     openUrl(url: string): Promise<unknown>;
@@ -16,9 +21,17 @@ export interface SystemService {
     shareText(text: string): Promise<unknown>;
 }
 
+async function getAccessibleTimeoutMs(timeoutMs: number): Promise<number> {
+    const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();
+    return AccessibilityInfo.getRecommendedTimeoutMillis(
+        hasScreenReader ? Math.max(timeoutMs, MIN_SCREEN_READER_TIMEOUT_MS) : timeoutMs,
+    );
+}
+
 export const deviceSystem: SystemService = {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+    getAccessibleTimeoutMs,
     createUuid: randomUUID,
     openUrl: (url) => Linking.openURL(url),
     openAppSettings: () => Linking.openSettings(),

@@ -31,6 +31,7 @@ export function createFakeServices({
         system: {
             appVersion: '1.0.0',
             getLanguageCodes: () => [languageCode],
+            getAccessibleTimeoutMs: async (timeoutMs: number) => timeoutMs,
             createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
             openUrl: jest.fn().mockResolvedValue(undefined),
             openAppSettings: jest.fn().mockResolvedValue(undefined),
