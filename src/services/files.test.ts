@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { deviceFiles } from './files';
 
@@ -49,6 +50,12 @@ describe('pickFile', () => {
         getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
         expect(await deviceFiles.pickFile()).toBeNull();
+    });
+
+    it('requests a copy of the file only on iOS', async () => {
+        await pickFileWithText('');
+
+        expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(Platform.OS === 'ios');
     });
 
     it('returns the size in bytes although the picker reports none', async () => {

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface TextFile {
     /** A file name without a directory. */
@@ -33,8 +34,12 @@ export const deviceFiles: FileService = {
     },
 
     async pickFile() {
-        // Mail and chat apps change a file's extension and MIME type, so every type is offered.
-        const result = await getDocumentAsync({ type: '*/*' });
+        const result = await getDocumentAsync({
+            // Mail and chat apps change a file's extension and MIME type, so every type is offered.
+            type: '*/*',
+            // Android would copy a file of any size on the main thread. `File` reads its content URI.
+            copyToCacheDirectory: Platform.OS !== 'android',
+        });
         if (result.canceled) {
             return null;
         }

@@ -2,6 +2,7 @@ import {
     createBackup,
     createBackupText,
     createSavedRoute,
+    createSavedRoutes,
 } from '../../../test/fixtures/savedRoutes';
 import { parseBackupFile, serializeBackupFile } from './backupFile';
 
@@ -33,6 +34,10 @@ describe('valid backup', () => {
 
     it('needs no trip options', () => {
         expect(getError(createBackupText([createSavedRoute()]))).toBeNull();
+    });
+
+    it('can have as many routes as the app stores', () => {
+        expect(getError(createBackupText(createSavedRoutes(500)))).toBeNull();
     });
 
     it('can have a replacement character in an exported name', () => {
@@ -67,6 +72,12 @@ describe('invalid backup', () => {
         const text = JSON.stringify({ format: BACKUP.format, version: 2 });
 
         expect(getError(text)).toEqual({ cause: 'newerVersion', version: 2 });
+    });
+
+    it('reports too many routes before validating any', () => {
+        const text = createBackupText(Array(501).fill({}));
+
+        expect(getError(text)).toEqual({ cause: 'tooManyRoutes', routeCount: 501 });
     });
 
     it.each([

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { BYTES_PER_MEGABYTE } from '../savedRoutes/routeLimits';
+import { BYTES_PER_MEGABYTE, MAX_ROUTE_COUNT } from '../savedRoutes/routeLimits';
 import { savedRouteSchema, timestampSchema } from '../savedRoutes/savedRoute';
 
 const BACKUP_FORMAT = 'trail-routes-backup';
@@ -25,6 +25,7 @@ export type BackupFile = z.infer<typeof backupFileSchema>;
 export type BackupError =
     | { cause: 'tooLarge' | 'unreadable' | 'empty' | 'notUtf8' | 'malformed' | 'otherFormat' }
     | { cause: 'newerVersion'; version: number }
+    | { cause: 'tooManyRoutes'; routeCount: number }
     | { cause: 'invalidField'; field: string }
     /** `routeNumber` counts from 1. */
     | { cause: 'invalidRoute'; routeNumber: number; field: string };
@@ -59,6 +60,9 @@ function findBackupError(json: unknown): BackupError | null {
     const headerField = findInvalidField(headerSchema, json);
     if (headerField || !Array.isArray(routes)) {
         return { cause: 'invalidField', field: headerField ?? 'routes' };
+    }
+    if (routes.length > MAX_ROUTE_COUNT) {
+        return { cause: 'tooManyRoutes', routeCount: routes.length };
     }
     for (const [routeIndex, route] of routes.entries()) {
         const field = findInvalidField(savedRouteSchema, route);

@@ -61,6 +61,7 @@ export const backup = {
         otherFormat: 'This is another kind of file. Choose one that was made with Export.',
         newerVersion:
             'The backup has format version {{version}}, which needs a newer Limba. Update the app and try again.',
+        tooManyRoutes: 'The file has {{routeCount}} routes, and Limba keeps at most {{limit}}.',
         invalidField: 'The field “{{field}}” is missing or has a wrong value.',
         invalidRoute:
             'In route {{routeNumber}}, the field “{{field}}” is missing or has a wrong value.',

@@ -69,6 +69,8 @@ export const backup = {
         otherFormat: 'To plik innego rodzaju. Wybierz plik utworzony przyciskiem „Eksportuj”.',
         newerVersion:
             'Kopia ma format w wersji {{version}}, który wymaga nowszej Limby. Zaktualizuj aplikację i spróbuj ponownie.',
+        tooManyRoutes:
+            'Plik zawiera za dużo tras ({{routeCount}}). Limba mieści najwyżej {{limit}}.',
         invalidField: 'Brakuje pola „{{field}}” albo ma ono błędną wartość.',
         invalidRoute:
             'W trasie nr {{routeNumber}} brakuje pola „{{field}}” albo ma ono błędną wartość.',

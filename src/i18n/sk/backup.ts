@@ -68,6 +68,8 @@ export const backup = {
         otherFormat: 'Toto je iný druh súboru. Vyberte súbor vytvorený tlačidlom „Exportovať“.',
         newerVersion:
             'Záloha má formát verzie {{version}}, ktorý vyžaduje novšiu Limbu. Aktualizujte aplikáciu a skúste to znova.',
+        tooManyRoutes:
+            'Súbor obsahuje priveľa trás ({{routeCount}}). Limba ich uchová najviac {{limit}}.',
         invalidField: 'Pole „{{field}}“ chýba alebo má nesprávnu hodnotu.',
         invalidRoute:
             'V trase č. {{routeNumber}} pole „{{field}}“ chýba alebo má nesprávnu hodnotu.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { type BackupError, MAX_BACKUP_SIZE_MB } from '../../domain/backup/backupFile';
+import { MAX_ROUTE_COUNT } from '../../domain/savedRoutes/routeLimits';
 import { backupStateReset } from '../../store/backup/backupSlice';
 import { pickBackupFile } from '../../store/backup/importBackup';
 import { useAppDispatch } from '../../store/hooks';
@@ -15,6 +16,7 @@ export function InvalidBackupDialog({ error }: { error: BackupError }): ReactEle
             title={t('backup.invalid.title')}
             message={t(`backup.invalid.${error.cause}`, {
                 ...error,
+                limit: MAX_ROUTE_COUNT,
                 megabytes: MAX_BACKUP_SIZE_MB,
             })}
             confirmLabel={t('backup.import.pickAnother')}
