@@ -45,3 +45,20 @@ test('opens the profile of a trail row and returns to the point', async ({ app, 
     await app.pressButton('Back to Rysy');
     await expect(app.getButton('Start route here')).toBeInViewport({ ratio: 1 });
 });
+
+test('shows "Report wrong info" at its resting height', async ({ app }) => {
+    await app.open();
+
+    await openPointBySearch(app, 'zawrat');
+
+    await expect(app.getButton('Report wrong info')).toBeInViewport({ ratio: 1 });
+});
+
+test('expands on a tap at the bottom of the 48 pt handle', async ({ app, page }) => {
+    await app.open();
+    await openPointBySearch(app, 'zawrat');
+
+    await app.getButton('Expand or collapse details').click({ position: { x: 60, y: 46 } });
+
+    await expect(page.getByTestId('trail-row').last()).toBeInViewport();
+});

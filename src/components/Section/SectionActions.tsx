@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppNavigation } from '../../navigation/types';
 import { selectIsHiking } from '../../store/hike/hikeSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { allowSection, avoidSection } from '../../store/planning/optionEditing';
 import { selectIsPlanning, selectPlanOptions } from '../../store/planning/planningSlice';
 import { ListRow } from '../ListRow';
-import { ReportLink } from '../ReportLink';
 
 interface SectionActionsProps {
     sectionId: string;
@@ -18,6 +18,7 @@ interface SectionActionsProps {
 export function SectionActions({ sectionId, onClose }: SectionActionsProps): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
     const isPlanning = useAppSelector(selectIsPlanning);
     const isHiking = useAppSelector(selectIsHiking);
     const isAvoided = useAppSelector(selectPlanOptions).avoidedSectionIds?.includes(sectionId);
@@ -37,7 +38,11 @@ export function SectionActions({ sectionId, onClose }: SectionActionsProps): Rea
                     onPress={toggleAvoidance}
                 />
             )}
-            <ReportLink attachment={{ sectionId }} />
+            <ListRow
+                icon="message-alert-outline"
+                label={t('routeDetail.section.report')}
+                onPress={() => navigation.navigate('Feedback', { sectionId })}
+            />
         </View>
     );
 }

@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { featureSelected } from '../../../store/map/mapSlice';
 import { selectNetwork } from '../../../store/selectNetwork';
 import { selectLanguage } from '../../../store/settings/language';
+import { ReportButton } from './ReportButton';
 
 export function OffTrailInfo({ point }: { point: Point }): ReactElement {
     const { t } = useTranslation();
@@ -47,6 +48,7 @@ export function OffTrailInfo({ point }: { point: Point }): ReactElement {
                     />
                 </View>
             )}
+            <ReportButton pointId={point.id} />
         </>
     );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { describePoint } from '../../../components/describePoint';
-import { ReportLink } from '../../../components/ReportLink';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { formatElevation } from '../../../domain/format/quantities';
 import { getPoint } from '../../../domain/network/lookup';
@@ -47,7 +46,6 @@ export function PointDetails({ pointId }: { pointId: string }): ReactElement {
             <AppText variant={isCompact ? 'bodySmall' : 'body'}>{description}</AppText>
             {!isCompact && actions}
             {isOnTrail ? <TrailList pointId={pointId} /> : <OffTrailInfo point={point} />}
-            <ReportLink attachment={{ pointId }} />
         </>
     );
 }

@@ -10,6 +10,7 @@ import { featureSelected } from '../../../store/map/mapSlice';
 import { selectNetwork } from '../../../store/selectNetwork';
 import { selectPacePercent } from '../../../store/settings/settingsSlice';
 import { useStyles } from '../../../theme/theme';
+import { ReportButton } from './ReportButton';
 import { createStyles } from './styles';
 import { TrailRow } from './TrailRow';
 
@@ -26,10 +27,13 @@ export function TrailList({ pointId }: { pointId: string }): ReactElement {
     }
 
     return (
-        <View style={styles.group}>
-            <AppText variant="label" color="textMuted" role="heading">
-                {t('places.trails')}
-            </AppText>
+        <View style={styles.trailList}>
+            <View style={styles.trailListHeader}>
+                <AppText variant="label" color="textMuted" role="heading">
+                    {t('places.trails')}
+                </AppText>
+                <ReportButton pointId={pointId} />
+            </View>
             {trails.map((trail) => (
                 <TrailRow
                     key={trail.outbound.section.id}

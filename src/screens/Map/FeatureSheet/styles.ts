@@ -1,9 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import type { ThemeColors } from '../../../theme/colors';
-import { FLOATING_SHADOW, radius, SCREEN_MARGIN, spacing } from '../../../theme/tokens';
+import {
+    FLOATING_SHADOW,
+    radius,
+    SCREEN_MARGIN,
+    spacing,
+    TOUCH_TARGET_SIZE,
+} from '../../../theme/tokens';
 
 export const HANDLE_HEIGHT = 24;
+const HANDLE_WIDTH = 120;
 const ARROW_TIP_WIDTH = 18;
 
 export function createStyles(colors: ThemeColors) {
@@ -15,7 +22,15 @@ export function createStyles(colors: ThemeColors) {
             boxShadow: FLOATING_SHADOW,
             pointerEvents: 'none',
         },
-        handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
+        // The touch target extends over the header's text, between the header's buttons.
+        handle: {
+            width: HANDLE_WIDTH,
+            height: TOUCH_TARGET_SIZE,
+            marginBottom: HANDLE_HEIGHT - TOUCH_TARGET_SIZE,
+            alignSelf: 'center',
+            alignItems: 'center',
+            paddingTop: spacing.sm,
+        },
         handleIndicator: {
             width: 40,
             height: 4,
@@ -35,7 +50,25 @@ export function createStyles(colors: ThemeColors) {
         title: { maxWidth: '100%' },
         actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
         action: { flexGrow: 1, paddingHorizontal: spacing.md },
-        group: { gap: spacing.sm, marginTop: spacing.xs },
+        trailList: { gap: spacing.sm },
+        // When both do not fit on one line, the button goes above the heading.
+        trailListHeader: {
+            flexDirection: 'row',
+            flexWrap: 'wrap-reverse',
+            alignItems: 'center',
+            justifyContent: 'space-between',
+            columnGap: spacing.md,
+            marginTop: -spacing.sm,
+            marginBottom: -spacing.xs,
+        },
+        reportButton: {
+            minHeight: TOUCH_TARGET_SIZE,
+            maxWidth: '100%',
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: spacing.sm,
+        },
+        reportLabel: { flexShrink: 1 },
         trailRow: { flexDirection: 'row' },
         trailRowBody: {
             flex: 1,
