@@ -18,7 +18,8 @@ import { LocationControls } from './Location/LocationControls';
 import { MapControls } from './MapControls';
 import { PlanningBanner } from './Planning/PlanningBanner';
 import { RouteSummary } from './Planning/RouteSummary';
-import { SEARCH_FIELD_HEIGHT, SearchPanel } from './Search/SearchPanel';
+import { SearchPanel } from './Search/SearchPanel';
+import { SEARCH_FIELD_HEIGHT } from './Search/styles';
 import { styles } from './styles';
 import { TrailMap } from './TrailMap/TrailMap';
 
@@ -69,12 +70,16 @@ export function MapScreen(): ReactElement {
 }
 
 /** The map is light in both themes, and dark only in satellite mode. */
-function MapStatusBar(): ReactElement | null {
+function MapStatusBar(): ReactElement {
     const mapMode = useAppSelector(selectMapMode);
     const isFocused = useIsFocused();
     const isSidePanelOpen = useDrawerStatus() === 'open';
-    if (!isFocused || isSidePanelOpen) {
-        return null;
-    }
-    return <StatusBar style={mapMode === 'satellite' ? 'light' : 'dark'} />;
+    const isMapCovered = !isFocused || isSidePanelOpen;
+    // The StatusBar that mounted last applies, so the second also overrides that of an open search.
+    return (
+        <>
+            <StatusBar style={mapMode === 'satellite' ? 'light' : 'dark'} />
+            {isMapCovered && <StatusBar style="auto" />}
+        </>
+    );
 }

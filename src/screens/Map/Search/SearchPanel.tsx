@@ -16,8 +16,6 @@ import { SearchResults } from './SearchResults';
 import { createStyles } from './styles';
 import { Suggestions } from './Suggestions';
 
-export { SEARCH_FIELD_HEIGHT } from './styles';
-
 /** Fills its parent. While closed, only the field takes touches. */
 export function SearchPanel({ top }: { top: number }): ReactElement {
     const styles = useStyles(createStyles);

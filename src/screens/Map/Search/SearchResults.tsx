@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { FIXED_SCROLL_OFFSET } from '../../../components/fixedScrollOffset';
 import { PointRow } from '../../../components/PointRow';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Point } from '../../../domain/network/types';
@@ -69,8 +70,7 @@ function ResultList({ query, results, onSelect }: ResultListProps): ReactElement
                     />
                 )}
                 ListHeaderComponent={ModeFilters}
-                // By default the list follows its first row when a new query ranks that row lower.
-                maintainVisibleContentPosition={{ disabled: true }}
+                maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.listContent}
                 onScrollBeginDrag={() => Keyboard.dismiss()}
