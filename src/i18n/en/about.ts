@@ -23,6 +23,7 @@ export const about = {
         closed: 'Seasonally closed on the day of your trip',
         unmarked: 'Unmarked link between trails',
         route: 'Your route',
+        closedRoute: 'A closed part of your route',
         walked: 'The part you have walked',
     },
     symbols: { title: 'Map symbols', location: 'Your position' },

@@ -23,9 +23,10 @@ export const about = {
         closed: 'Zamknięty sezonowo w dniu wycieczki',
         unmarked: 'Nieznakowany łącznik między szlakami',
         route: 'Twoja trasa',
+        closedRoute: 'Zamknięta część trasy',
         walked: 'Przebyta część trasy',
     },
-    symbols: { title: 'Symbole na mapie', location: 'Twoje położenie' },
+    symbols: { title: 'Symbole na mapie', location: 'Twoja pozycja' },
     difficulty: {
         note: 'Stopień opisuje najtrudniejsze miejsce odcinka latem, przy suchej skale.',
         level1: 'Drogi w dolinach i łagodne ścieżki.',

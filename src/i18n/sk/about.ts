@@ -23,6 +23,7 @@ export const about = {
         closed: 'Sezónna uzávera v deň túry',
         unmarked: 'Neznačená spojka medzi chodníkmi',
         route: 'Vaša trasa',
+        closedRoute: 'Uzavretá časť trasy',
         walked: 'Prejdená časť trasy',
     },
     symbols: { title: 'Symboly na mape', location: 'Vaša poloha' },

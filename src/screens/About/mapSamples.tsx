@@ -8,7 +8,7 @@ import { SYMBOL_IMAGES } from '../../services/map/symbolImages';
 import { useStyles } from '../../theme/theme';
 import { createStyles, SAMPLE_HEIGHT } from './styles';
 
-export const LINE_KINDS = ['open', 'closed', 'unmarked', 'route', 'walked'] as const;
+export const LINE_KINDS = ['open', 'closed', 'unmarked', 'route', 'closedRoute', 'walked'] as const;
 type LineKind = (typeof LINE_KINDS)[number];
 
 const LINE_SAMPLE_WIDTH = 60;
@@ -27,6 +27,10 @@ const LINE_STROKES: Record<LineKind, PathProps[]> = {
     closed: [{ stroke: TRAIL_MARK_COLORS.red, strokeWidth: 3, strokeDasharray: [6, 4] }],
     unmarked: [{ stroke: TRAIL_MARK_COLORS.none, strokeWidth: 2 }],
     route: createCasedStrokes(ROUTE_COLORS.casing, ROUTE_COLORS.line),
+    closedRoute: [
+        ...createCasedStrokes(ROUTE_COLORS.casing, ROUTE_COLORS.line),
+        { stroke: ROUTE_COLORS.closure, strokeWidth: 3, strokeDasharray: [6, 4] },
+    ],
     walked: createCasedStrokes(ROUTE_COLORS.walkedCasing, ROUTE_COLORS.walkedLine),
 };
 
