@@ -150,6 +150,15 @@ describe('a figure of eight', () => {
         expect(matchFixes(route, fixes)).toBe(2000);
     });
 
+    it('does not finish after a long rest between the loops', () => {
+        const fixes = [
+            createFix(getRoutePosition(route.steps, 1500)),
+            createFix(getGridPosition(0), 50),
+        ];
+
+        expect(matchFixes(route, fixes)).toBe(2000);
+    });
+
     it('stays at its start during jitter along the last section', () => {
         const fixes = range(600).map((index) =>
             createFix(getGridPosition(-9 - 9 * Math.sin(index), 5 * Math.cos(index)), index / 30),

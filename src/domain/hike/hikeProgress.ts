@@ -85,6 +85,7 @@ function matchFix(route: ComputedRoute, progress: HikeProgress, fix: LocationFix
     const candidates = advanceCandidates(progress.candidates, {
         projections,
         accuracyM,
+        routeDistanceM: route.totals.distanceM,
         elapsedMin: computeElapsedMin(progress, timestampMs),
     });
     const [{ distanceM, backtrackM }] = candidates;

@@ -16,6 +16,7 @@ const TIMING_TOLERANCE_MIN = 5;
 /** A longer move may be a change of pass, or may follow a gap. */
 const MAX_SHORT_MOVE_M = 50;
 const DEPARTURE_DISTANCE_M = 500;
+const FINAL_APPROACH_M = 150;
 /** A third of all fixes lie outside their accuracy circle, and few outside twice its radius. */
 const ACCURACY_FACTOR = 2;
 export const MAX_BACKTRACK_M = 150;
@@ -38,6 +39,7 @@ interface Observation {
     /** In walking order. Must not be empty. */
     projections: readonly RouteProjection[];
     accuracyM: number;
+    routeDistanceM: number;
     /** Since the previous observation. Null when it does not predict the distance walked. */
     elapsedMin: number | null;
 }
@@ -50,7 +52,7 @@ function computeTimingCost(walkingTimeMin: number, elapsedMin: number): number {
 function computeMoveCost(
     from: Candidate,
     to: RouteProjection,
-    { projections, elapsedMin }: Observation,
+    { projections, routeDistanceM, elapsedMin }: Observation,
 ): number {
     const advanceM = to.distanceM - from.distanceM;
     if (advanceM < 0) {
@@ -65,6 +67,9 @@ function computeMoveCost(
             distanceM >= from.distanceM - MAX_BACKTRACK_M &&
             distanceM < to.distanceM - MAX_SHORT_MOVE_M,
     );
+    if (skippedPass && routeDistanceM - to.distanceM <= FINAL_APPROACH_M) {
+        return MAX_FORWARD_COST;
+    }
     if (elapsedMin === null) {
         if (!skippedPass) {
             return 0;
