@@ -8,7 +8,7 @@ import type { Restrictions } from './restrictions';
 import type { RouteGoal } from './types';
 
 /** In minutes or metres. Most searches for the nearest point of a type end within this cost. */
-const NEARBY_COSTS: Record<RouteGoal, number> = { quickest: 5 * 60, shortest: 12_000 };
+const NEARBY_COSTS: Record<RouteGoal, number> = { quickest: 8 * 60, shortest: 20_000 };
 
 /** `RoutingOptions` is assignable to it. */
 export interface PathOptions extends Restrictions {
