@@ -137,6 +137,14 @@ describe('routes from the position', () => {
         expect(screen.getByText('Time left')).toBeOnTheScreen();
     });
 
+    it('stays available while the GPS signal is weak', async () => {
+        const services = await renderHikeBelowHut();
+
+        await emitFix(services, BELOW_HUT, { accuracyM: 80 });
+
+        expect(screen.getByRole('button', { name: 'Routes from my position' })).toBeOnTheScreen();
+    });
+
     it('says so when no trail is near', async () => {
         const services = await renderAppWithAccess('precise', HIKE_IDS);
         await emitFix(services, { lat: 49.1, lon: 19.7 });
