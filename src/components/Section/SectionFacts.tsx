@@ -8,9 +8,10 @@ import { AppText } from '../AppText';
 import { DifficultyDots } from '../DifficultyDots';
 import { SectionTags } from '../SectionTags';
 import { TrailMarks } from '../TrailMarks';
+import { TraversalFigures } from '../TraversalFigures';
 import { createStyles } from './styles';
 
-/** The marking, time, difficulty and restrictions that stand under a section's title. */
+/** The marking, figures, difficulty and restrictions, shown under a section's title. */
 export function SectionFacts({ traversal }: { traversal: Traversal }): ReactElement {
     const styles = useStyles(createStyles);
     return (
@@ -19,6 +20,7 @@ export function SectionFacts({ traversal }: { traversal: Traversal }): ReactElem
             <AppText variant="bodyStrong">
                 {formatDuration(traversal.timeMin, traversal.isTimeEstimated)}
             </AppText>
+            <TraversalFigures traversal={traversal} />
             <DifficultyDots difficulty={traversal.section.difficulty} hasLabel />
             <SectionTags traversal={traversal} />
         </View>

@@ -53,8 +53,8 @@ export function SectionDetails({ sectionId, fromPointId }: SectionDetailsProps):
                 </SheetHeader>
                 <SectionFacts traversal={directions.selectedTraversal} />
             </View>
-            <DirectionChoice directions={directions} />
             <ElevationChart steps={directions.steps} height={CHART_HEIGHT} />
+            <DirectionChoice directions={directions} />
             <SectionActions sectionId={sectionId} onClose={() => dispatch(selectionCleared())} />
             <TimesNote traversals={directions.traversals} />
         </>
