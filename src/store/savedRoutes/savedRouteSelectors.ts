@@ -13,7 +13,7 @@ import { selectPacePercent } from '../settings/settingsSlice';
 import type { RootState } from '../types';
 import { selectSavedRouteById, selectSavedRoutes } from './savedRoutesSlice';
 
-/** More than the mounted cards. A cached result retains its profile geometry, about 200 kB. */
+/** More than the number of cards that the list mounts at once. */
 const RESULT_CACHE_SIZE = 32;
 
 export const selectSortedSavedRoutes = createSelector([selectSavedRoutes, selectToday], sortRoutes);
