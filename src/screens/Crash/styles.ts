@@ -6,7 +6,8 @@ import { spacing } from '../../theme/tokens';
 export function createStyles(colors: ThemeColors) {
     return StyleSheet.create({
         screen: { flex: 1, backgroundColor: colors.background },
-        content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+        // Not centred: "Close the route" must not appear where "Back to the map" was just tapped.
+        content: { gap: spacing.sm },
         service: { gap: spacing.sm },
     });
 }
