@@ -5,7 +5,7 @@ export const places = {
     startRoute: 'Začať trasu tu',
     addToRoute: 'Pridať do trasy',
     allowSection: 'Už sa tomuto úseku nevyhýbať',
-    trails: 'Chodníky odtiaľto',
+    trails: 'Chodníky',
     timeThere: 'Čas tam: {{time}}',
     timeBack: 'Čas späť: {{time}}',
     shortTimeBack: 'späť {{time}}',

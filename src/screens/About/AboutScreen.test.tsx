@@ -38,7 +38,7 @@ it('links a credit to its licence', async () => {
     expect(services.system.openUrl).toHaveBeenCalledWith(expect.stringContaining('/odbl/'));
 });
 
-it('says so when no app opens the link', async () => {
+it('shows a snackbar when no app opens the link', async () => {
     const { services } = await renderAbout();
     services.system.openUrl.mockRejectedValue(new Error('No activity found'));
 

@@ -13,8 +13,8 @@ export function createStyles(colors: ThemeColors) {
         note: { flexDirection: 'row', gap: spacing.md },
         legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
         fullWidth: { width: '100%' },
-        halfWidth: { width: '50%' },
-        // The map is light in both themes, and its dark symbols need that ground.
+        halfWidth: { width: '50%', gap: spacing.sm },
+        // The map is light in both themes, and its dark symbols need that background.
         mapSample: {
             minWidth: SAMPLE_HEIGHT,
             height: SAMPLE_HEIGHT,

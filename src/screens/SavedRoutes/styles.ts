@@ -23,7 +23,6 @@ export function createStyles(colors: ThemeColors) {
             flexDirection: 'row',
             flexWrap: 'wrap',
             alignItems: 'center',
-            justifyContent: 'space-between',
             gap: spacing.sm,
         },
         emptyState: { paddingTop: spacing.xxl },
