@@ -1,5 +1,6 @@
 import type { CloseEvent } from 'concurrently';
 
+import { runMain } from '../tools/runMain';
 import { type Addresses, formatLocalUrl, listNetworkUrls, resolveAddresses } from './addresses';
 import {
     createPhoneCommand,
@@ -60,7 +61,4 @@ async function main(): Promise<void> {
     });
 }
 
-main().catch((error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-});
+void runMain(main);

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
+import { runMain } from '../tools/runMain';
 import { getDatabaseUrl } from './database';
 import { CARGO_OPTIONS, prepareServer } from './serverPrerequisites';
 
@@ -8,9 +9,7 @@ async function main(): Promise<void> {
     const databaseUrl = getDatabaseUrl();
     const errorMessage = await prepareServer(databaseUrl);
     if (errorMessage) {
-        console.error(errorMessage);
-        process.exitCode = 1;
-        return;
+        throw new Error(errorMessage);
     }
     const { status } = spawnSync('cargo', ['test', ...CARGO_OPTIONS, ...process.argv.slice(2)], {
         env: { ...process.env, DATABASE_URL: databaseUrl },
@@ -19,4 +18,4 @@ async function main(): Promise<void> {
     process.exitCode = status ?? 1;
 }
 
-void main();
+void runMain(main);

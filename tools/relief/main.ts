@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { groups, sort, sum } from 'd3-array';
 
+import { runMain } from '../runMain';
 import { createArchive } from './archive';
 import { encodeBlankTiles, type EncodedTile } from './encodeTiles';
 import { groupIntoMetatiles } from './metatile';
@@ -63,8 +64,4 @@ async function main(): Promise<void> {
     }
 }
 
-main().catch((error: Error) => {
-    console.error(error.message);
-    // Exiting closes the IPC channels, which stops the remaining workers.
-    process.exit(1);
-});
+void runMain(main);

@@ -7,8 +7,8 @@ import {
     TILE_SIZE_PX,
     unprojectFromPixels,
 } from '../../src/domain/geo/webMercator';
+import { type Size, unprojectBox } from '../../src/domain/map/camera';
 import type { TileCoordinates } from '../../src/domain/relief/tiles';
-import type { RasterSize } from './raster/raster';
 
 const TILES_PER_SIDE = 4;
 
@@ -16,7 +16,7 @@ const TILES_PER_SIDE = 4;
 const MARGIN_PX = 64;
 
 /** A block of tiles that is rendered as one image. `width` and `height` include the margin. */
-export interface Metatile extends RasterSize {
+export interface Metatile extends Size {
     zoom: number;
     tiles: TileCoordinates[];
     /** The Web Mercator pixel of the image's top left corner. */
@@ -65,8 +65,7 @@ export function getTileOffset(tile: TileCoordinates, { origin }: Metatile): Pixe
     return { x: tile.x * TILE_SIZE_PX - origin.x, y: tile.y * TILE_SIZE_PX - origin.y };
 }
 
-export function getMetatileBounds(metatile: Metatile): GeoBounds {
-    const northWest = unprojectFromMetatile({ x: 0, y: 0 }, metatile);
-    const southEast = unprojectFromMetatile({ x: metatile.width, y: metatile.height }, metatile);
-    return { north: northWest.lat, west: northWest.lon, south: southEast.lat, east: southEast.lon };
+export function getMetatileBounds({ origin, width, height, zoom }: Metatile): GeoBounds {
+    const { x: left, y: top } = origin;
+    return unprojectBox({ left, top, right: left + width, bottom: top + height }, zoom);
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { LocationFix } from '../../src/domain/location/locationFix';
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
 import { computeRoute } from '../../src/domain/routing/computeRoute';
+import { runMain } from '../runMain';
 import { readTable } from '../trail-data/readTable';
 import { labelTrack } from './labelTrack';
 import { type ReplayResult, replaySparseTrack, replayTrack } from './replayTrack';
@@ -58,9 +59,4 @@ function runReplay([trackPath, ...pointIds]: string[]): void {
     }
 }
 
-try {
-    runReplay(process.argv.slice(2));
-} catch (error) {
-    console.error((error as Error).message);
-    process.exitCode = 1;
-}
+void runMain(() => runReplay(process.argv.slice(2)));

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import type { TrailNetwork } from '../../src/domain/network/types';
+import { runMain } from '../runMain';
 import { annotateNetwork } from './annotate/annotateNetwork';
 import { readAnnotationTables } from './annotate/tables';
 import { applyClosures, readClosureTables } from './applyClosures';
@@ -50,7 +51,4 @@ async function main(): Promise<void> {
     console.log(`Wrote ${network.points.length} points and ${network.sections.length} sections`);
 }
 
-main().catch((error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-});
+void runMain(main);

@@ -1,14 +1,6 @@
 import Flatbush from 'flatbush';
 
-import {
-    METERS_PER_DEGREE_LAT,
-    METERS_PER_DEGREE_LON,
-    type LatLon,
-} from '../../src/domain/geo/geometry';
-
-export function projectToMeters({ lat, lon }: LatLon): { x: number; y: number } {
-    return { x: lon * METERS_PER_DEGREE_LON, y: lat * METERS_PER_DEGREE_LAT };
-}
+import { type LatLon, projectToMeters } from '../../src/domain/geo/geometry';
 
 export class SpatialIndex<Item extends LatLon> {
     /** Undefined when there are no items, which Flatbush does not accept. */

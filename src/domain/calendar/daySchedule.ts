@@ -37,7 +37,8 @@ function findHuts(network: TrailNetwork, steps: readonly RouteStep[]): Point[] {
     return [...points].filter((point) => point.type === 'hut');
 }
 
-function getLatestEndMs(sunsetMs: number): number {
+/** Returns the last end time that gives no daylight warning. */
+export function getLatestEndMs(sunsetMs: number): number {
     return sunsetMs - SUNSET_MARGIN_MS - MINUTE_MS;
 }
 

@@ -3,7 +3,7 @@ import { DAY_MS } from './tatraTime';
 // Every date is a `YYYY-MM-DD` string, so string order is chronological order.
 
 /** Inclusive `MM-DD` days. The period wraps over New Year when `from` is later than `to`. */
-interface AnnualPeriod {
+export interface AnnualPeriod {
     from: string;
     to: string;
 }

@@ -2,6 +2,7 @@ import { bisector, groups, min, sort } from 'd3-array';
 
 import { formatElevation } from '../format/quantities';
 import type { PixelPoint } from '../geo/webMercator';
+import { clamp } from '../interpolation';
 import { areBoxesOverlapping, type Box, expandBox } from '../map/box';
 import { getPointName } from '../network/pointName';
 import type { PointType } from '../network/types';
@@ -57,7 +58,7 @@ function createLabelCandidates(
         return [];
     }
     return ALIGNMENTS.map((alignment) => {
-        const left = Math.min(Math.max(content.anchor.x - alignment * width, minLeft), maxLeft);
+        const left = clamp(content.anchor.x - alignment * width, minLeft, maxLeft);
         const bottom = findContentTop(left, left + width, context) - LABEL_GAP;
         return { ...content, box: { left, top: bottom - height, right: left + width, bottom } };
     });
@@ -76,7 +77,7 @@ function areLabelsColliding(first: ChartLabel, second: ChartLabel): boolean {
     );
 }
 
-/** Returns the first visit to each point that deserves a label, the most important first. */
+/** Returns the first visit to each point of `LABELED_POINT_TYPES`, the most important first. */
 function rankPoints(points: readonly PlottedPoint[]): PlottedPoint[] {
     const firstVisits = groups(points, ({ point }) => point.id).map(([, visits]) => visits[0]);
     return sort(

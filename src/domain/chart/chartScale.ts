@@ -1,4 +1,5 @@
 import type { PixelPoint } from '../geo/webMercator';
+import { clamp, lerp } from '../interpolation';
 import type { Box } from '../map/box';
 
 export interface ProfilePoint {
@@ -15,13 +16,13 @@ export interface ChartScale {
 }
 
 export function projectDistance(distanceM: number, { plot, totalDistanceM }: ChartScale): number {
-    return plot.left + (distanceM / totalDistanceM) * (plot.right - plot.left);
+    return lerp(plot.left, plot.right, distanceM / totalDistanceM);
 }
 
 export function projectElevation(elevationM: number, scale: ChartScale): number {
     const { plot, bottomElevationM, topElevationM } = scale;
     const fraction = (elevationM - bottomElevationM) / (topElevationM - bottomElevationM);
-    return plot.bottom - fraction * (plot.bottom - plot.top);
+    return lerp(plot.bottom, plot.top, fraction);
 }
 
 export function projectProfilePoint(point: ProfilePoint, scale: ChartScale): PixelPoint {
@@ -34,5 +35,5 @@ export function projectProfilePoint(point: ProfilePoint, scale: ChartScale): Pix
 /** An `x` outside the plot gives the nearer end of the route. */
 export function unprojectDistance(x: number, { plot, totalDistanceM }: ChartScale): number {
     const fraction = (x - plot.left) / (plot.right - plot.left);
-    return Math.min(Math.max(fraction, 0), 1) * totalDistanceM;
+    return clamp(fraction, 0, 1) * totalDistanceM;
 }

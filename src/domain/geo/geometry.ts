@@ -5,6 +5,11 @@ export interface LatLon {
     lon: number;
 }
 
+export interface PlanarPoint {
+    x: number;
+    y: number;
+}
+
 export interface GeoBounds {
     south: number;
     west: number;
@@ -21,6 +26,11 @@ const ruler = new CheapRuler(TATRA_LATITUDE, 'meters');
 
 export const METERS_PER_DEGREE_LAT = ruler.distance([0, 0], [0, 1]);
 export const METERS_PER_DEGREE_LON = ruler.distance([0, 0], [1, 0]);
+
+/** Returns planar coordinates in metres, with x growing eastward and y northward. */
+export function projectToMeters({ lat, lon }: LatLon): PlanarPoint {
+    return { x: lon * METERS_PER_DEGREE_LON, y: lat * METERS_PER_DEGREE_LAT };
+}
 
 export function getVertexPosition([lat, lon]: Vertex): LatLon {
     return { lat, lon };

@@ -1,3 +1,4 @@
+import { clamp } from '../interpolation';
 import { METERS_PER_DEGREE_LAT, METERS_PER_DEGREE_LON, type LatLon } from './geometry';
 
 export interface SegmentProjection {
@@ -13,6 +14,6 @@ export function projectOntoSegment(position: LatLon, from: LatLon, to: LatLon): 
     const x = (position.lon - from.lon) * METERS_PER_DEGREE_LON;
     const y = (position.lat - from.lat) * METERS_PER_DEGREE_LAT;
     const squaredLength = segmentX * segmentX + segmentY * segmentY || 1;
-    const fraction = Math.max(0, Math.min(1, (x * segmentX + y * segmentY) / squaredLength));
+    const fraction = clamp((x * segmentX + y * segmentY) / squaredLength, 0, 1);
     return { distanceM: Math.hypot(x - fraction * segmentX, y - fraction * segmentY), fraction };
 }

@@ -1,6 +1,7 @@
 import { minIndex } from 'd3-array';
 import { z } from 'zod';
 
+import { clamp } from '../interpolation';
 import type { RouteProjection } from './routeProjection';
 
 // An online Viterbi search over the passes of a route. One unit of cost equals one metre walked
@@ -92,7 +93,7 @@ function moveCandidate(from: Candidate, to: RouteProjection, observation: Observ
         distanceM: to.distanceM,
         timeMin: to.timeMin,
         cost: from.cost + computeMoveCost(from, to, observation) + deviationCost,
-        backtrackM: Math.max(0, Math.min(backtrackM, MAX_BACKTRACK_M)),
+        backtrackM: clamp(backtrackM, 0, MAX_BACKTRACK_M),
     };
 }
 

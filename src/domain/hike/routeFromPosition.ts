@@ -3,7 +3,7 @@ import { least, pairs } from 'd3-array';
 import { isSectionClosed } from '../network/closure';
 import type { NearestSection } from '../network/nearestSection';
 import {
-    createTraversal,
+    createBothTraversals,
     getTraversalsFrom,
     isTraversalAllowed,
     type Traversal,
@@ -48,7 +48,7 @@ function listApproaches({ section, offsetM }: TrailPosition, isOneWayIgnored: bo
         const pointId = offsetM <= offsetFromEndM ? section.fromPointId : section.toPointId;
         return [{ pointId, traversals: [], startOffsetM: 0 }];
     }
-    return [createTraversal(section, true), createTraversal(section, false)]
+    return createBothTraversals(section)
         .filter((traversal) => isOneWayIgnored || isTraversalAllowed(traversal))
         .map((traversal) => ({
             pointId: traversal.toPointId,

@@ -7,6 +7,7 @@ import {
     METERS_PER_DEGREE_LON,
 } from '../geo/geometry';
 import { projectOntoSegment } from '../geo/segmentProjection';
+import { lerp } from '../interpolation';
 import { memoizeByObject } from '../memoizeByObject';
 import type { Traversal } from '../network/traversal';
 import { getRouteGeometry } from '../profile/routeGeometry';
@@ -22,7 +23,7 @@ export interface RouteProjection {
     deviationM: number;
 }
 
-/** Bounding boxes of consecutive segments. A route has too few for a spatial index to pay off. */
+/** Bounding boxes of consecutive segments. A route has too few to justify a spatial index. */
 const getRouteChunks = memoizeByObject((steps: readonly Traversal[]) => {
     const vertices = getRouteGeometry(steps);
     const lats = vertices.map((vertex) => vertex.lat);
@@ -83,8 +84,8 @@ export function findRouteProjections(
             return [];
         }
         return {
-            distanceM: from.distanceM + fraction * (to.distanceM - from.distanceM),
-            timeMin: from.timeMin + fraction * (to.timeMin - from.timeMin),
+            distanceM: lerp(from.distanceM, to.distanceM, fraction),
+            timeMin: lerp(from.timeMin, to.timeMin, fraction),
             deviationM,
         };
     });

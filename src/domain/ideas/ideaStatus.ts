@@ -1,5 +1,5 @@
 import type { Difficulty } from '../network/types';
-import { getRouteWarnings } from '../routing/routeWarnings';
+import { hasWinterConditions } from '../routing/routeWarnings';
 import type { RouteTotals } from '../routing/types';
 import type { HikeIdea } from './hikeIdea';
 
@@ -16,8 +16,7 @@ const MIN_MOUNTAINEERING_ELEVATION_M = 1900;
 
 /** Returns `open` unless planning mode gives its winter conditions warning for `totals`. */
 export function getSeasonStatus(totals: RouteTotals, tripDate: string): SeasonStatus {
-    const warnings = getRouteWarnings({ steps: [], totals }, tripDate);
-    if (!warnings.some(({ kind }) => kind === 'winter')) {
+    if (!hasWinterConditions(totals, tripDate)) {
         return 'open';
     }
     const isMountaineering =

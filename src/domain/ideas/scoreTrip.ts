@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 
+import { sumDistanceM } from '../network/traversal';
 import type { TrailNetwork } from '../network/types';
 import { listHighlights } from './highlights';
 import { computeRetracedFraction } from './hikeShape';
@@ -19,10 +20,8 @@ const APPROACH_TOLERANCE_MIN = 30;
 const ROAD_EXPONENT = 3;
 
 function computeMarkedFraction({ path }: RoundTrip): number {
-    const markedDistanceM = sum(path, ({ section }) =>
-        section.markColor === 'none' ? 0 : section.distanceM,
-    );
-    return markedDistanceM / sum(path, ({ section }) => section.distanceM);
+    const markedPath = path.filter(({ section }) => section.markColor !== 'none');
+    return sumDistanceM(markedPath) / sumDistanceM(path);
 }
 
 /** No highlight counts more than the destination, so a minor point beyond a summit ranks low. */

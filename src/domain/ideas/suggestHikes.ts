@@ -1,5 +1,6 @@
 import { sort, sum } from 'd3-array';
 
+import { sumDistanceM } from '../network/traversal';
 import type { Section, TrailNetwork } from '../network/types';
 import { computeRouteTotals } from '../routing/routeTotals';
 import { MIN_WARNING_DIFFICULTY } from '../routing/routeWarnings';
@@ -30,8 +31,7 @@ interface RankedTrip {
 }
 
 function isDayHike({ path, timeMin }: RoundTrip): boolean {
-    const distanceM = sum(path, (traversal) => traversal.section.distanceM);
-    return timeMin >= MIN_HIKE_TIME_MIN && distanceM <= MAX_HIKE_DISTANCE_M;
+    return timeMin >= MIN_HIKE_TIME_MIN && sumDistanceM(path) <= MAX_HIKE_DISTANCE_M;
 }
 
 /** False for a destination that hikers reach from another trailhead. */

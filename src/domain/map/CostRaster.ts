@@ -1,4 +1,5 @@
 import type { GeoBounds, Vertex } from '../geo/geometry';
+import { clamp } from '../interpolation';
 import type { Box } from './box';
 
 const CELL_SIZE = 8;
@@ -75,5 +76,5 @@ export class CostRaster {
 }
 
 function roundToCell(offset: number, cellCount: number): number {
-    return Math.max(0, Math.min(cellCount, Math.round(offset / CELL_SIZE)));
+    return clamp(Math.round(offset / CELL_SIZE), 0, cellCount);
 }

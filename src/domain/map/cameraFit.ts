@@ -1,5 +1,6 @@
 import type { GeoBounds, LatLon } from '../geo/geometry';
 import { projectToPixels, unprojectFromPixels, type PixelPoint } from '../geo/webMercator';
+import { clamp } from '../interpolation';
 import type { Box } from './box';
 import {
     getViewportBox,
@@ -51,15 +52,17 @@ export function centerCamera(position: LatLon, zoom: number, insets: MapInsets):
     return centerPixel(projectToPixels(position, zoom), zoom, insets);
 }
 
+/** Returns the zoom at which `bounds` just fit into a rectangle. Infinity for a single position. */
+export function computeFitZoom(bounds: GeoBounds, { width, height }: Size): number {
+    const { left, top, right, bottom } = projectBounds(bounds, 0);
+    return Math.log2(Math.min(width / (right - left), height / (bottom - top)));
+}
+
 /** Returns the closest camera that shows all of `bounds` in the free area. */
 export function fitCamera(bounds: GeoBounds, size: Size, insets: MapInsets): Camera {
     const freeBox = getFreeBox(size, insets);
-    const worldBox = projectBounds(bounds, 0);
-    const scale = Math.min(
-        (freeBox.right - freeBox.left) / (worldBox.right - worldBox.left),
-        (freeBox.bottom - freeBox.top) / (worldBox.bottom - worldBox.top),
-    );
-    const zoom = Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
+    const freeSize = { width: freeBox.right - freeBox.left, height: freeBox.bottom - freeBox.top };
+    const zoom = clamp(computeFitZoom(bounds, freeSize), MIN_ZOOM, MAX_FIT_ZOOM);
     const { left, top, right, bottom } = projectBounds(bounds, zoom);
     return centerPixel({ x: (left + right) / 2, y: (top + bottom) / 2 }, zoom, insets);
 }

@@ -1,4 +1,6 @@
-import { computeBounds, type GeoBounds, type LatLon } from '../geo/geometry';
+import type { GeoBounds, LatLon } from '../geo/geometry';
+import { computePathBounds } from '../network/traversal';
+import { isProperPrefix } from '../plan/waypoints';
 import type { ComputedRoute } from '../routing/types';
 import type { Camera, MapInsets, Viewport } from './camera';
 import { centerCamera, fitCamera, panCameraToBounds } from './cameraFit';
@@ -48,16 +50,9 @@ function getPathKey(route: ComputedRoute): string {
     return route.steps.map((step) => step.section.id).join();
 }
 
-function isShortenedRoute(route: ComputedRoute, previousRoute: ComputedRoute): boolean {
-    return (
-        route.pointIds.length < previousRoute.pointIds.length &&
-        route.pointIds.every((pointId, index) => pointId === previousRoute.pointIds[index])
-    );
-}
-
 /**
  * Keeps a changed route in view. Picking points on the map and removing them never changes the
- * zoom, because the user is about to pick the next one. Returns null to leave the camera alone.
+ * zoom, because the user is about to pick the next one. Returns null when the camera must not move.
  */
 export function getRouteChangeGoal({
     previousRoute,
@@ -67,10 +62,11 @@ export function getRouteChangeGoal({
     if (route.steps.length === 0) {
         return null;
     }
-    const bounds = computeBounds(route.steps.flatMap((step) => step.section.geometry));
+    const bounds = computePathBounds(route.steps);
     if (
         previousRoute &&
-        (isShortenedRoute(route, previousRoute) || getPathKey(route) === getPathKey(previousRoute))
+        (isProperPrefix(route.pointIds, previousRoute.pointIds) ||
+            getPathKey(route) === getPathKey(previousRoute))
     ) {
         return null;
     }

@@ -2,20 +2,17 @@ import { bisectLeft } from 'd3-array';
 
 import {
     computeCumulativeDistancesM,
+    type LatLon,
     METERS_PER_DEGREE_LAT,
     METERS_PER_DEGREE_LON,
-    type LatLon,
+    type PlanarPoint,
     type Vertex,
 } from '../geo/geometry';
+import { clamp, lerp } from '../interpolation';
 import { memoizeByObject } from '../memoizeByObject';
 
 /** Limits the spike that an offset line forms at a hairpin, as a multiple of the offset. */
 const MITER_LIMIT = 1.4;
-
-interface PlanarVector {
-    x: number;
-    y: number;
-}
 
 /**
  * Keeps both ends, and each vertex that lies `minSpacingM` or more from the one kept before it.
@@ -48,16 +45,16 @@ const getCumulativeDistancesM = memoizeByObject(computeCumulativeDistancesM);
 /** Returns the position at `fraction` of the line's length. `fraction` is clamped to [0, 1]. */
 export function interpolateLine(vertices: readonly Vertex[], fraction: number): LatLon {
     const distancesM = getCumulativeDistancesM(vertices);
-    const distanceM = Math.max(0, Math.min(1, fraction)) * distancesM[distancesM.length - 1];
+    const distanceM = clamp(fraction, 0, 1) * distancesM[distancesM.length - 1];
     const index = bisectLeft(distancesM, distanceM, 1);
     const from = vertices[index - 1];
     const to = vertices[index];
     const ratio =
         (distanceM - distancesM[index - 1]) / (distancesM[index] - distancesM[index - 1] || 1);
-    return { lat: from[0] + ratio * (to[0] - from[0]), lon: from[1] + ratio * (to[1] - from[1]) };
+    return { lat: lerp(from[0], to[0], ratio), lon: lerp(from[1], to[1], ratio) };
 }
 
-function computeDirection(from: Vertex, to: Vertex): PlanarVector {
+function computeDirection(from: Vertex, to: Vertex): PlanarPoint {
     const x = (to[1] - from[1]) * METERS_PER_DEGREE_LON;
     const y = (to[0] - from[0]) * METERS_PER_DEGREE_LAT;
     const length = Math.hypot(x, y) || 1;

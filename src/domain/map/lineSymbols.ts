@@ -8,6 +8,7 @@ import {
     type GeoBounds,
     type Vertex,
 } from '../geo/geometry';
+import { clamp } from '../interpolation';
 import type { Traversal } from '../network/traversal';
 import type { Section } from '../network/types';
 import { getMetersPerPoint } from './camera';
@@ -100,8 +101,8 @@ export function createTrailSymbols(
 function isSectionNearArea(section: Section, { bounds }: MarkerArea): boolean {
     const start = getVertexPosition(section.geometry[0]);
     const nearestPosition = {
-        lat: Math.max(bounds.south, Math.min(bounds.north, start.lat)),
-        lon: Math.max(bounds.west, Math.min(bounds.east, start.lon)),
+        lat: clamp(start.lat, bounds.south, bounds.north),
+        lon: clamp(start.lon, bounds.west, bounds.east),
     };
     return computeDistanceM(start, nearestPosition) <= section.distanceM;
 }

@@ -2,53 +2,34 @@ import { group } from 'd3-array';
 
 import type { Vertex } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
+import { createBothTraversals, createTraversal, type Traversal } from '../network/traversal';
 import type { Section } from '../network/types';
 import { simplifyVertices } from './lineGeometry';
 import type { ZoomBand } from './zoomBands';
 
-/** A section, directed away from `fromPointId`. */
-interface Edge {
-    section: Section;
-    isForward: boolean;
-    fromPointId: string;
-    toPointId: string;
-}
-
-function createEdge(section: Section, isForward: boolean): Edge {
-    return {
-        section,
-        isForward,
-        fromPointId: isForward ? section.fromPointId : section.toPointId,
-        toPointId: isForward ? section.toPointId : section.fromPointId,
-    };
-}
-
-/** Each section is simplified alone, so that junctions stay put and stacked lines coincide. */
+/** Each section is simplified alone, so that junctions do not move and stacked lines coincide. */
 export const getSectionSimplifier = memoizeByObject(({ minVertexSpacingM }: ZoomBand) =>
     memoizeByObject((section: Section) => simplifyVertices(section.geometry, minVertexSpacingM)),
 );
 
-function chainSections(sections: readonly Section[], maxRetraceCount: number): Edge[][] {
-    const edges = sections.flatMap((section) => [
-        createEdge(section, true),
-        createEdge(section, false),
-    ]);
+function chainSections(sections: readonly Section[], maxRetraceCount: number): Traversal[][] {
+    const edges = sections.flatMap(createBothTraversals);
     const edgesByStart = group(edges, (edge) => edge.fromPointId);
     const remainingSections = new Set(sections);
 
-    function findRemainingEdge(pointId: string): Edge | undefined {
+    function findRemainingEdge(pointId: string): Traversal | undefined {
         return edgesByStart.get(pointId)?.find((edge) => remainingSections.has(edge.section));
     }
 
     /** A depth-first walk, which ends when `maxRetraceCount` steps back reach no branch. */
-    function traceChain(firstEdge: Edge): Edge[] {
-        const chain: Edge[] = [];
-        const returnEdges: Edge[] = [];
-        let edge: Edge | undefined = firstEdge;
-        let retracedEdges: Edge[] = [];
+    function traceChain(firstEdge: Traversal): Traversal[] {
+        const chain: Traversal[] = [];
+        const returnEdges: Traversal[] = [];
+        let edge: Traversal | undefined = firstEdge;
+        let retracedEdges: Traversal[] = [];
         while (edge) {
             chain.push(...retracedEdges, edge);
-            returnEdges.push(createEdge(edge.section, !edge.isForward));
+            returnEdges.push(createTraversal(edge.section, !edge.isForward));
             remainingSections.delete(edge.section);
             edge = findRemainingEdge(edge.toPointId);
             retracedEdges = [];
@@ -65,7 +46,7 @@ function chainSections(sections: readonly Section[], maxRetraceCount: number): E
     const preferredEdges = [...edgesByStart.values()].filter(({ length }) => length % 2 === 1);
     preferredEdges.sort((first, second) => first.length - second.length);
 
-    const chains: Edge[][] = [];
+    const chains: Traversal[][] = [];
     for (const firstEdge of [...preferredEdges.flat(), ...edges]) {
         if (remainingSections.has(firstEdge.section)) {
             chains.push(traceChain(firstEdge));

@@ -4,13 +4,13 @@ import Flatbush from 'flatbush';
 import {
     computeBounds,
     computeCumulativeDistancesM,
-    getVertexPosition,
-    METERS_PER_DEGREE_LAT,
-    METERS_PER_DEGREE_LON,
     type GeoBounds,
+    getVertexPosition,
     type LatLon,
+    projectToMeters,
 } from '../geo/geometry';
 import { projectOntoSegment } from '../geo/segmentProjection';
+import { lerp } from '../interpolation';
 import { memoizeByObject } from '../memoizeByObject';
 import type { Section, TrailNetwork } from './types';
 
@@ -23,18 +23,10 @@ export interface NearestSection {
 }
 
 /** The index is in metres, so that it measures true distances. */
-function convertBoundsToMeters({
-    south,
-    west,
-    north,
-    east,
-}: GeoBounds): [number, number, number, number] {
-    return [
-        west * METERS_PER_DEGREE_LON,
-        south * METERS_PER_DEGREE_LAT,
-        east * METERS_PER_DEGREE_LON,
-        north * METERS_PER_DEGREE_LAT,
-    ];
+function convertBoundsToMeters(bounds: GeoBounds): [number, number, number, number] {
+    const southWest = projectToMeters({ lat: bounds.south, lon: bounds.west });
+    const northEast = projectToMeters({ lat: bounds.north, lon: bounds.east });
+    return [southWest.x, southWest.y, northEast.x, northEast.y];
 }
 
 const getSectionIndex = memoizeByObject((network: TrailNetwork) => {
@@ -63,7 +55,7 @@ function projectOntoSection(position: LatLon, section: Section): NearestSection 
     const distancesM = computeCumulativeDistancesM(geometry);
     const [startM, endM] = distancesM.slice(segmentIndex);
     const lengthM = distancesM[distancesM.length - 1] || 1;
-    const offsetM = ((startM + fraction * (endM - startM)) / lengthM) * section.distanceM;
+    const offsetM = (lerp(startM, endM, fraction) / lengthM) * section.distanceM;
     return { section, distanceM, offsetM };
 }
 
@@ -73,8 +65,7 @@ export function findNearestSection(
     position: LatLon,
     maxDistanceM: number,
 ): NearestSection | undefined {
-    const x = position.lon * METERS_PER_DEGREE_LON;
-    const y = position.lat * METERS_PER_DEGREE_LAT;
+    const { x, y } = projectToMeters(position);
     const candidates = getSectionIndex(network)
         .neighbors(x, y, Infinity, maxDistanceM)
         .map((sectionIndex) => projectOntoSection(position, network.sections[sectionIndex]))

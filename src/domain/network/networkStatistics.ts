@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { createTraversal, isTraversalAllowed } from './traversal';
+import { createBothTraversals, isTraversalAllowed, sumDistanceM } from './traversal';
 import type { TrailNetwork } from './types';
 
 export interface NetworkStatistics {
@@ -13,13 +13,9 @@ export interface NetworkStatistics {
 
 export function computeNetworkStatistics(network: TrailNetwork): NetworkStatistics {
     const { points, sections } = network;
-    const traversals = sections
-        .flatMap((section) => [createTraversal(section, true), createTraversal(section, false)])
-        .filter(isTraversalAllowed);
+    const traversals = sections.flatMap(createBothTraversals).filter(isTraversalAllowed);
     const publishedTraversals = traversals.filter((traversal) => !traversal.isTimeEstimated);
-    const publishedRatio =
-        sum(publishedTraversals, ({ section }) => section.distanceM) /
-        sum(traversals, ({ section }) => section.distanceM);
+    const publishedRatio = sumDistanceM(publishedTraversals) / sumDistanceM(traversals);
     return {
         pointCount: points.length,
         sectionCount: sections.length,

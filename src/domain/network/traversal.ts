@@ -1,6 +1,6 @@
-import { group } from 'd3-array';
+import { group, sum } from 'd3-array';
 
-import type { Vertex } from '../geo/geometry';
+import { computeBounds, type GeoBounds, type Vertex } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
 import type { Section, SectionColor, TrailNetwork } from './types';
 
@@ -30,6 +30,11 @@ export function createTraversal(section: Section, isForward: boolean): Traversal
     };
 }
 
+/** Returns the forward and then the backward direction, whether allowed or not. */
+export function createBothTraversals(section: Section): Traversal[] {
+    return [createTraversal(section, true), createTraversal(section, false)];
+}
+
 /** False for the backward direction of a one-way section. */
 export function isTraversalAllowed({ section, isForward }: Traversal): boolean {
     return isForward || !section.isOneWay;
@@ -39,15 +44,20 @@ export function getTraversalGeometry({ section, isForward }: Traversal): readonl
     return isForward ? section.geometry : [...section.geometry].reverse();
 }
 
+export function sumDistanceM(path: readonly Traversal[]): number {
+    return sum(path, (traversal) => traversal.section.distanceM);
+}
+
+export function computePathBounds(path: readonly Traversal[]): GeoBounds {
+    return computeBounds(path.flatMap((traversal) => traversal.section.geometry));
+}
+
 export function getSectionColors(section: Section): SectionColor[] {
     return [section.markColor, ...(section.extraMarkColors ?? [])];
 }
 
 const getTraversalsByStart = memoizeByObject((network: TrailNetwork) => {
-    const traversals = network.sections.flatMap((section) => [
-        createTraversal(section, true),
-        createTraversal(section, false),
-    ]);
+    const traversals = network.sections.flatMap(createBothTraversals);
     return group(traversals, (traversal) => traversal.fromPointId);
 });
 

@@ -1,3 +1,4 @@
+import type { AnnualPeriod } from '../calendar/tripDate';
 import type { Vertex } from '../geo/geometry';
 
 export const POINT_TYPES = [
@@ -24,11 +25,7 @@ export type Difficulty = (typeof DIFFICULTIES)[number];
 
 export type TimeSource = 'published' | 'estimated';
 
-/** Inclusive `MM-DD` dates. The period wraps over New Year when `from` is later than `to`. */
-export interface SeasonalClosure {
-    from: string;
-    to: string;
-}
+export type SeasonalClosure = AnnualPeriod;
 
 export interface Point {
     /** Stored in users' routes: an id never changes and is never reused. */

@@ -1,3 +1,5 @@
+import { clamp } from '../interpolation';
+
 /** Walking time as a percentage of the listed times. */
 export const MIN_PACE_PERCENT = 70;
 export const DEFAULT_PACE_PERCENT = 100;
@@ -5,5 +7,5 @@ export const MAX_PACE_PERCENT = 150;
 export const PACE_STEP_PERCENT = 10;
 
 export function clampPacePercent(pacePercent: number): number {
-    return Math.min(MAX_PACE_PERCENT, Math.max(MIN_PACE_PERCENT, pacePercent));
+    return clamp(pacePercent, MIN_PACE_PERCENT, MAX_PACE_PERCENT);
 }

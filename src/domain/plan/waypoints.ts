@@ -15,6 +15,13 @@ export function isRoundTrip(pointIds: readonly string[]): boolean {
     return pointIds.length > 1 && pointIds[0] === pointIds.at(-1);
 }
 
+export function isProperPrefix(prefixIds: readonly string[], pointIds: readonly string[]): boolean {
+    return (
+        prefixIds.length < pointIds.length &&
+        prefixIds.every((pointId, index) => pointId === pointIds[index])
+    );
+}
+
 /** False when the waypoints read the same in both directions. */
 export function isReversible(pointIds: readonly string[]): boolean {
     return pointIds.some((pointId, index) => pointId !== pointIds.at(-1 - index));

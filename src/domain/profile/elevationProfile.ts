@@ -1,3 +1,4 @@
+import { lerp } from '../interpolation';
 import type { Traversal } from '../network/traversal';
 import { getRouteGeometry, type RouteVertex } from './routeGeometry';
 
@@ -17,9 +18,8 @@ export function sampleElevationProfile(steps: readonly Traversal[]): ProfileSamp
         for (let intervalIndex = 1; intervalIndex < intervalCount; intervalIndex++) {
             const fraction = intervalIndex / intervalCount;
             samples.push({
-                distanceM: previous.distanceM + fraction * lengthM,
-                elevationM:
-                    previous.elevationM + fraction * (next.elevationM - previous.elevationM),
+                distanceM: lerp(previous.distanceM, next.distanceM, fraction),
+                elevationM: lerp(previous.elevationM, next.elevationM, fraction),
                 stepIndex: next.stepIndex,
             });
         }

@@ -1,5 +1,6 @@
 import { bisector } from 'd3-array';
 
+import { lerp } from '../interpolation';
 import type { Traversal } from '../network/traversal';
 import { getRouteGeometry, type RouteVertex } from './routeGeometry';
 
@@ -21,15 +22,13 @@ function interpolateVertex(vertices: readonly RouteVertex[], distanceM: number):
     }
     const previous = vertices[nextIndex - 1];
     const fraction = (distanceM - previous.distanceM) / (next.distanceM - previous.distanceM);
-    const interpolateField = (key: keyof RouteVertex): number =>
-        previous[key] + fraction * (next[key] - previous[key]);
     return {
-        lat: interpolateField('lat'),
-        lon: interpolateField('lon'),
-        elevationM: interpolateField('elevationM'),
+        lat: lerp(previous.lat, next.lat, fraction),
+        lon: lerp(previous.lon, next.lon, fraction),
+        elevationM: lerp(previous.elevationM, next.elevationM, fraction),
         distanceM,
-        timeMin: interpolateField('timeMin'),
-        ascentM: interpolateField('ascentM'),
+        timeMin: lerp(previous.timeMin, next.timeMin, fraction),
+        ascentM: lerp(previous.ascentM, next.ascentM, fraction),
         stepIndex: next.stepIndex,
     };
 }

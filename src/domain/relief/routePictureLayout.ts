@@ -7,6 +7,7 @@ import {
     type Size,
     type Viewport,
 } from '../map/camera';
+import { computeFitZoom } from '../map/cameraFit';
 import { simplifyVertices } from '../map/lineGeometry';
 import { getTraversalGeometry, type Traversal } from '../network/traversal';
 import { RELIEF_FULL_COVERAGE_ZOOM } from './coverage';
@@ -34,13 +35,11 @@ export function layOutRoutePicture(
         return null;
     }
     const vertices = steps.flatMap((step) => getTraversalGeometry(step));
-    const { left, top, right, bottom } = projectBounds(computeBounds(vertices), 0);
+    const bounds = computeBounds(vertices);
     const margin = Math.min(ROUTE_MARGIN, MAX_MARGIN_FRACTION * shorterSide);
-    const zoom = Math.min(
-        RELIEF_FULL_COVERAGE_ZOOM,
-        Math.log2((size.width - 2 * margin) / (right - left)),
-        Math.log2((size.height - 2 * margin) / (bottom - top)),
-    );
+    const innerSize = { width: size.width - 2 * margin, height: size.height - 2 * margin };
+    const zoom = Math.min(RELIEF_FULL_COVERAGE_ZOOM, computeFitZoom(bounds, innerSize));
+    const { left, top, right, bottom } = projectBounds(bounds, 0);
     const center = unprojectFromPixels({ x: (left + right) / 2, y: (top + bottom) / 2 }, 0);
     const viewport = { camera: { center, zoom }, size };
 

@@ -1,4 +1,5 @@
 import { TILE_SIZE_PX } from '../geo/webMercator';
+import { clamp } from '../interpolation';
 import { getViewportBox, unprojectBox, type Viewport } from '../map/camera';
 import { RELIEF_FULL_COVERAGE_ZOOM, RELIEF_MAX_ZOOM, RELIEF_MIN_ZOOM } from './coverage';
 import { listTilesInBounds, type TileCoordinates } from './tiles';
@@ -31,7 +32,7 @@ function selectTiles(
             return tiles;
         }
     }
-    const tileZoom = Math.max(RELIEF_MIN_ZOOM, Math.min(RELIEF_FULL_COVERAGE_ZOOM, sharpZoom));
+    const tileZoom = clamp(sharpZoom, RELIEF_MIN_ZOOM, RELIEF_FULL_COVERAGE_ZOOM);
     return listTilesInBounds(bounds, tileZoom);
 }
 

@@ -1,5 +1,5 @@
 import { memoizeByObject } from '../memoizeByObject';
-import { createTraversal, type Traversal } from '../network/traversal';
+import { createBothTraversals, type Traversal } from '../network/traversal';
 import type { TrailNetwork } from '../network/types';
 
 export interface GraphEdge {
@@ -33,8 +33,7 @@ function addNode(graph: Graph, pointId: string): number {
 function buildGraph(network: TrailNetwork, isTransposed: boolean): Graph {
     const graph: Graph = { pointIds: [], nodeIndexByPointId: new Map(), edgesByNode: [] };
     network.sections.forEach((section, sectionIndex) => {
-        for (const isForward of [true, false]) {
-            const traversal = createTraversal(section, isForward);
+        for (const traversal of createBothTraversals(section)) {
             const fromIndex = addNode(graph, traversal.fromPointId);
             const toIndex = addNode(graph, traversal.toPointId);
             const sourceIndex = isTransposed ? toIndex : fromIndex;

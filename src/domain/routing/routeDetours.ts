@@ -1,10 +1,10 @@
 import { groups, sum } from 'd3-array';
 
 import { isSectionClosed } from '../network/closure';
-import type { Traversal } from '../network/traversal';
+import { sumDistanceM, type Traversal } from '../network/traversal';
 import type { Section, TrailNetwork } from '../network/types';
-import { findPath, type PathOptions } from './findPath';
 import { applyPace } from './applyPace';
+import { findPath, type PathOptions } from './findPath';
 import { createTraversalFilter, type Restrictions } from './restrictions';
 import type { ComputedRoute, RouteConstraint, RouteLeg, RoutingOptions } from './types';
 
@@ -36,10 +36,6 @@ function listRestrictionsByCause(options: RoutingOptions): [DetourCause, Restric
 
 function sumTimeMin(path: readonly Traversal[], { pacePercent }: RoutingOptions): number {
     return sum(path, (traversal) => applyPace(traversal.timeMin, pacePercent));
-}
-
-function sumDistanceM(path: readonly Traversal[]): number {
-    return sum(path, (traversal) => traversal.section.distanceM);
 }
 
 /** Starts from the unrestricted path, adds one restriction at a time and records each change. */

@@ -1,7 +1,7 @@
 import { max, min, sum } from 'd3-array';
 
 import { memoizeByObject } from '../memoizeByObject';
-import type { Traversal } from '../network/traversal';
+import { sumDistanceM, type Traversal } from '../network/traversal';
 import type { Section } from '../network/types';
 import type { RouteTotals } from './types';
 
@@ -18,7 +18,7 @@ export function computeRouteTotals(steps: readonly Traversal[]): RouteTotals {
     return {
         timeMin: sum(steps, (step) => step.timeMin),
         isTimeEstimated: steps.some((step) => step.isTimeEstimated),
-        distanceM: sum(steps, (step) => step.section.distanceM),
+        distanceM: sumDistanceM(steps),
         ascentM: sum(steps, (step) => step.ascentM),
         descentM: sum(steps, (step) => step.descentM),
         minElevationM,

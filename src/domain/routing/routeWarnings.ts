@@ -3,7 +3,7 @@ import { groups } from 'd3-array';
 import { isWinterSeason } from '../calendar/tripDate';
 import { findFirstOpenDate } from '../network/closure';
 import type { Difficulty } from '../network/types';
-import type { ComputedRoute, RouteStep } from './types';
+import type { ComputedRoute, RouteStep, RouteTotals } from './types';
 
 export const MIN_WARNING_DIFFICULTY: Difficulty = 4;
 export const WINTER_WARNING_ELEVATION_M = 1500;
@@ -17,6 +17,10 @@ export type RouteWarning =
 
 function deduplicateBySection(steps: readonly RouteStep[]): RouteStep[] {
     return groups(steps, (step) => step.section.id).map(([, sectionSteps]) => sectionSteps[0]);
+}
+
+export function hasWinterConditions(totals: RouteTotals, tripDate: string): boolean {
+    return isWinterSeason(tripDate) && totals.maxElevationM > WINTER_WARNING_ELEVATION_M;
 }
 
 export function getRouteWarnings(
@@ -39,7 +43,7 @@ export function getRouteWarnings(
         warnings.push({ kind: 'difficult', steps: deduplicateBySection(difficultSteps) });
     }
 
-    if (isWinterSeason(tripDate) && totals.maxElevationM > WINTER_WARNING_ELEVATION_M) {
+    if (hasWinterConditions(totals, tripDate)) {
         warnings.push({ kind: 'winter' });
     }
     return warnings;

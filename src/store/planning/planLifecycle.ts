@@ -1,4 +1,4 @@
-import { computeBounds } from '../../domain/geo/geometry';
+import { computePathBounds } from '../../domain/network/traversal';
 import { isSamePlan } from '../../domain/plan/routePlan';
 import { getRoutePlan } from '../../domain/savedRoutes/savedRoute';
 import { selectIsHiking } from '../hike/hikeSlice';
@@ -48,7 +48,7 @@ function loadPlan({ pointIds, goal, options, savedRouteId }: PlanRequest): AppTh
         );
         const steps = selectPlannedRoute(getState())?.steps ?? [];
         if (steps.length > 0) {
-            const bounds = computeBounds(steps.flatMap((step) => step.section.geometry));
+            const bounds = computePathBounds(steps);
             dispatch(cameraRequested({ type: 'fit', bounds }));
         }
     };

@@ -2,6 +2,7 @@ import { findPoint } from '../../domain/network/lookup';
 import { isTrailPoint } from '../../domain/network/traversal';
 import {
     findWaypointError,
+    isProperPrefix,
     removeConsecutiveDuplicates,
     type WaypointError,
 } from '../../domain/plan/waypoints';
@@ -119,13 +120,6 @@ export function appendStartWaypoint(): AppThunk {
         const editedIds = [...pointIds, ...pointIds.slice(0, 1)];
         dispatch(editWaypoints(editedIds, i18n.t('planning.edit.returnAdded')));
     };
-}
-
-function isProperPrefix(prefixIds: readonly string[], pointIds: readonly string[]): boolean {
-    return (
-        prefixIds.length < pointIds.length &&
-        prefixIds.every((pointId, index) => pointId === pointIds[index])
-    );
 }
 
 /**

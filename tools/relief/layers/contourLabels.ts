@@ -1,7 +1,8 @@
 import { GlobalFonts } from '@napi-rs/canvas';
 
+import type { Size } from '../../../src/domain/map/camera';
 import { blendColor, type ColorImage } from '../raster/colorImage';
-import { blurRaster, type Raster, type RasterSize } from '../raster/raster';
+import { blurRaster, type Raster } from '../raster/raster';
 import { createContext, rasterizeLines, readAlpha } from '../vector/drawing';
 import {
     type ContourLabel,
@@ -23,7 +24,7 @@ GlobalFonts.registerFromPath(
 );
 
 /** Returns the coverage of the areas under `labels` in which contour lines are interrupted. */
-export function rasterizeLabelGaps(size: RasterSize, labels: ContourLabel[]): Raster {
+export function rasterizeLabelGaps(size: Size, labels: ContourLabel[]): Raster {
     const halfAxisPx = (LABEL_WIDTH_PX - LABEL_HEIGHT_PX) / 2;
     const axes = labels.map((label) => [
         offsetFromLabel(label, -halfAxisPx, 0),
@@ -32,7 +33,7 @@ export function rasterizeLabelGaps(size: RasterSize, labels: ContourLabel[]): Ra
     return rasterizeLines(size, axes, LABEL_HEIGHT_PX);
 }
 
-function rasterizeText(size: RasterSize, labels: ContourLabel[]): Raster {
+function rasterizeText(size: Size, labels: ContourLabel[]): Raster {
     const context = createContext(size);
     context.font = `${FONT_SIZE_PX}px "${FONT_FAMILY}"`;
     context.textAlign = 'center';

@@ -1,6 +1,6 @@
 import { blendColor, type ColorImage } from '../raster/colorImage';
-import { computeSmoothStep } from '../raster/interpolation';
 import { blurRaster, computeSlope, createRaster, type Raster } from '../raster/raster';
+import { computeSmoothStep } from '../raster/stepFunctions';
 import { rasterizeLines } from '../vector/drawing';
 import { getZoomValue, type ZoomTable } from '../zoomTable';
 import { placeContourLabels } from './contourLabelPlacement';

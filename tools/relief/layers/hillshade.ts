@@ -1,8 +1,9 @@
 import { sum } from 'd3-array';
 
+import { clamp, lerp } from '../../../src/domain/interpolation';
 import { blendColor, type ColorImage, multiplyColor, scaleBrightness } from '../raster/colorImage';
-import { clamp, lerp, computeLinearStep, computeSmoothStep } from '../raster/interpolation';
 import { blurRaster, computeGradient, createRaster, type Raster } from '../raster/raster';
+import { computeLinearStep, computeSmoothStep } from '../raster/stepFunctions';
 import { getZoomValue, type ZoomTable } from '../zoomTable';
 import type { Terrain } from './terrain';
 

@@ -2,7 +2,7 @@ import { pairs } from 'd3-array';
 
 import { RELIEF_BACKGROUND_COLOR } from '../../../src/domain/relief/coverage';
 import { blendColor, type ColorImage, createColorImage } from '../raster/colorImage';
-import { computeLinearStep, computeSmoothStep } from '../raster/interpolation';
+import { computeLinearStep, computeSmoothStep } from '../raster/stepFunctions';
 import { rasterizeAreas, type ShapeQuery } from '../vector/drawing';
 import type { Terrain } from './terrain';
 

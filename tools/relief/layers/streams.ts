@@ -1,7 +1,7 @@
 import type { Metatile } from '../metatile';
 import { blendColor, type ColorImage } from '../raster/colorImage';
-import { computeLinearStep } from '../raster/interpolation';
 import type { Raster } from '../raster/raster';
+import { computeLinearStep } from '../raster/stepFunctions';
 import { rasterizeLines, type ShapeQuery } from '../vector/drawing';
 import { getZoomValue, type ZoomTable } from '../zoomTable';
 import type { Terrain } from './terrain';

@@ -1,6 +1,6 @@
 import type { Metatile } from '../metatile';
-import { computeLinearStep, computeSmoothStep } from '../raster/interpolation';
 import { blurRaster, computeSlope, createRaster, type Raster } from '../raster/raster';
+import { computeLinearStep, computeSmoothStep } from '../raster/stepFunctions';
 import { rasterizeAreas, type ShapeQuery } from '../vector/drawing';
 
 const SLOPE_BLUR_M = 8;

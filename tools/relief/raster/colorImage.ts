@@ -1,10 +1,11 @@
-import { lerp } from './interpolation';
-import type { PixelFunction, RasterSize } from './raster';
+import { lerp } from '../../../src/domain/interpolation';
+import type { Size } from '../../../src/domain/map/camera';
+import type { PixelFunction } from './raster';
 
 export const CHANNEL_COUNT = 4;
 
 /** Opaque RGBA in sRGB, from 0 to 255. Channels are floats, so that layers add no rounding. */
-export interface ColorImage extends RasterSize {
+export interface ColorImage extends Size {
     channels: Float32Array;
 }
 
@@ -13,7 +14,7 @@ function parseColor(color: string): number[] {
     return [...Buffer.from(color.slice(1), 'hex')];
 }
 
-export function createColorImage({ width, height }: RasterSize, color: string): ColorImage {
+export function createColorImage({ width, height }: Size, color: string): ColorImage {
     const channels = new Float32Array(width * height * CHANNEL_COUNT).fill(255);
     const image = { width, height, channels };
     blendColor(image, color, () => 1);

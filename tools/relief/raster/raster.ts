@@ -1,18 +1,15 @@
 import { blur2 } from 'd3-array';
 
-export interface RasterSize {
-    width: number;
-    height: number;
-}
+import type { Size } from '../../../src/domain/map/camera';
 
 /** One value for each pixel, in row-major order. */
-export interface Raster extends RasterSize {
+export interface Raster extends Size {
     data: Float32Array;
 }
 
 export type PixelFunction = (pixelIndex: number) => number;
 
-export function createRaster({ width, height }: RasterSize, getValue: PixelFunction): Raster {
+export function createRaster({ width, height }: Size, getValue: PixelFunction): Raster {
     const data = new Float32Array(width * height);
     for (let index = 0; index < data.length; index++) {
         data[index] = getValue(index);

@@ -1,7 +1,8 @@
 import { range, sum } from 'd3-array';
 
-import { clamp } from './interpolation';
-import type { Raster, RasterSize } from './raster';
+import { clamp } from '../../../src/domain/interpolation';
+import type { Size } from '../../../src/domain/map/camera';
+import type { Raster } from './raster';
 
 const KERNEL_RADIUS = 2;
 
@@ -40,7 +41,7 @@ function computeTaps(positions: number[], sampleCount: number): Tap[][] {
  * Positions outside `source` take the value of its nearest edge.
  */
 export function resampleGrid(
-    source: RasterSize & { samples: ArrayLike<number> },
+    source: Size & { samples: ArrayLike<number> },
     columns: number[],
     rows: number[],
 ): Raster {

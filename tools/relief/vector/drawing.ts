@@ -1,9 +1,10 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 
 import type { PixelPoint } from '../../../src/domain/geo/webMercator';
+import type { Size } from '../../../src/domain/map/camera';
 import { getMetatileBounds, type Metatile, projectToMetatile } from '../metatile';
 import { CHANNEL_COUNT } from '../raster/colorImage';
-import { createRaster, type Raster, type RasterSize } from '../raster/raster';
+import { createRaster, type Raster } from '../raster/raster';
 import type { FeatureClass, FeatureIndex } from './featureIndex';
 
 export type PixelPath = PixelPoint[];
@@ -24,7 +25,7 @@ export function createShapeQuery(features: FeatureIndex, metatile: Metatile): Sh
             );
 }
 
-export function createContext({ width, height }: RasterSize): SKRSContext2D {
+export function createContext({ width, height }: Size): SKRSContext2D {
     const context = createCanvas(width, height).getContext('2d');
     context.lineJoin = 'round';
     context.lineCap = 'round';
@@ -63,7 +64,7 @@ export function readAlpha(context: SKRSContext2D): Raster {
 }
 
 /** Returns the antialiased coverage of `shapes`, from 0 to 1. */
-export function rasterizeAreas(size: RasterSize, shapes: PixelShape[]): Raster {
+export function rasterizeAreas(size: Size, shapes: PixelShape[]): Raster {
     const context = createContext(size);
     // Additive coverage leaves no hairline between areas that share an edge.
     context.globalCompositeOperation = 'lighter';
@@ -72,7 +73,7 @@ export function rasterizeAreas(size: RasterSize, shapes: PixelShape[]): Raster {
 }
 
 /** Returns the antialiased coverage of `paths`, from 0 to 1. */
-export function rasterizeLines(size: RasterSize, paths: PixelPath[], widthPx: number): Raster {
+export function rasterizeLines(size: Size, paths: PixelPath[], widthPx: number): Raster {
     const context = createContext(size);
     strokePaths(context, paths, widthPx);
     return readAlpha(context);

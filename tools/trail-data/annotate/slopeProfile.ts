@@ -1,6 +1,7 @@
 import { bisectRight, pairs, range } from 'd3-array';
 
 import { computeCumulativeDistancesM, type Vertex } from '../../../src/domain/geo/geometry';
+import { lerp } from '../../../src/domain/interpolation';
 
 /** Long enough to average out the noise of the elevation model, whose cells are about 10 m. */
 const INTERVAL_LENGTH_M = 50;
@@ -27,7 +28,7 @@ export function computeSlopeProfile(
         }
         const fraction =
             (offsetM - distancesM[index]) / (distancesM[index + 1] - distancesM[index]);
-        return geometry[index][2] + fraction * (geometry[index + 1][2] - geometry[index][2]);
+        return lerp(geometry[index][2], geometry[index + 1][2], fraction);
     }
 
     const totalM = Math.min(endM, distancesM[lastIndex]) - startM;

@@ -1,12 +1,12 @@
 import { bisectLeft, bisectRight, cumsum, mean } from 'd3-array';
 import simplify from 'simplify-js';
 
-import type { Vertex } from '../../../src/domain/geo/geometry';
+import { type PlanarPoint, projectToMeters, type Vertex } from '../../../src/domain/geo/geometry';
+import { lerp } from '../../../src/domain/interpolation';
 import type { Point } from '../../../src/domain/network/types';
 import type { GraphEdge } from '../graph/trailGraph';
 import { roundPosition } from '../polyline';
 import type { ElevationSampler } from '../sources/elevationModel';
-import { projectToMeters } from '../spatialIndex';
 
 type SectionEnd = Pick<Point, 'elevationM' | 'type'>;
 
@@ -34,7 +34,7 @@ function interpolateOffGround(
         }
         const fraction =
             (distancesM[index] - distancesM[before]) / (distancesM[after] - distancesM[before]);
-        return elevationsM[before] + (elevationsM[after] - elevationsM[before]) * fraction;
+        return lerp(elevationsM[before], elevationsM[after], fraction);
     });
 }
 
@@ -73,7 +73,7 @@ function fitToEnds(
     });
 }
 
-function findSignificantIndexes(line: { x: number; y: number }[], toleranceM: number): number[] {
+function findSignificantIndexes(line: PlanarPoint[], toleranceM: number): number[] {
     const keptVertices = new Set(simplify(line, toleranceM, true));
     return [...line.keys()].filter((index) => keptVertices.has(line[index]));
 }

@@ -1,6 +1,7 @@
 import { fromFile } from 'geotiff';
 
 import type { LatLon } from '../../../src/domain/geo/geometry';
+import { lerp } from '../../../src/domain/interpolation';
 
 export const DECIMETERS_PER_METER = 10;
 
@@ -48,9 +49,9 @@ export function createElevationSampler(grid: ElevationGrid): ElevationSampler {
         }
         const sampleRow = (row: number): number => {
             const index = row * width + Math.floor(x);
-            return samples[index] + (samples[index + 1] - samples[index]) * (x % 1);
+            return lerp(samples[index], samples[index + 1], x % 1);
         };
         const [north, south] = [sampleRow(Math.floor(y)), sampleRow(Math.floor(y) + 1)];
-        return (north + (south - north) * (y % 1)) / DECIMETERS_PER_METER;
+        return lerp(north, south, y % 1) / DECIMETERS_PER_METER;
     };
 }

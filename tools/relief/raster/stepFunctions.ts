@@ -1,10 +1,4 @@
-export function clamp(value: number, min: number, max: number): number {
-    return Math.min(max, Math.max(min, value));
-}
-
-export function lerp(from: number, to: number, fraction: number): number {
-    return from + (to - from) * fraction;
-}
+import { clamp } from '../../../src/domain/interpolation';
 
 /** Rises linearly from 0 at `start` to 1 at `end`, and is clamped outside. */
 export function computeLinearStep(value: number, start: number, end: number): number {
