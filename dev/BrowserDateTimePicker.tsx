@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../src/components/ConfirmDialog';
+import { ConfirmDialog } from '../src/components/Dialog/ConfirmDialog';
 import type { DateTimePickerProps } from '../src/services/dateTimePicker/dateTimePicker';
 import { useColors } from '../src/theme/theme';
 import { radius, spacing, typography } from '../src/theme/tokens';

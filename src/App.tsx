@@ -3,8 +3,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { StorageDialogs } from './components/Dialog/StorageDialogs';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { StorageDialogs } from './components/StorageDialogs';
 import { loadBundledNetwork } from './domain/network/bundledNetwork';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppProviders } from './providers/AppProviders';

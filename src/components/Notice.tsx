@@ -4,8 +4,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useColors } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Pill } from './Controls/Pill';
 import { Icon, type IconName } from './Icon';
-import { Pill } from './Pill';
 import { type Tone, TONE_COLORS } from './tone';
 
 export interface NoticeProps {

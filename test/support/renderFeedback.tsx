@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { Button } from '../../src/components/Button';
+import { Button } from '../../src/components/Controls/Button';
 import { FeedbackScreen } from '../../src/screens/Feedback/FeedbackScreen';
 import { createNetwork, createSection } from '../fixtures/network';
 import { createFeedbackServices } from './feedback';

@@ -5,7 +5,7 @@ import type { ChartLayout } from '../../domain/chart/chartLayout';
 import type { ChartText } from '../../domain/chart/chartText';
 import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
-import { WaypointBadge } from '../WaypointBadge';
+import { WaypointBadge } from '../Point/WaypointBadge';
 import { HutSymbol } from './chartSymbols';
 import { createStyles } from './styles';
 

@@ -6,8 +6,8 @@ import type { ChartLayout } from '../../domain/chart/chartLayout';
 import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { usePositionLabel } from '../usePositionLabel';
-import { WaypointBadge } from '../WaypointBadge';
+import { usePositionLabel } from '../Location/usePositionLabel';
+import { WaypointBadge } from '../Point/WaypointBadge';
 import { HutSymbol, PositionSymbol } from './chartSymbols';
 import { createStyles, DOT_SIZE } from './styles';
 
@@ -49,7 +49,7 @@ export const ChartLegend = memo(function ChartLegend({
                 </LegendItem>
             )}
             {markers.some(({ kind }) => kind === 'hut') && (
-                <LegendItem label={t('routeDetail.profile.legend.hut')}>
+                <LegendItem label={t('common.pointType.hut')}>
                     <HutSymbol size={DOT_SIZE} />
                 </LegendItem>
             )}

@@ -15,9 +15,9 @@ import { selectLanguage } from '../../store/settings/language';
 import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { useRouteStats } from '../Route/useRouteStats';
 import { type Stat, StatRow } from '../StatRow';
 import { useIsCompact } from '../useIsCompact';
-import { useRouteStats } from '../useRouteStats';
 import { createStyles } from './styles';
 
 /** Fixed columns keep the figures still as they change. A compact one has an icon for a caption. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LOCATION_COLORS } from '../../domain/map/mapColors';
 import { useStyles } from '../../theme/theme';
 import { Icon } from '../Icon';
-import { POINT_TYPE_ICONS } from '../PointTypeIcon';
+import { POINT_TYPE_ICONS } from '../Point/PointTypeIcon';
 import { createStyles } from './styles';
 
 const POSITION_COLOR_STYLE = {

@@ -7,8 +7,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLocationStatus } from '../../store/location/locationSelectors';
 import { selectIsFollowing } from '../../store/location/locationSlice';
 import { requestLocation } from '../../store/location/requestLocation';
+import { SquareButton } from '../Controls/IconButton';
 import type { IconName } from '../Icon';
-import { SquareButton } from '../IconButton';
 
 const STATUS_ICONS: Record<LocationStatus, IconName> = {
     undetermined: 'crosshairs',

@@ -6,7 +6,7 @@ import {
     formatShortDistance,
 } from '../../domain/format/quantities';
 import type { Displacement } from '../../domain/geo/compass';
-import type { TextContext } from '../RouteNotices/textContext';
+import type { TextContext } from '../textContext';
 
 /** Returns a phrase such as "120 m north-east". */
 export function formatDisplacement(

@@ -6,7 +6,7 @@ import { selectLocationFix } from '../../store/location/locationSlice';
 import type { RootState } from '../../store/types';
 import type { IconName } from '../Icon';
 import type { NoticeProps } from '../Notice';
-import { useTextContext } from '../RouteNotices/textContext';
+import { useTextContext } from '../textContext';
 import type { Tone } from '../tone';
 import { formatAccuracy, formatFixAge } from './locationText';
 

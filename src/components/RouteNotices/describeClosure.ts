@@ -2,8 +2,8 @@ import { groups } from 'd3-array';
 
 import { formatClosurePeriod, formatMonthDay } from '../../domain/format/dates';
 import type { Section } from '../../domain/network/types';
+import { formatSectionList, type TextContext } from '../textContext';
 import type { NoticeContent } from './noticeContent';
-import { formatSectionList, type TextContext } from './textContext';
 
 /** Names closed `sections` with their periods, and offers the first day on which all are open. */
 export function describeClosure(

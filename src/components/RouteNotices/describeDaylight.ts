@@ -10,8 +10,8 @@ import { formatClockTime } from '../../domain/format/dates';
 import { formatDuration } from '../../domain/format/quantities';
 import { getPointName } from '../../domain/network/pointName';
 import type { Point } from '../../domain/network/types';
+import type { TextContext } from '../textContext';
 import type { NoticeContent, NoticeContext } from './noticeContent';
-import type { TextContext } from './textContext';
 
 function formatInterval(fromMs: number, toMs: number): string {
     return formatDuration((toMs - fromMs) / MINUTE_MS);

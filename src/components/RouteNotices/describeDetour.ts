@@ -2,9 +2,9 @@ import { formatDistance, formatDuration } from '../../domain/format/quantities';
 import type { DetourNotice } from '../../domain/plan/routeNotices';
 import type { DetourCause } from '../../domain/routing/routeDetours';
 import type { IconName } from '../Icon';
+import { formatSectionList, type TextContext } from '../textContext';
 import { describeClosure } from './describeClosure';
 import type { NoticeContent } from './noticeContent';
-import { formatSectionList, type TextContext } from './textContext';
 
 const DETOUR_ICONS: Record<DetourCause, IconName> = {
     oneWay: 'arrow-right-bold-box-outline',

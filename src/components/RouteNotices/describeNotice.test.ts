@@ -3,9 +3,9 @@ import { computeTestRoute, JANUARY_OPTIONS, WINTER_CLOSURE } from '../../../test
 import { computeDaySchedule } from '../../domain/calendar/daySchedule';
 import { listRouteNotices } from '../../domain/plan/routeNotices';
 import { i18n } from '../../i18n/i18n';
+import { formatSectionList } from '../textContext';
 import { describeDaylight } from './describeDaylight';
 import { describeNotice } from './describeNotice';
-import { formatSectionList } from './textContext';
 
 const RIDGE = createSection('a', 'b', { distanceM: 3000, timeForwardMin: 60, difficulty: 5 });
 const VALLEY = createSection('a', 'b', {

@@ -5,11 +5,11 @@ import {
     MIN_WARNING_DIFFICULTY,
     WINTER_WARNING_ELEVATION_M,
 } from '../../domain/routing/routeWarnings';
+import { formatSectionList, type TextContext } from '../textContext';
 import { describeClosure } from './describeClosure';
 import { describeDaylight } from './describeDaylight';
 import { describeDetour } from './describeDetour';
 import type { NoticeContent, NoticeContext } from './noticeContent';
-import { formatSectionList, type TextContext } from './textContext';
 
 function describeDifficulty(
     { steps, difficulty, isAvoidable }: Extract<RouteNotice, { kind: 'difficult' }>,
@@ -64,7 +64,7 @@ export function describeNotice(notice: RouteNotice, context: NoticeContext): Not
             return {
                 icon: 'weather-sunset-down',
                 tone: 'warning',
-                title: t('planning.daylight.tooLate.title'),
+                title: t('common.tooLateForToday'),
                 shortTitle: t('planning.daylight.tooLate.short'),
                 message: t('planning.daylight.tooLate.message', {
                     percent: BREAK_ALLOWANCE_PERCENT,

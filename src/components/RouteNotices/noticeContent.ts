@@ -1,6 +1,6 @@
 import type { PlanOptions } from '../../domain/plan/routePlan';
 import type { IconName } from '../Icon';
-import type { TextContext } from './textContext';
+import type { TextContext } from '../textContext';
 
 export interface NoticeContext extends TextContext {
     /** When given, no action offers a start time before it. */

@@ -6,13 +6,13 @@ import {
     selectRouteFailure,
     selectRoutingOptions,
 } from '../../store/planning/routeSelectors';
-import type { NoticeContent } from './noticeContent';
 import {
     formatRangeName,
     formatSectionList,
     type TextContext,
     useTextContext,
-} from './textContext';
+} from '../textContext';
+import type { NoticeContent } from './noticeContent';
 
 interface BlockingOption {
     reason: string;

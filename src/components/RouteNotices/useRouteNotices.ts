@@ -3,9 +3,9 @@ import { sort } from 'd3-array';
 import { selectNowMs } from '../../store/environment/environmentSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectRouteNotices } from '../../store/planning/routeSelectors';
+import { useTextContext } from '../textContext';
 import { describeNotice } from './describeNotice';
 import type { NoticeContent, NoticeContext } from './noticeContent';
-import { useTextContext } from './textContext';
 
 const TONES_BY_SEVERITY: NoticeContent['tone'][] = ['danger', 'warning', 'neutral'];
 

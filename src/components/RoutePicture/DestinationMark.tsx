@@ -7,7 +7,7 @@ import type { Point } from '../../domain/network/types';
 import { placeCallout } from '../../domain/relief/calloutPlacement';
 import type { RoutePictureLayout } from '../../domain/relief/routePictureLayout';
 import { Icon } from '../Icon';
-import { POINT_TYPE_ICONS } from '../PointTypeIcon';
+import { POINT_TYPE_ICONS } from '../Point/PointTypeIcon';
 import { CALLOUT_SIZE, styles } from './styles';
 
 const FONT_SIZE = 12;

@@ -6,13 +6,13 @@ import { isTraversalAllowed, type Traversal } from '../../domain/network/travers
 import { computeRouteTotals } from '../../domain/routing/routeTotals';
 import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
+import { Touchable } from '../Controls/Touchable';
 import { Icon } from '../Icon';
+import { usePointName } from '../Point/usePointName';
+import { useRouteStats } from '../Route/useRouteStats';
 import { Tag } from '../Tag';
-import { Touchable } from '../Touchable';
-import { TraversalFigures } from '../TraversalFigures';
-import { usePointName } from '../usePointName';
-import { useRouteStats } from '../useRouteStats';
 import { createStyles } from './styles';
+import { TraversalFigures } from './TraversalFigures';
 import type { SectionDirections } from './useSectionDirections';
 
 interface DirectionOptionProps {

@@ -7,7 +7,7 @@ import { selectIsHiking } from '../../store/hike/hikeSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { allowSection, avoidSection } from '../../store/planning/optionEditing';
 import { selectIsPlanning, selectPlanOptions } from '../../store/planning/planningSlice';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../Controls/ListRow';
 
 interface SectionActionsProps {
     sectionId: string;

@@ -5,11 +5,11 @@ import { formatDuration } from '../../domain/format/quantities';
 import { getSectionColors, type Traversal } from '../../domain/network/traversal';
 import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
-import { DifficultyDots } from '../DifficultyDots';
-import { SectionTags } from '../SectionTags';
-import { TrailMarks } from '../TrailMarks';
-import { TraversalFigures } from '../TraversalFigures';
+import { DifficultyDots } from '../Route/DifficultyDots';
+import { SectionTags } from './SectionTags';
 import { createStyles } from './styles';
+import { TrailMarks } from './TrailMarks';
+import { TraversalFigures } from './TraversalFigures';
 
 /** The marking, figures, difficulty and restrictions, shown under a section's title. */
 export function SectionFacts({ traversal }: { traversal: Traversal }): ReactElement {

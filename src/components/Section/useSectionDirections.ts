@@ -6,7 +6,7 @@ import { createPacedTraversal } from '../../domain/routing/pacedTraversal';
 import { useAppSelector } from '../../store/hooks';
 import { selectNetwork } from '../../store/selectNetwork';
 import { selectPacePercent } from '../../store/settings/settingsSlice';
-import { usePointName } from '../usePointName';
+import { usePointName } from '../Point/usePointName';
 
 export interface SectionDirections {
     /** Both directions at the user's pace, the requested one first unless it is forbidden. */

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { LimbaMark } from '../../components/LimbaMark';
 import { Notice } from '../../components/Notice';
-import { ScrollScreen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/Screen/Screen';
 import { StatRow } from '../../components/StatRow';
 import { formatDistance } from '../../domain/format/quantities';
 import {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Touchable } from '../../components/Controls/Touchable';
 import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../providers/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { snackbarShown } from '../../store/snackbar/snackbarSlice';
@@ -30,7 +30,7 @@ function CreditRow({ name, license }: Credit): ReactElement {
 
     function openUrl(url: string): void {
         system.openUrl(url).catch(() => {
-            dispatch(snackbarShown({ message: t('about.credits.linkFailure') }));
+            dispatch(snackbarShown({ message: t('common.linkFailed', { url }) }));
         });
     }
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { DifficultyDots } from '../../components/DifficultyDots';
 import { Footnote } from '../../components/Footnote';
-import { TrailMarks } from '../../components/TrailMarks';
+import { DifficultyDots } from '../../components/Route/DifficultyDots';
+import { TrailMarks } from '../../components/Section/TrailMarks';
 import { useIsCompact } from '../../components/useIsCompact';
 import { DIFFICULTIES, MARK_COLORS, POINT_TYPES } from '../../domain/network/types';
 import { useStyles } from '../../theme/theme';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/Controls/Button';
 import { Footnote } from '../../components/Footnote';
-import { ScrollScreen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/Screen/Screen';
 import {
     selectBackupFileError,
     selectBackupOperation,

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Dialog } from '../../components/Dialog';
+import { Button } from '../../components/Controls/Button';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
+import { Dialog } from '../../components/Dialog/Dialog';
 import { Notice } from '../../components/Notice';
-import { RouteWriteNotice } from '../../components/RouteWriteNotice';
+import { RouteWriteNotice } from '../../components/SavedRoute/RouteWriteNotice';
 import type { ImportPreview } from '../../domain/backup/importPreview';
 import { getTatraDate } from '../../domain/calendar/tatraTime';
 import { formatDate } from '../../domain/format/dates';
@@ -73,7 +73,7 @@ export function ImportDialog({ preview }: { preview: ImportPreview }): ReactElem
                     )}
                     {canReplace && (
                         <Button
-                            label={t('backup.replace.action')}
+                            label={t('common.action.replace')}
                             variant="tonal"
                             onPress={() => setIsConfirmingReplace(true)}
                         />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
 import { type BackupError, MAX_BACKUP_SIZE_MB } from '../../domain/backup/backupFile';
 import { MAX_ROUTE_COUNT } from '../../domain/savedRoutes/routeLimits';
 import { backupStateReset } from '../../store/backup/backupSlice';

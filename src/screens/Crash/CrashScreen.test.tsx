@@ -6,7 +6,7 @@ import { FakeMapView } from '../../../test/fakes/FakeMapView';
 import { createStoredHike } from '../../../test/fixtures/storedHike';
 import { renderApp, restartApp } from '../../../test/support/renderApp';
 import { openSidePanelLink, pressButton } from '../../../test/support/userActions';
-import { Dialog } from '../../components/Dialog';
+import { Dialog } from '../../components/Dialog/Dialog';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 

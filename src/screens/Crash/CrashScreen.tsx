@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/Controls/Button';
 import type { FallbackProps } from '../../components/ErrorBoundary';
-import { useContentPadding } from '../../components/Screen';
+import { EmptyState } from '../../components/Screen/EmptyState';
+import { useContentPadding } from '../../components/Screen/Screen';
 import { DialogHost } from '../../providers/DialogHost';
 import { hikeChanged, selectIsHiking } from '../../store/hike/hikeSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -46,7 +46,7 @@ export function CrashScreen({ hasRetried, onRetry }: FallbackProps): ReactElemen
                         icon="weather-lightning"
                         title={t('common.crash.title')}
                         message={t(`common.crash.${canCloseRoute ? 'routeMessage' : 'message'}`)}
-                        action={{ label: t('common.crash.action'), onPress: returnToMap }}
+                        action={{ label: t('common.action.backToMap'), onPress: returnToMap }}
                         isSmall
                     >
                         {canCloseRoute && (

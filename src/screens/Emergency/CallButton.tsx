@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button, type ButtonVariant } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { Button, type ButtonVariant } from '../../components/Controls/Button';
+import { Dialog } from '../../components/Dialog/Dialog';
 import { useIsCompact } from '../../components/useIsCompact';
 import { useServices } from '../../providers/ServicesContext';
 

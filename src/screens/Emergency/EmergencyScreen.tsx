@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Footnote } from '../../components/Footnote';
 import { useActiveLocation } from '../../components/Location/useActiveLocation';
-import { ScrollScreen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/Screen/Screen';
 import { GENERAL_EMERGENCY_NUMBER } from '../../domain/emergency/rescueNumbers';
 import type { Country } from '../../domain/network/types';
 import {

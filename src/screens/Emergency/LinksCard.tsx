@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { ListRow } from '../../components/Controls/ListRow';
 import { LINK_TOPICS, OFFICIAL_LINKS } from '../../domain/emergency/officialLinks';
 import type { Country } from '../../domain/network/types';
 import { useServices } from '../../providers/ServicesContext';
@@ -21,9 +21,7 @@ export function LinksCard({ countries }: { countries: readonly Country[] }): Rea
     function openLink(url: string): void {
         system
             .openUrl(url)
-            .catch(() =>
-                dispatch(snackbarShown({ message: t('emergency.links.failed', { url }) })),
-            );
+            .catch(() => dispatch(snackbarShown({ message: t('common.linkFailed', { url }) })));
     }
 
     return (

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Button } from '../../components/Controls/Button';
 import { LocationNotice } from '../../components/Location/LocationNotice';
 import { formatAccuracy, formatFixAge } from '../../components/Location/locationText';
-import { useTextContext } from '../../components/RouteNotices/textContext';
 import { type Stat, StatRow } from '../../components/StatRow';
+import { useTextContext } from '../../components/textContext';
 import { formatCoordinates, type PositionReport } from '../../domain/emergency/positionReport';
 import { formatElevation } from '../../domain/format/quantities';
 import type { LocationFix } from '../../domain/location/locationFix';

@@ -1,5 +1,5 @@
 import { formatAccuracy, formatDisplacement } from '../../components/Location/locationText';
-import type { TextContext } from '../../components/RouteNotices/textContext';
+import type { TextContext } from '../../components/textContext';
 import { getTatraDate } from '../../domain/calendar/tatraTime';
 import { formatCoordinates, type PositionReport } from '../../domain/emergency/positionReport';
 import { formatClockTime, formatMonthDay } from '../../domain/format/dates';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { PointTypeIcon } from '../../components/PointTypeIcon';
-import { TrailMarks } from '../../components/TrailMarks';
+import { IconButton } from '../../components/Controls/IconButton';
+import { PointTypeIcon } from '../../components/Point/PointTypeIcon';
+import { TrailMarks } from '../../components/Section/TrailMarks';
 import { getSectionColors } from '../../domain/network/traversal';
 import { useStyles } from '../../theme/theme';
 import { createStyles } from './styles';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/Controls/Button';
 import type { FeedbackItem } from '../../domain/feedback/feedbackItem';
 import { MAX_FAILURE_COUNT } from '../../domain/feedback/feedbackQueue';
 import { selectIsOnline } from '../../store/environment/environmentSlice';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
 import { useAppNavigation } from '../../navigation/types';
 
 /** Asks before the back button, device Back or the iOS back swipe removes the screen. */
@@ -24,7 +24,7 @@ export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement 
         <ConfirmDialog
             title={t('feedback.discard.title')}
             message={t('feedback.discard.message')}
-            confirmLabel={t('feedback.discard.confirm')}
+            confirmLabel={t('common.action.discard')}
             isDestructive
             onConfirm={() => {
                 setPendingAction(null);

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/Controls/IconButton';
 import type { IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Tag } from '../../components/Tag';
 import type { Tone } from '../../components/tone';
 import { getTatraDate } from '../../domain/calendar/tatraTime';

@@ -4,8 +4,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Button } from '../../components/Controls/Button';
 import { Notice } from '../../components/Notice';
 import {
     type FeedbackAttachment,

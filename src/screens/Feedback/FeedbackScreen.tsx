@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FIXED_SCROLL_OFFSET } from '../../components/fixedScrollOffset';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
 import { Footnote } from '../../components/Footnote';
-import { Screen, useContentPadding } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { FIXED_SCROLL_OFFSET } from '../../components/Screen/fixedScrollOffset';
+import { Screen, useContentPadding } from '../../components/Screen/Screen';
+import { ScreenTitle } from '../../components/Screen/ScreenTitle';
 import type { FeedbackItem } from '../../domain/feedback/feedbackItem';
 import type { ScreenProps } from '../../navigation/types';
 import { deleteFeedback } from '../../store/feedback/feedbackEditing';

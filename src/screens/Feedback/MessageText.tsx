@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/Controls/Touchable';
 import { useStyles } from '../../theme/theme';
 import { createStyles } from './styles';
 

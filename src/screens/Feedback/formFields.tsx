@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { PillGroup } from '../../components/Controls/PillGroup';
+import { TextField } from '../../components/Controls/TextField';
 import type { IconName } from '../../components/Icon';
-import { PillGroup } from '../../components/PillGroup';
-import { TextField } from '../../components/TextField';
 import { useIsCompact } from '../../components/useIsCompact';
 import {
     FEEDBACK_CATEGORIES,
@@ -70,7 +70,7 @@ export function MessageField({ control, inputRef }: FieldProps & MessageInputPro
 
     function getErrorMessage(): string | undefined {
         if (messageLength > MAX_MESSAGE_LENGTH) {
-            return t('feedback.message.tooLong', { limit: MAX_MESSAGE_LENGTH });
+            return t('common.textTooLong', { limit: MAX_MESSAGE_LENGTH });
         }
         return error?.type === 'too_small'
             ? t('feedback.message.tooShort', { limit: MIN_MESSAGE_LENGTH })

@@ -1,4 +1,4 @@
-import { formatRangeName, useTextContext } from '../../components/RouteNotices/textContext';
+import { formatRangeName, useTextContext } from '../../components/textContext';
 import type { FeedbackAttachment } from '../../domain/feedback/feedbackItem';
 import { findPoint, findSection } from '../../domain/network/lookup';
 import { getPointName } from '../../domain/network/pointName';

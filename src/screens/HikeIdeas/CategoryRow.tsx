@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/Controls/Touchable';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
     categorySelected,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { type ChoiceProps, PillGroup } from '../../components/PillGroup';
+import { Button } from '../../components/Controls/Button';
+import { type ChoiceProps, PillGroup } from '../../components/Controls/PillGroup';
+import { Dialog } from '../../components/Dialog/Dialog';
 
 interface ChoiceDialogProps<Value> extends ChoiceProps<Value> {
     message?: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
 import { describeClosure } from '../../components/RouteNotices/describeClosure';
-import { useTextContext } from '../../components/RouteNotices/textContext';
+import { useTextContext } from '../../components/textContext';
 import { formatMonthDay } from '../../domain/format/dates';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Stepper } from '../../components/Stepper';
-import { useDifficultyLimitOptions } from '../../components/useDifficultyLimitOptions';
-import { usePointName } from '../../components/usePointName';
+import { ListRow } from '../../components/Controls/ListRow';
+import { Stepper } from '../../components/Controls/Stepper';
+import { usePointName } from '../../components/Point/usePointName';
+import { useDifficultyLimitOptions } from '../../components/Route/useDifficultyLimitOptions';
 import { formatDuration } from '../../domain/format/quantities';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDaylightLimitMin } from '../../store/ideas/ideaSelectors';

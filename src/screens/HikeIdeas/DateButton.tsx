@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { TripDatePicker, useTripDateText } from '../../components/TripDatePicker';
+import { Button } from '../../components/Controls/Button';
+import { TripDatePicker, useTripDateText } from '../../components/Route/TripDatePicker';
 import { useIsCompact } from '../../components/useIsCompact';
 import { selectToday } from '../../store/environment/environmentSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -21,7 +21,7 @@ export function DateButton(): ReactElement {
     const dateText = useTripDateText(tripDate);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const isCompact = useIsCompact();
-    const todayText = t('tripOptions.day.today');
+    const todayText = t('common.today');
     const label = isToday ? `${todayText}, ${dateText}` : dateText;
 
     function selectDate(date: string): void {

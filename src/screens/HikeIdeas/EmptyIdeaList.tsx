@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/Screen/EmptyState';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDaylightLimitMin } from '../../store/ideas/ideaSelectors';
 import {

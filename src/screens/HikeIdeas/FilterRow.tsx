@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { Pill } from '../../components/Controls/Pill';
+import type { ChoiceProps } from '../../components/Controls/PillGroup';
 import type { IconName } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
-import type { ChoiceProps } from '../../components/PillGroup';
-import { useDifficultyLimitOptions } from '../../components/useDifficultyLimitOptions';
+import { useDifficultyLimitOptions } from '../../components/Route/useDifficultyLimitOptions';
 import { DURATION_CLASSES, MAX_DURATION_HOURS } from '../../domain/ideas/classicFilter';
 import type { Country } from '../../domain/network/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -2,9 +2,9 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FIXED_SCROLL_OFFSET } from '../../components/fixedScrollOffset';
 import { Footnote } from '../../components/Footnote';
-import { Screen, useContentPadding } from '../../components/Screen';
+import { FIXED_SCROLL_OFFSET } from '../../components/Screen/fixedScrollOffset';
+import { Screen, useContentPadding } from '../../components/Screen/Screen';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
 import { useAppNavigation } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -2,14 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { DifficultyDots } from '../../components/DifficultyDots';
+import { Touchable } from '../../components/Controls/Touchable';
 import { ProfileSparkline } from '../../components/ElevationProfile/ProfileSparkline';
-import { useTextContext } from '../../components/RouteNotices/textContext';
+import { DifficultyDots } from '../../components/Route/DifficultyDots';
+import { useRouteStats } from '../../components/Route/useRouteStats';
 import { RoutePicture } from '../../components/RoutePicture/RoutePicture';
 import { StatRow } from '../../components/StatRow';
-import { Touchable } from '../../components/Touchable';
+import { useTextContext } from '../../components/textContext';
 import { useIsCompact } from '../../components/useIsCompact';
-import { useRouteStats } from '../../components/useRouteStats';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
 import { useStyles } from '../../theme/theme';
 import { DaylightTag } from './DaylightTag';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { ScreenTitle } from '../../components/Screen/ScreenTitle';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { computeDaylight } from '../../domain/calendar/daylight';
 import { isWinterSeason } from '../../domain/calendar/tripDate';

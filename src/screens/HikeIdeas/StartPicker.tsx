@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
+import { Button } from '../../components/Controls/Button';
+import { Pill } from '../../components/Controls/Pill';
+import { Dialog } from '../../components/Dialog/Dialog';
 import { LocationNotice } from '../../components/Location/LocationNotice';
 import { useActiveLocation } from '../../components/Location/useActiveLocation';
-import { Pill } from '../../components/Pill';
-import { PointSearch } from '../../components/PointSearch';
-import { usePointName } from '../../components/usePointName';
+import { PointSearch } from '../../components/Point/PointSearch';
+import { usePointName } from '../../components/Point/usePointName';
 import { isStartPoint, POPULAR_START_POINT_IDS } from '../../domain/ideas/startPoints';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectNearestStartPointId } from '../../store/ideas/ideaSelectors';
@@ -75,7 +75,7 @@ export function StartPicker(): ReactElement {
             <View style={styles.buttons}>
                 <Button
                     icon="magnify"
-                    label={t('ideas.start.search')}
+                    label={t('common.action.search')}
                     style={styles.button}
                     onPress={() => setMethod('search')}
                 />

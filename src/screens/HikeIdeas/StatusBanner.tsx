@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
-import { useTextContext } from '../../components/RouteNotices/textContext';
+import { useTextContext } from '../../components/textContext';
 import { type Tone, TONE_COLORS } from '../../components/tone';
 import { addDays } from '../../domain/calendar/tripDate';
 import { formatMonthDay } from '../../domain/format/dates';

@@ -1,5 +1,5 @@
-import { describePoint } from '../../components/describePoint';
-import type { TextContext } from '../../components/RouteNotices/textContext';
+import { describePoint } from '../../components/Point/describePoint';
+import type { TextContext } from '../../components/textContext';
 import { listViaPoints } from '../../domain/ideas/highlights';
 import type { HikeIdea } from '../../domain/ideas/hikeIdea';
 import { getHikeShape } from '../../domain/ideas/hikeShape';

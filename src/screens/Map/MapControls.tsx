@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { SquareButton } from '../../components/IconButton';
+import { SquareButton } from '../../components/Controls/IconButton';
 import { useScreenBackHandler } from '../../providers/useBackHandler';
 import { styles } from './styles';
 

@@ -5,7 +5,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Snackbar } from '../../components/Snackbar';
+import { Snackbar } from '../../components/Screen/Snackbar';
 import { selectIsHiking } from '../../store/hike/hikeSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectMapMode } from '../../store/settings/settingsSlice';

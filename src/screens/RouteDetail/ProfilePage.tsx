@@ -3,7 +3,7 @@ import { memo, type ReactElement, useCallback, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ProfileCard } from '../../components/ElevationProfile/ProfileCard';
-import { useContentPadding } from '../../components/Screen';
+import { useContentPadding } from '../../components/Screen/Screen';
 import type { RouteStep } from '../../domain/routing/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectMatchedDistanceM } from '../../store/itinerary/hikerPosition';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { PlanNotice } from '../../components/RouteNotices/PlanNotice';
 import { useFailureNotice } from '../../components/RouteNotices/useFailureNotice';
-import { Screen, useContentPadding } from '../../components/Screen';
+import { EmptyState } from '../../components/Screen/EmptyState';
+import { Screen, useContentPadding } from '../../components/Screen/Screen';
 import { useAppNavigation } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectItinerary } from '../../store/itinerary/selectItinerary';
@@ -32,7 +32,7 @@ function MissingRoute(): ReactElement {
                     title={t('routeDetail.empty.title')}
                     message={t('routeDetail.empty.message')}
                     action={{
-                        label: t('routeDetail.empty.action'),
+                        label: t('common.action.backToMap'),
                         onPress: () => navigation.popTo('Home'),
                     }}
                 />

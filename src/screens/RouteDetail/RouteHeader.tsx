@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { DifficultyDots } from '../../components/DifficultyDots';
+import { DifficultyDots } from '../../components/Route/DifficultyDots';
+import { useTripDateText } from '../../components/Route/TripDatePicker';
+import { useRouteStats } from '../../components/Route/useRouteStats';
 import { StatRow } from '../../components/StatRow';
-import { useTripDateText } from '../../components/TripDatePicker';
-import { useRouteStats } from '../../components/useRouteStats';
 import type { Itinerary } from '../../store/itinerary/selectItinerary';
 import { useStyles } from '../../theme/theme';
 import { createStyles } from './styles';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { Button } from '../../components/Controls/Button';
+import { SquareButton } from '../../components/Controls/IconButton';
+import { ListRow } from '../../components/Controls/ListRow';
+import { Dialog } from '../../components/Dialog/Dialog';
 import type { IconName } from '../../components/Icon';
-import { SquareButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { useAppDispatch } from '../../store/hooks';
 import { type ShareFormat, shareRoute } from '../../store/share/shareRoute';
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { RouteWriteNotice } from '../../components/RouteWriteNotice';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
+import { RouteWriteNotice } from '../../components/SavedRoute/RouteWriteNotice';
 import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteSavedRoute } from '../../store/savedRoutes/routeEditing';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { RouteNameField } from '../../components/RouteNameForm/RouteNameField';
-import { useRouteNameForm } from '../../components/RouteNameForm/useRouteNameForm';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
+import { RouteNameField } from '../../components/SavedRoute/RouteNameField';
+import { useRouteNameForm } from '../../components/SavedRoute/useRouteNameForm';
 import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
 import { renameSavedRoute } from '../../store/savedRoutes/routeEditing';
 

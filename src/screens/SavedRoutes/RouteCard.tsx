@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
+import { IconButton } from '../../components/Controls/IconButton';
+import { Touchable } from '../../components/Controls/Touchable';
 import { resolveTripDate } from '../../domain/calendar/tripDate';
 import type { SavedRoute } from '../../domain/savedRoutes/savedRoute';
 import { selectToday } from '../../store/environment/environmentSlice';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DifficultyDots } from '../../components/DifficultyDots';
 import { ProfileSparkline } from '../../components/ElevationProfile/ProfileSparkline';
+import { DifficultyDots } from '../../components/Route/DifficultyDots';
+import { useRouteStats } from '../../components/Route/useRouteStats';
 import { StatRow } from '../../components/StatRow';
 import { Tag } from '../../components/Tag';
 import { useIsCompact } from '../../components/useIsCompact';
-import { useRouteStats } from '../../components/useRouteStats';
 import { getRouteWarnings } from '../../domain/routing/routeWarnings';
 import type { ComputedRoute } from '../../domain/routing/types';
 import { useStyles } from '../../theme/theme';

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { ListRow } from '../../components/ListRow';
+import { Button } from '../../components/Controls/Button';
+import { ListRow } from '../../components/Controls/ListRow';
+import { Dialog } from '../../components/Dialog/Dialog';
 import { getRoutePlan, type SavedRoute } from '../../domain/savedRoutes/savedRoute';
 import { useAppNavigation } from '../../navigation/types';
 import { startHike } from '../../store/hike/hikeLifecycle';

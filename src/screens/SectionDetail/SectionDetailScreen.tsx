@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ProfileCard } from '../../components/ElevationProfile/ProfileCard';
-import { Screen, useContentPadding } from '../../components/Screen';
+import { Screen, useContentPadding } from '../../components/Screen/Screen';
 import { DirectionChoice } from '../../components/Section/DirectionChoice';
 import { SectionActions } from '../../components/Section/SectionActions';
 import { SectionFacts } from '../../components/Section/SectionFacts';

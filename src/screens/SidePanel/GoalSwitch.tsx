@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import type { ChoiceProps } from '../../components/Controls/PillGroup';
+import { Touchable } from '../../components/Controls/Touchable';
 import { Icon, type IconName } from '../../components/Icon';
-import type { ChoiceProps } from '../../components/PillGroup';
-import { Touchable } from '../../components/Touchable';
 import { useIsCompact } from '../../components/useIsCompact';
 import type { RouteGoal } from '../../domain/routing/types';
 import { useStyles } from '../../theme/theme';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import type { ChoiceProps } from '../../components/PillGroup';
-import { Touchable } from '../../components/Touchable';
+import type { ChoiceProps } from '../../components/Controls/PillGroup';
+import { Touchable } from '../../components/Controls/Touchable';
 import { useIsCompact } from '../../components/useIsCompact';
 import type { MapMode } from '../../domain/map/mapMode';
 import { useStyles } from '../../theme/theme';

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ListRow } from '../../components/Controls/ListRow';
 import { LimbaMark } from '../../components/LimbaMark';
-import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../navigation/types';
 import { useStyles } from '../../theme/theme';
 import { SCREEN_MARGIN, SQUARE_BUTTON_SIZE } from '../../theme/tokens';
@@ -14,12 +14,12 @@ import { GoalChoice, LanguageChoice, MapModeChoice, SearchModeChoice } from './s
 import { createStyles } from './styles';
 
 const LINKS = [
-    { screenName: 'HikeIdeas', icon: 'compass-outline' },
-    { screenName: 'SavedRoutes', icon: 'bookmark-outline' },
-    { screenName: 'Backup', icon: 'backup-restore' },
-    { screenName: 'Feedback', icon: 'message-text-outline' },
-    { screenName: 'About', icon: 'information-outline' },
-    { screenName: 'Emergency', icon: 'phone-alert-outline' },
+    { screenName: 'HikeIdeas', titleKey: 'ideas.title', icon: 'compass-outline' },
+    { screenName: 'SavedRoutes', titleKey: 'savedRoutes.title', icon: 'bookmark-outline' },
+    { screenName: 'Backup', titleKey: 'backup.title', icon: 'backup-restore' },
+    { screenName: 'Feedback', titleKey: 'feedback.title', icon: 'message-text-outline' },
+    { screenName: 'About', titleKey: 'about.title', icon: 'information-outline' },
+    { screenName: 'Emergency', titleKey: 'emergency.title', icon: 'phone-alert-outline' },
 ] as const;
 
 export function SidePanel({ onClose }: { onClose(): void }): ReactElement {
@@ -49,11 +49,11 @@ export function SidePanel({ onClose }: { onClose(): void }): ReactElement {
             <SearchModeChoice />
             <GoalChoice />
             <Card style={styles.links}>
-                {LINKS.map(({ screenName, icon }) => (
+                {LINKS.map(({ screenName, titleKey, icon }) => (
                     <ListRow
                         key={screenName}
                         icon={icon}
-                        label={t(`sidePanel.link.${screenName}`)}
+                        label={t(titleKey)}
                         isDestructive={screenName === 'Emergency'}
                         onPress={() => {
                             onClose();

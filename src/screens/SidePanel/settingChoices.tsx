@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { PillGroup } from '../../components/PillGroup';
+import { PillGroup } from '../../components/Controls/PillGroup';
 import { type Language, LANGUAGES } from '../../domain/language';
 import { MAP_MODES } from '../../domain/map/mapMode';
 import { ROUTE_GOALS } from '../../domain/routing/types';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { PointSearch } from '../../components/PointSearch';
-import { useTextContext } from '../../components/RouteNotices/textContext';
+import { Button } from '../../components/Controls/Button';
+import { Dialog } from '../../components/Dialog/Dialog';
+import { PointSearch } from '../../components/Point/PointSearch';
+import { useTextContext } from '../../components/textContext';
 import { isTrailPoint } from '../../domain/network/traversal';
 import { useAppNavigation } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { formatRangeName, useTextContext } from '../../components/RouteNotices/textContext';
-import { TrailMarks } from '../../components/TrailMarks';
+import { IconButton } from '../../components/Controls/IconButton';
+import { TrailMarks } from '../../components/Section/TrailMarks';
+import { formatRangeName, useTextContext } from '../../components/textContext';
 import { findSection } from '../../domain/network/lookup';
 import { getSectionColors } from '../../domain/network/traversal';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { PillGroup } from '../../components/PillGroup';
+import { PillGroup } from '../../components/Controls/PillGroup';
 import {
     DIFFICULTY_LIMITS,
     useDifficultyLimitOptions,
-} from '../../components/useDifficultyLimitOptions';
+} from '../../components/Route/useDifficultyLimitOptions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { planOptionsChanged, selectPlanOptions } from '../../store/planning/planningSlice';
 import { FailureNotice } from './FailureNotice';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { DifficultyDots } from '../../components/DifficultyDots';
-import { DurationText } from '../../components/DurationText';
+import { DifficultyDots } from '../../components/Route/DifficultyDots';
+import { DurationText } from '../../components/Route/DurationText';
 import { formatDistance, formatDuration } from '../../domain/format/quantities';
 import { useAppSelector } from '../../store/hooks';
 import { selectPlannedRoute, selectRouteFailure } from '../../store/planning/routeSelectors';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Stepper } from '../../components/Stepper';
+import { Stepper } from '../../components/Controls/Stepper';
 import {
     clampPacePercent,
     MAX_PACE_PERCENT,
@@ -25,7 +25,7 @@ export function PaceCard(): ReactElement {
     return (
         <Card title={t('tripOptions.pace.title')}>
             <Stepper
-                valueText={`${pacePercent}%`}
+                valueText={t('common.percent', { percent: pacePercent })}
                 caption={t('tripOptions.pace.caption')}
                 decrement={{
                     label: t('tripOptions.pace.faster'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { PillGroup } from '../../components/PillGroup';
+import { PillGroup } from '../../components/Controls/PillGroup';
 import { useServices } from '../../providers/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { planOptionsChanged } from '../../store/planning/planningSlice';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { PillGroup } from '../../components/PillGroup';
-import { TripDatePicker, useTripDateText } from '../../components/TripDatePicker';
+import { PillGroup } from '../../components/Controls/PillGroup';
+import { TripDatePicker, useTripDateText } from '../../components/Route/TripDatePicker';
 import { addDays } from '../../domain/calendar/tripDate';
 import { selectToday } from '../../store/environment/environmentSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -32,7 +32,7 @@ export function TripDateField(): ReactElement {
             <PillGroup
                 label={t('tripOptions.day.date')}
                 options={[
-                    { value: today, label: t('tripOptions.day.today') },
+                    { value: today, label: t('common.today') },
                     { value: tomorrow, label: t('tripOptions.day.tomorrow') },
                     {
                         value: 'custom',

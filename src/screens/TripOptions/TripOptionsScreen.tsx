@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/Screen/Screen';
 import { AvoidedSectionsCard } from './AvoidedSectionsCard';
 import { DayCard } from './DayCard';
 import { DifficultyCard } from './DifficultyCard';

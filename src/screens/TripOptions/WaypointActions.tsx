@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/Controls/IconButton';
 import { MAX_WAYPOINT_COUNT } from '../../domain/routing/types';
 import { useAppDispatch } from '../../store/hooks';
 import { moveWaypoint, removeWaypoint } from '../../store/planning/waypointEditing';

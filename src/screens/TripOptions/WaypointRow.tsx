@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Controls/Touchable';
 import { Icon } from '../../components/Icon';
-import { useTextContext } from '../../components/RouteNotices/textContext';
-import { Touchable } from '../../components/Touchable';
-import { WaypointBadge } from '../../components/WaypointBadge';
+import { WaypointBadge } from '../../components/Point/WaypointBadge';
+import { useTextContext } from '../../components/textContext';
 import { formatElevation } from '../../domain/format/quantities';
 import { findPoint } from '../../domain/network/lookup';
 import { useAppSelector } from '../../store/hooks';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
+import { ListRow } from '../../components/Controls/ListRow';
+import { Pill } from '../../components/Controls/Pill';
 import { isReversible, isRoundTrip } from '../../domain/plan/waypoints';
 import { MAX_WAYPOINT_COUNT } from '../../domain/routing/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';

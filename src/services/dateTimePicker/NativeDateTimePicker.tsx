@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/Dialog/ConfirmDialog';
 import { useColors } from '../../theme/theme';
 import type { DateTimePickerProps } from './dateTimePicker';
 import { formatPickerValue, parsePickerValue } from './pickerValue';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Footnote } from '../../../components/Footnote';
 import { Notice } from '../../../components/Notice';
-import { PointRow } from '../../../components/PointRow';
+import { PointRow } from '../../../components/Point/PointRow';
 import { formatShortDistance } from '../../../domain/format/quantities';
 import { findNearestTrailPoint } from '../../../domain/network/nearestPoint';
 import type { Point } from '../../../domain/network/types';

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
-import { describePoint } from '../../../components/describePoint';
+import { describePoint } from '../../../components/Point/describePoint';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { formatElevation } from '../../../domain/format/quantities';
 import { getPoint } from '../../../domain/network/lookup';

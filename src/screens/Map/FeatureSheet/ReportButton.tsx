@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/types';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';

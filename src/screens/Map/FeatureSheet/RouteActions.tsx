@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/Controls/Button';
 import { selectIsHiking } from '../../../store/hike/hikeSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectionCleared } from '../../../store/map/mapSlice';

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '../../../components/Controls/IconButton';
 import { ElevationChart } from '../../../components/ElevationProfile/ElevationChart';
-import { IconButton } from '../../../components/IconButton';
+import { usePointName } from '../../../components/Point/usePointName';
 import { DirectionChoice } from '../../../components/Section/DirectionChoice';
 import { SectionActions } from '../../../components/Section/SectionActions';
 import { SectionFacts } from '../../../components/Section/SectionFacts';
 import { TimesNote } from '../../../components/Section/TimesNote';
 import { useSectionDirections } from '../../../components/Section/useSectionDirections';
 import { useIsCompact } from '../../../components/useIsCompact';
-import { usePointName } from '../../../components/usePointName';
 import { getSection } from '../../../domain/network/lookup';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { closeTopSheet } from '../../../store/map/closeTopSheet';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '../../../components/Controls/IconButton';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAppDispatch } from '../../../store/hooks';
 import { selectionCleared } from '../../../store/map/mapSlice';

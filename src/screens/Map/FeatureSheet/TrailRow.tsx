@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../../components/AppText';
-import { DifficultyDots } from '../../../components/DifficultyDots';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon } from '../../../components/Icon';
-import { SectionTags, useSectionTags } from '../../../components/SectionTags';
-import { Touchable } from '../../../components/Touchable';
-import { TrailMarks } from '../../../components/TrailMarks';
-import { TraversalFigures } from '../../../components/TraversalFigures';
-import { usePointName } from '../../../components/usePointName';
-import { useRouteStats } from '../../../components/useRouteStats';
+import { usePointName } from '../../../components/Point/usePointName';
+import { DifficultyDots } from '../../../components/Route/DifficultyDots';
+import { useRouteStats } from '../../../components/Route/useRouteStats';
+import { SectionTags, useSectionTags } from '../../../components/Section/SectionTags';
+import { TrailMarks } from '../../../components/Section/TrailMarks';
+import { TraversalFigures } from '../../../components/Section/TraversalFigures';
 import { formatDuration } from '../../../domain/format/quantities';
 import {
     getSectionColors,

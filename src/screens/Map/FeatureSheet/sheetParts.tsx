@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Touchable } from '../../../components/Touchable';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
 

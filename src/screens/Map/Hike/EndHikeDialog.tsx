@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/Dialog/ConfirmDialog';
 import { endHike } from '../../../store/hike/hikeLifecycle';
 import { useAppDispatch } from '../../../store/hooks';
 

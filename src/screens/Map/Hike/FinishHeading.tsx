@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { usePointName } from '../../../components/Point/usePointName';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { usePointName } from '../../../components/usePointName';
 import { formatClockTime } from '../../../domain/format/dates';
 import { selectDisplayedWaypointIds } from '../../../store/displayedRoute';
 import { useAppSelector } from '../../../store/hooks';

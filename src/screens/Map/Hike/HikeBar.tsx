@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomBar } from '../../../components/BottomBar';
-import { Button } from '../../../components/Button';
-import { SquareButton } from '../../../components/IconButton';
-import { useRouteStats } from '../../../components/useRouteStats';
+import { Button } from '../../../components/Controls/Button';
+import { SquareButton } from '../../../components/Controls/IconButton';
+import { useRouteStats } from '../../../components/Route/useRouteStats';
+import { BottomBar } from '../../../components/Screen/BottomBar';
 import type { HikeGuidance } from '../../../domain/hike/hikeGuidance';
 import type { RouteTotals } from '../../../domain/routing/types';
 import { endHike } from '../../../store/hike/hikeLifecycle';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/Controls/Button';
 import { LocationNotice } from '../../../components/Location/LocationNotice';
 import { useIsCompact } from '../../../components/useIsCompact';
 import {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon } from '../../../components/Icon';
 import { type Stat, StatRow } from '../../../components/StatRow';
-import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/types';
 import { useStyles } from '../../../theme/theme';
 import type { TextVariant } from '../../../theme/tokens';
@@ -32,7 +32,7 @@ export function HikeFigures({ stats }: { stats: readonly Stat[] }): ReactElement
     const figures = stats.map(({ caption, value }) => `${caption}: ${value}`).join(', ');
     return (
         <Touchable
-            aria-label={t('hike.remaining.label', { figures })}
+            aria-label={t('common.routeDetailLabel', { figures })}
             style={styles.figures}
             onPress={() => navigation.navigate('RouteDetail')}
         >

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { usePointName } from '../../../components/Point/usePointName';
+import { TrailMarks } from '../../../components/Section/TrailMarks';
 import { Tag } from '../../../components/Tag';
-import { TrailMarks } from '../../../components/TrailMarks';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact } from '../../../components/useIsCompact';
-import { usePointName } from '../../../components/usePointName';
 import { formatDuration, formatShortDistance } from '../../../domain/format/quantities';
 import { getSectionColors } from '../../../domain/network/traversal';
 import type { RouteStep } from '../../../domain/routing/types';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
+import { Button } from '../../../components/Controls/Button';
+import { Dialog } from '../../../components/Dialog/Dialog';
 import { endHike } from '../../../store/hike/hikeLifecycle';
 import { selectHasObsoleteHike } from '../../../store/hike/hikeSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '../../../components/Icon';
 import { formatDisplacement } from '../../../components/Location/locationText';
-import { useTextContext } from '../../../components/RouteNotices/textContext';
+import { useTextContext } from '../../../components/textContext';
 import type { CompassDirection, Displacement } from '../../../domain/geo/compass';
 import { selectHikeProgress } from '../../../store/hike/hikeSlice';
 import { useAppSelector } from '../../../store/hooks';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/Controls/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { type Tone, TONE_COLORS } from '../../../components/tone';
 import { useAnnouncement } from '../../../components/useAnnouncement';

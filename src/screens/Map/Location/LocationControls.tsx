@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { LocationButton } from '../../../components/Location/LocationButton';
 import { LocationNotice } from '../../../components/Location/LocationNotice';
-import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/types';
 import { selectIsHiking } from '../../../store/hike/hikeSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

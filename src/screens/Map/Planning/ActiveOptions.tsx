@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
-import { useTripDateText } from '../../../components/TripDatePicker';
-import { DIFFICULTY_LIMITS } from '../../../components/useDifficultyLimitOptions';
+import { useTripDateText } from '../../../components/Route/TripDatePicker';
+import { DIFFICULTY_LIMITS } from '../../../components/Route/useDifficultyLimitOptions';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { formatClockTime } from '../../../domain/format/dates';
 import { DEFAULT_PACE_PERCENT } from '../../../domain/plan/pace';
@@ -34,7 +34,7 @@ function useActiveOptions(): ActiveOption[] {
 
     const options: ActiveOption[] = [];
     if (tripDate !== today || startTime) {
-        const label = tripDate === today ? t('tripOptions.day.today') : dateText;
+        const label = tripDate === today ? t('common.today') : dateText;
         options.push({ icon: 'calendar-blank-outline', label });
     }
     if (startTime) {
@@ -52,7 +52,11 @@ function useActiveOptions(): ActiveOption[] {
     }
     if (pacePercent !== DEFAULT_PACE_PERCENT) {
         const label = t('planning.activeOption.pace', { percent: pacePercent });
-        options.push({ icon: 'walk', label, shortLabel: `${pacePercent}%` });
+        options.push({
+            icon: 'walk',
+            label,
+            shortLabel: t('common.percent', { percent: pacePercent }),
+        });
     }
     return options;
 }

@@ -1,12 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
+import { Button } from '../../../components/Controls/Button';
+import { Dialog } from '../../../components/Dialog/Dialog';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { confirmDiscard, confirmDiscardIfSaved } from '../../../store/planning/planLifecycle';
 import { discardCancelled, selectPendingDiscard } from '../../../store/planning/planningSlice';
 import { SaveRouteDialog } from '../SaveRoute/SaveRouteDialog';
+
+const CONFIRM_LABEL_KEYS = {
+    exit: 'common.action.discard',
+    replace: 'common.action.replace',
+} as const;
 
 export function DiscardDialog(): ReactElement | null {
     const { t } = useTranslation();
@@ -31,13 +36,13 @@ export function DiscardDialog(): ReactElement | null {
     }
     return (
         <Dialog
-            title={t(`planning.discard.${pendingDiscard.type}.title`)}
+            title={t(`planning.discard.${pendingDiscard.type}Title`)}
             message={t('planning.discard.message')}
             onDismiss={cancelDiscard}
             actions={
                 <>
                     <Button
-                        label={t(`planning.discard.${pendingDiscard.type}.confirm`)}
+                        label={t(CONFIRM_LABEL_KEYS[pendingDiscard.type])}
                         variant="danger"
                         onPress={() => dispatch(confirmDiscard())}
                     />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { useTextContext } from '../../../components/RouteNotices/textContext';
+import { useTextContext } from '../../../components/textContext';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWaypointIds } from '../../../store/planning/planningSlice';
 import { getWaypointName } from '../../../store/planning/waypointName';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/Controls/Button';
 import { Icon } from '../../../components/Icon';
 import type { NoticeContent } from '../../../components/RouteNotices/noticeContent';
 import { useAnnouncement } from '../../../components/useAnnouncement';

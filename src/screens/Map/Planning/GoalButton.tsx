@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { formatDistance, formatDuration } from '../../../domain/format/quantities';
 import type { GoalAlternative } from '../../../domain/plan/goalAlternative';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
+import { Button } from '../../../components/Controls/Button';
+import { Touchable } from '../../../components/Controls/Touchable';
+import { Dialog } from '../../../components/Dialog/Dialog';
 import { Icon } from '../../../components/Icon';
 import type { NoticeContent } from '../../../components/RouteNotices/noticeContent';
 import { RouteNotices } from '../../../components/RouteNotices/RouteNotices';
-import { Touchable } from '../../../components/Touchable';
 import { useIsCompact } from '../../../components/useIsCompact';
 import type { ColorName } from '../../../theme/colors';
 import { useStyles } from '../../../theme/theme';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { type TextContext, useTextContext } from '../../../components/RouteNotices/textContext';
+import { IconButton } from '../../../components/Controls/IconButton';
+import { WaypointBadge } from '../../../components/Point/WaypointBadge';
+import { type TextContext, useTextContext } from '../../../components/textContext';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact } from '../../../components/useIsCompact';
-import { WaypointBadge } from '../../../components/WaypointBadge';
 import { MAX_WAYPOINT_COUNT } from '../../../domain/routing/types';
 import { useScreenBackHandler } from '../../../providers/useBackHandler';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

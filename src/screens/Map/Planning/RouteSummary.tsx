@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { BottomBar } from '../../../components/BottomBar';
 import { useFailureNotice } from '../../../components/RouteNotices/useFailureNotice';
 import { useRouteNotices } from '../../../components/RouteNotices/useRouteNotices';
+import { BottomBar } from '../../../components/Screen/BottomBar';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsPlanning } from '../../../store/planning/planningSlice';
 import { selectPlannedRoute } from '../../../store/planning/routeSelectors';

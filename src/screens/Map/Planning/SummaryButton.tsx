@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/Controls/Button';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../navigation/types';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { DifficultyDots } from '../../../components/DifficultyDots';
-import { DurationText } from '../../../components/DurationText';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { ProfileSparkline } from '../../../components/ElevationProfile/ProfileSparkline';
 import { Icon, type IconName } from '../../../components/Icon';
+import { DifficultyDots } from '../../../components/Route/DifficultyDots';
+import { DurationText } from '../../../components/Route/DurationText';
+import { type RouteStats, useRouteStats } from '../../../components/Route/useRouteStats';
 import { StatRow } from '../../../components/StatRow';
-import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact } from '../../../components/useIsCompact';
-import { type RouteStats, useRouteStats } from '../../../components/useRouteStats';
 import type { ComputedRoute } from '../../../domain/routing/types';
 import { useAppNavigation } from '../../../navigation/types';
 import { useStyles } from '../../../theme/theme';
@@ -47,7 +47,7 @@ export function SummaryFigures({ route, noticeTitles }: SummaryFiguresProps): Re
 
     return (
         <Touchable
-            aria-label={t('planning.summary.label', { figures })}
+            aria-label={t('common.routeDetailLabel', { figures })}
             style={isCompact ? styles.compactFigures : styles.figures}
             onPress={() => navigation.navigate('RouteDetail')}
         >

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { RouteNameField } from '../../../components/RouteNameForm/RouteNameField';
-import { useRouteNameForm } from '../../../components/RouteNameForm/useRouteNameForm';
+import { Button } from '../../../components/Controls/Button';
+import { Dialog } from '../../../components/Dialog/Dialog';
+import { RouteNameField } from '../../../components/SavedRoute/RouteNameField';
+import { useRouteNameForm } from '../../../components/SavedRoute/useRouteNameForm';
 import { useServices } from '../../../providers/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 import { saveCurrentPlan } from '../../../store/savedRoutes/routeEditing';

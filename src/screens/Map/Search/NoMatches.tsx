@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { RidgeIllustration } from '../../../components/RidgeIllustration';
+import { Button } from '../../../components/Controls/Button';
+import { RidgeIllustration } from '../../../components/Screen/RidgeIllustration';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { searchPoints } from '../../../domain/search/searchPoints';

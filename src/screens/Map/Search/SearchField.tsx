@@ -2,8 +2,8 @@ import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View } from 'react-native';
 
+import { IconButton } from '../../../components/Controls/IconButton';
 import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSearchMode } from '../../../store/settings/settingsSlice';
@@ -61,7 +61,7 @@ export function SearchField({
                 role="searchbox"
                 aria-label={t('search.field')}
                 value={query}
-                placeholder={t(isInputNarrow ? 'search.shortPlaceholder' : 'search.placeholder')}
+                placeholder={t(isInputNarrow ? 'common.action.search' : 'search.placeholder')}
                 placeholderTextColor={colors.textMuted}
                 cursorColor={colors.selected}
                 maxLength={MAX_QUERY_LENGTH}

@@ -3,8 +3,8 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { FIXED_SCROLL_OFFSET } from '../../../components/fixedScrollOffset';
-import { PointRow } from '../../../components/PointRow';
+import { PointRow } from '../../../components/Point/PointRow';
+import { FIXED_SCROLL_OFFSET } from '../../../components/Screen/fixedScrollOffset';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { Point } from '../../../domain/network/types';
 import { searchPoints, type SearchResult } from '../../../domain/search/searchPoints';

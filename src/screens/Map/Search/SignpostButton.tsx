@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SquareButton } from '../../../components/IconButton';
+import { SquareButton } from '../../../components/Controls/IconButton';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { requestExitPlanning, startPlanning } from '../../../store/planning/planLifecycle';
 import { selectIsPlanning } from '../../../store/planning/planningSlice';

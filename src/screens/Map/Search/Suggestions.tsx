@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { ListRow } from '../../../components/ListRow';
-import { PointRow } from '../../../components/PointRow';
-import { Touchable } from '../../../components/Touchable';
+import { ListRow } from '../../../components/Controls/ListRow';
+import { Touchable } from '../../../components/Controls/Touchable';
+import { PointRow } from '../../../components/Point/PointRow';
 import type { Point } from '../../../domain/network/types';
 import { getSearchIndex } from '../../../domain/search/searchIndex';
 import { suggestPoints } from '../../../domain/search/suggestPoints';
@@ -58,7 +58,7 @@ export function Suggestions({ onSelect, onOpenIdeas }: SuggestionsProps): ReactE
             </PointGroup>
             <ListRow
                 icon="compass-outline"
-                label={t('sidePanel.link.HikeIdeas')}
+                label={t('ideas.title')}
                 detail={t('search.ideasHint')}
                 style={styles.ideasLink}
                 onPress={onOpenIdeas}

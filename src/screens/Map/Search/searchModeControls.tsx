@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Pill } from '../../../components/Controls/Pill';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Pill } from '../../../components/Pill';
-import { POINT_TYPE_ICONS } from '../../../components/PointTypeIcon';
-import { Touchable } from '../../../components/Touchable';
+import { POINT_TYPE_ICONS } from '../../../components/Point/PointTypeIcon';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { SEARCH_MODES, type SearchMode } from '../../../domain/search/searchMode';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon, type IconName } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
 import { isBackgroundUnavailable, type MapBackground } from '../../../domain/map/background';
 import { selectIsOnline } from '../../../store/environment/environmentSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';

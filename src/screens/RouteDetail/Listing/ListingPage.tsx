@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Footnote } from '../../../components/Footnote';
 import { RouteNotices } from '../../../components/RouteNotices/RouteNotices';
-import { useContentPadding } from '../../../components/Screen';
+import { useContentPadding } from '../../../components/Screen/Screen';
 import { useAppSelector } from '../../../store/hooks';
 import {
     formatArrivalTime,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { WaypointBadge } from '../../../components/WaypointBadge';
+import { WaypointBadge } from '../../../components/Point/WaypointBadge';
 import { TRAIL_MARK_COLORS } from '../../../domain/map/mapColors';
 import type { RouteStep } from '../../../domain/routing/types';
 import { useColors, useStyles } from '../../../theme/theme';

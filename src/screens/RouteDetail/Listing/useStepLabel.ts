@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSectionTags } from '../../../components/SectionTags';
-import { usePositionLabel } from '../../../components/usePositionLabel';
-import { useRouteStats } from '../../../components/useRouteStats';
+import { usePositionLabel } from '../../../components/Location/usePositionLabel';
+import { useRouteStats } from '../../../components/Route/useRouteStats';
+import { useSectionTags } from '../../../components/Section/SectionTags';
 import { getPointName } from '../../../domain/network/pointName';
 import { getSectionColors } from '../../../domain/network/traversal';
 import { computeRouteTotals } from '../../../domain/routing/routeTotals';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { SquareButton } from '../../../../components/IconButton';
+import { SquareButton } from '../../../../components/Controls/IconButton';
 import type { LocationStatus } from '../../../../domain/location/locationStatus';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectLocationStatus } from '../../../../store/location/locationSelectors';

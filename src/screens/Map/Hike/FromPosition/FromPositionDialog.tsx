@@ -1,13 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../../components/Button';
-import { Dialog } from '../../../../components/Dialog';
+import { Button } from '../../../../components/Controls/Button';
+import { Dialog } from '../../../../components/Dialog/Dialog';
 import { LocationNotice } from '../../../../components/Location/LocationNotice';
 import { formatDisplacement } from '../../../../components/Location/locationText';
 import { useActiveLocation } from '../../../../components/Location/useActiveLocation';
 import { Notice } from '../../../../components/Notice';
-import { useTextContext } from '../../../../components/RouteNotices/textContext';
+import { useTextContext } from '../../../../components/textContext';
 import { formatDistance } from '../../../../domain/format/quantities';
 import { OFF_ROUTE_DISTANCE_M } from '../../../../domain/hike/hikeProgress';
 import type { LocationFix } from '../../../../domain/location/locationFix';

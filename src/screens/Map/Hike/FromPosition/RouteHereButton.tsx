@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Button, type ButtonVariant } from '../../../../components/Button';
+import { Button, type ButtonVariant } from '../../../../components/Controls/Button';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectGoal } from '../../../../store/settings/settingsSlice';
 import { FromPositionDialog } from './FromPositionDialog';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
-import { DifficultyDots } from '../../../../components/DifficultyDots';
+import { Touchable } from '../../../../components/Controls/Touchable';
 import { Icon } from '../../../../components/Icon';
+import { usePointName } from '../../../../components/Point/usePointName';
+import { DifficultyDots } from '../../../../components/Route/DifficultyDots';
+import { useRouteStats } from '../../../../components/Route/useRouteStats';
 import { Tag } from '../../../../components/Tag';
-import { Touchable } from '../../../../components/Touchable';
-import { usePointName } from '../../../../components/usePointName';
-import { useRouteStats } from '../../../../components/useRouteStats';
 import type { ComputedRoute } from '../../../../domain/routing/types';
 import { useStyles } from '../../../../theme/theme';
 import { createStyles } from './styles';

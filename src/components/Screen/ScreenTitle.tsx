@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { useIsCompact } from '../useIsCompact';
+
+export interface ScreenTitleProps {
+    overline: string;
+    title: string;
+}
+
+export function ScreenTitle({ overline, title }: ScreenTitleProps): ReactElement {
+    const isCompact = useIsCompact();
+    return (
+        <View>
+            <AppText variant="label" color="textMuted">
+                {overline}
+            </AppText>
+            <AppText variant={isCompact ? 'title' : 'display'} role="heading">
+                {title}
+            </AppText>
+        </View>
+    );
+}
