@@ -18,7 +18,7 @@ if (buildProfile === 'release' && !apiUrl?.startsWith('https://')) {
 
 const LOCATION_PERMISSION_TEXTS = {
     en: 'Limba shows where you are on the trail map. Your position stays on this phone.',
-    pl: 'Limba pokazuje Twoje położenie na mapie szlaków. Pozycja zostaje w tym telefonie.',
+    pl: 'Limba pokazuje na mapie szlaków, gdzie jesteś. Twoja pozycja zostaje w tym telefonie.',
     sk: 'Limba zobrazuje vašu polohu na mape chodníkov. Poloha zostáva v tomto telefóne.',
 };
 

@@ -1,7 +1,15 @@
-import { sidePanel } from '../src/i18n/en/sidePanel';
 import { createStoredPlan, getSummary } from './support/planning';
 import { getSearchField, getSheet, openPointBySearch } from './support/search';
 import { expect, test } from './support/test';
+
+const LINK_NAMES = [
+    'Hike ideas',
+    'Saved routes',
+    'Backup & restore',
+    'Feedback',
+    'About data',
+    'Emergency',
+];
 
 function getPanelTitle(page) {
     return page.getByText('Tatra trails, offline');
@@ -38,7 +46,7 @@ test('sets a search mode that one tap resets', async ({ app, page }) => {
 test('opens each linked screen and is closed on return', async ({ app, page }) => {
     await app.open();
 
-    for (const name of Object.values(sidePanel.link)) {
+    for (const name of LINK_NAMES) {
         await app.openSidePanelLink(name);
         await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
         await app.pressButton('Back');

@@ -9,7 +9,7 @@ const HEADING_KEYS = {
 
 test('about data', async ({ app, page }) => {
     await app.open();
-    await app.openSidePanelLink(app.t('sidePanel.link.About'));
+    await app.openSidePanelLink(app.t('about.title'));
     await app.captureScreenshot('about');
 
     for (const [screenshotName, key] of Object.entries(HEADING_KEYS)) {

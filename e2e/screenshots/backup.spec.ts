@@ -38,7 +38,7 @@ test('import', async ({ app, page }) => {
 
     await pickImportFile(app, createBackupText([...createSavedRoutes(12), UNUSABLE_ROUTE]));
     await app.captureScreenshot('backup-preview');
-    await app.pressButton(app.t('backup.replace.action'));
+    await app.pressButton(app.t('common.action.replace'));
     await app.captureScreenshot('backup-replace');
     await app.pressButton(app.t('common.action.cancel'));
     await app.pressButton(app.t('backup.merge.action'));

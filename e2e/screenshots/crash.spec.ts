@@ -11,7 +11,7 @@ test('error screen', async ({ app, page }) => {
     await page.keyboard.type('x');
     await app.captureScreenshot('crash');
 
-    await app.pressButton(app.t('common.crash.action'));
+    await app.pressButton(app.t('common.action.backToMap'));
     await getSearchField(app).fill('rysy');
     await app.captureScreenshot('crash-repeated');
 

@@ -60,7 +60,7 @@ test('suggestions', async ({ app }) => {
     await app.captureScreenshot('ideas-start');
     await app.pressButton(app.t('ideas.start.nearest'));
     await app.captureScreenshot('ideas-start-no-position');
-    await app.pressButton(app.t('ideas.start.search'));
+    await app.pressButton(app.t('common.action.search'));
     await app.page.getByLabel(app.t('ideas.start.field')).fill('pol');
     await app.captureScreenshot('ideas-start-search');
     await app.pressButton(app.t('common.action.cancel'));

@@ -19,7 +19,7 @@ test('on the route, off it and replanning', async ({ app, page }) => {
     await app.pressDeviceBack();
 
     await page
-        .getByRole('button', { name: app.t('hike.remaining.label', { figures: '' }) })
+        .getByRole('button', { name: app.t('common.routeDetailLabel', { figures: '' }) })
         .click();
     await app.captureScreenshot('hike-listing');
     await app.pressButton(app.t('common.action.back'));

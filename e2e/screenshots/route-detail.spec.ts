@@ -70,7 +70,7 @@ test('a hike in progress', async ({ app, page }) => {
     const route = computeTestRoute(loadBundledNetwork(), ['kuznice', 'murowaniec', 'swinica']);
     await app.open({ stored: { hike: createHikeInProgress(route, 6000) } });
     await page
-        .getByRole('button', { name: app.t('hike.remaining.label', { figures: '' }) })
+        .getByRole('button', { name: app.t('common.routeDetailLabel', { figures: '' }) })
         .click();
     await app.captureScreenshot('route-detail-hike-listing');
 

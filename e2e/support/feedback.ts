@@ -10,7 +10,7 @@ export function getFeedbackCards(app: AppDriver) {
 }
 
 export async function openFeedback(app: AppDriver) {
-    await app.openSidePanelLink(app.t('sidePanel.link.Feedback'));
+    await app.openSidePanelLink(app.t('feedback.title'));
 }
 
 /** Opens the form from the sheet of the selected point or section. */

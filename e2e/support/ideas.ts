@@ -3,7 +3,7 @@ import { type AppDriver, expect } from './test';
 
 export async function openIdeas(app: AppDriver, options?: Parameters<AppDriver['open']>[0]) {
     await app.open(options);
-    await app.openSidePanelLink(app.t('sidePanel.link.HikeIdeas'));
+    await app.openSidePanelLink(app.t('ideas.title'));
     await getIdeaCards(app).first().waitFor();
 }
 

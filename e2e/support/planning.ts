@@ -17,7 +17,9 @@ export function createStoredPlan(pointIds: string[], options: PlanOptions = {}) 
 }
 
 export function getSummary(app: AppDriver) {
-    return app.page.getByRole('button', { name: app.t('planning.summary.label', { figures: '' }) });
+    return app.page.getByRole('button', {
+        name: app.t('common.routeDetailLabel', { figures: '' }),
+    });
 }
 
 export async function getSummaryFigures(app: AppDriver) {

@@ -17,11 +17,11 @@ export function getRouteCard(app: AppDriver, name: string) {
 }
 
 export async function openSavedRoutes(app: AppDriver) {
-    await app.openSidePanelLink(app.t('sidePanel.link.SavedRoutes'));
+    await app.openSidePanelLink(app.t('savedRoutes.title'));
 }
 
 export async function openBackup(app: AppDriver) {
-    await app.openSidePanelLink(app.t('sidePanel.link.Backup'));
+    await app.openSidePanelLink(app.t('backup.title'));
 }
 
 export async function openRouteMenu(app: AppDriver, name: string) {

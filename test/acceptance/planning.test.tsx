@@ -65,7 +65,7 @@ itOnAndroid('4. removes the last point on device Back, and finally exits plannin
 );
 
 it('4. removes the last point with the undo button, and finally exits planning', () =>
-    checkUndo(() => pressButton('Undo last point')));
+    checkUndo(() => pressButton('Undo last stop')));
 
 it('5. swaps ascent and descent and uses the backward times in the other direction', async () => {
     const { steps } = computeTestRoute(loadBundledNetwork(), ['hrebienok', 'teryho-chata']);

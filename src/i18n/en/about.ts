@@ -20,7 +20,7 @@ export const about = {
     lines: {
         title: 'Lines',
         open: 'Marked trail',
-        closed: 'Seasonally closed on the day of your trip',
+        closed: 'Seasonally closed on the trip date',
         unmarked: 'Unmarked link between trails',
         route: 'Your route',
         closedRoute: 'A closed part of your route',
@@ -57,6 +57,5 @@ export const about = {
         providerNames: 'Apple Maps on iPhone, Google Maps on Android',
         fonts: 'Font and icons',
         openLicense: 'Read the licence {{license}}',
-        linkFailure: 'Could not open the link',
     },
 };

@@ -2,7 +2,7 @@ export const backup = {
     title: 'Backup & restore',
     overline: 'Your routes in one file',
     footnote:
-        'Limba has no account and uploads no routes. A backup goes only where you send it. It holds your routes with their trip options, but not your settings.',
+        'Limba needs no account and uploads no routes. A backup goes only where you send it. It holds your routes with their trip options, but not your settings.',
     export: {
         title: 'Back up',
         noRoutes: 'No routes to back up',
@@ -28,7 +28,6 @@ export const backup = {
     },
     merge: { action: 'Merge', explanation: 'Merge adds these routes to yours.' },
     replace: {
-        action: 'Replace',
         explanation: 'Replace deletes your routes first.',
         title: 'Replace your saved routes?',
         message_one: 'The route saved on this phone will be deleted. This cannot be undone.',

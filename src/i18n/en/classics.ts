@@ -44,7 +44,7 @@ export const classics = {
     },
     teryhoChata: {
         name: 'Téryho chata',
-        summary: 'Up Malá Studená dolina to a hut above 2,000 m, among the five Spiš tarns.',
+        summary: 'Up Malá Studená dolina to a hut above 2000\u00a0m, among the five Spiš tarns.',
     },
     rusinowaPolana: {
         name: 'Rusinowa Polana',
@@ -101,7 +101,7 @@ export const classics = {
     rysyPoland: {
         name: 'Rysy from Poland',
         summary:
-            'Poland’s highest point: a very long day by Morskie Oko, with steep chains above Czarny Staw.',
+            'Poland’s highest point: a very long day by Morskie Oko, with steep rock and chains above Czarny Staw.',
     },
     rohace: {
         name: 'The Roháče ridge',

@@ -22,7 +22,7 @@ export const emergency = {
         PL: { name: 'Poland: TOPR', note: 'Rescue is free of charge.' },
         SK: {
             name: 'Slovakia: HZS',
-            note: 'If 18 300 does not connect from a foreign SIM, call 112. Rescue is charged, so insurance is advised.',
+            note: 'If 18\u00a0300 does not connect from a foreign SIM, call 112. Rescue is charged, so insurance is advised.',
         },
     },
     callFailed: {
@@ -34,7 +34,6 @@ export const emergency = {
         note: 'Official pages. They need a connection.',
         conditions: 'Trail conditions',
         avalanches: 'Avalanche report',
-        failed: 'Could not open {{url}}',
     },
     privacy: 'Your position leaves this phone only when you copy or share it.',
 };

@@ -15,7 +15,6 @@ export const feedback = {
     message: {
         label: 'Message',
         tooShort: 'Write at least {{limit}} characters',
-        tooLong: 'Use at most {{limit}} characters',
     },
     attachment: {
         point: 'About this place',
@@ -24,7 +23,7 @@ export const feedback = {
     },
     send: 'Send',
     privacy:
-        'Limba sends this form, the time, and the app and map versions. It sends no name, position or reply address, so we cannot write back.',
+        'Limba sends this form, the time, and the app and data versions. It sends no name, position or reply address, so we cannot write back.',
     offline: {
         title: 'You are offline',
         message: 'Your message will be sent the next time Limba starts with a connection.',
@@ -65,6 +64,5 @@ export const feedback = {
     discard: {
         title: 'Discard your message?',
         message: 'What you wrote has not been sent.',
-        confirm: 'Discard',
     },
 };

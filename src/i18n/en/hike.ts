@@ -2,7 +2,6 @@ export const hike = {
     next: { onward: 'Then', announcement: 'Next point: {{name}}' },
     remaining: {
         time: 'Time left',
-        label: 'Route details. {{figures}}',
         arrival: 'Arrival {{time}}',
         beforeSunset: 'sunset {{time}}',
         nearSunset: 'near sunset ({{time}})',
@@ -37,7 +36,7 @@ export const hike = {
         hut: 'Quickest way to a hut',
         hutNote: 'A hut may be closed, or may have no beds.',
         trailhead: 'Quickest way to a trailhead',
-        plan: 'Through your planned points',
+        plan: 'Through your planned stops',
         point: 'To the chosen point',
         remainingStops: 'Through the remaining stops',
         finish: 'Straight to the finish',

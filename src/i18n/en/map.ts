@@ -6,6 +6,6 @@ export const map = {
     relief: {
         installing: 'Preparing the offline map… {{percent}}%',
         insufficientStorage: 'No space for the offline map. Free up some storage.',
-        unknown: 'The offline map could not be prepared.',
+        unknown: 'Could not prepare the offline map.',
     },
 };

@@ -6,20 +6,20 @@ export const planning = {
         start: 'Pick a start point',
         destination: 'Pick a destination',
         next: 'Pick the next point',
-        full: 'All {{limit}} points are picked',
+        full: 'All {{limit}} stops are picked',
         insert: 'Pick a stop before {{name}}',
-        undo: 'Undo last point',
+        undo: 'Undo last stop',
     },
     error: {
         noTrail: 'No trail connects these points',
         showPoint: 'Details',
-        tooManyPoints: 'A route can have at most {{limit}} points',
+        tooManyPoints: 'A route can have at most {{limit}} stops',
     },
     edit: {
         added: 'Added {{name}}',
         removed: 'Removed {{name}}',
-        removedSeveral_one: 'Removed {{count}} point',
-        removedSeveral_other: 'Removed {{count}} points',
+        removedSeveral_one: 'Removed {{count}} stop',
+        removedSeveral_other: 'Removed {{count}} stops',
         moved: 'Moved {{name}}',
         reversed: 'Route reversed',
         returnAdded: 'Way back added',
@@ -28,13 +28,12 @@ export const planning = {
         optionsChanged: 'Trip options changed',
     },
     discard: {
-        exit: { title: 'Discard this route?', confirm: 'Discard' },
-        replace: { title: 'Replace your route?', confirm: 'Replace' },
+        exitTitle: 'Discard this route?',
+        replaceTitle: 'Replace your route?',
         message: 'The route you are planning is not saved.',
         saveFirst: 'Save it first',
     },
     summary: {
-        label: 'Route details. {{figures}}',
         announcement: 'Route updated. {{figures}}',
         newRoute: 'New route',
         hint: 'Tap a point on the map',
@@ -55,7 +54,7 @@ export const planning = {
         noTrail: 'There is no marked way for {{leg}}. Change the stops in Trip options.',
         leg: 'No way found for {{leg}}.',
         maxDifficulty: 'The route needs difficulty {{required}}, and your limit is\u00a0{{limit}}.',
-        avoidedSections: 'The route needs what you avoid:\n{{sections}}',
+        avoidedSections: 'The route needs sections that you avoid:\n{{sections}}',
         raiseLimit: 'Allow difficulty\u00a0{{level}}',
         allowSections: 'Stop avoiding',
         liftBoth: 'Allow both',
@@ -86,7 +85,7 @@ export const planning = {
             title: 'Winter conditions',
             short: 'Winter',
             message:
-                'The route goes above {{elevation}}. From November to May, expect snow, ice and avalanches, and longer times than listed. Check the TOPR or HZS avalanche bulletin.',
+                'The route goes above {{elevation}}. From November to May, expect snow, ice and avalanches, and longer times than listed. Check the TOPR or HZS avalanche report.',
         },
     },
     daylight: {
@@ -111,7 +110,6 @@ export const planning = {
             tomorrowAction: 'Start tomorrow at {{time}}',
         },
         tooLate: {
-            title: 'Too late for today',
             short: 'Too late',
             message:
                 'If you start now and add {{percent}}% for breaks, you finish within an hour of sunset or after it.',

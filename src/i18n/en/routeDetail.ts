@@ -5,7 +5,6 @@ export const routeDetail = {
     empty: {
         title: 'No route to show',
         message: 'Change the stops or the trip options to get a route.',
-        action: 'Back to the map',
     },
     listing: {
         fromTo: '{{from}} to {{to}}',
@@ -31,7 +30,7 @@ export const routeDetail = {
         highest: 'Highest',
         gradient: 'Gradient',
         hint: 'Touch and hold the graph, then slide along it.',
-        legend: { waypoint: 'Stop', hut: 'Hut', chains: 'Section with chains' },
+        legend: { waypoint: 'Stop', chains: 'Section with chains' },
         summary:
             'Elevation profile over {{distance}}. Starts at {{start}} and ends at {{end}}. Highest point {{highest}}, after {{highestDistance}}. Ascent {{ascent}}, descent {{descent}}.',
         chainsSummary: 'Chains between {{from}} and {{to}}.',

@@ -14,7 +14,6 @@ export const savedRoutes = {
     },
     card: {
         saved: 'Saved {{date}}',
-        today: 'Today',
         menu: 'Actions for {{name}}',
     },
     failure: {
@@ -25,7 +24,6 @@ export const savedRoutes = {
     name: {
         label: 'Route name',
         blank: 'Enter a name',
-        tooLong: 'Use at most {{limit}} characters',
     },
     save: {
         title: 'Save route',

@@ -1,7 +1,6 @@
 export const search = {
     field: 'Search places',
     placeholder: 'Search the Tatras',
-    shortPlaceholder: 'Search',
     close: 'Close search',
     clearQuery: 'Clear text',
     clearMode: 'Remove filter: {{mode}}',

@@ -5,7 +5,7 @@ export const share = {
         label: 'Hiking plan',
         detail: 'Times and rescue numbers to leave with someone at home',
     },
-    failed: 'The route could not be shared. Please try again.',
+    failed: 'Could not share the route. Try again.',
     plan: {
         title: 'Hiking plan: {{name}}',
         date: 'Date: {{date}}',

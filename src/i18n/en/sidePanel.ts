@@ -7,12 +7,4 @@ export const sidePanel = {
     goalTitle: 'Route goal',
     languageTitle: 'Language',
     systemLanguage: 'Phone’s language',
-    link: {
-        HikeIdeas: 'Hike ideas',
-        SavedRoutes: 'Saved routes',
-        Backup: 'Backup & restore',
-        Feedback: 'Feedback',
-        About: 'About data',
-        Emergency: 'Emergency',
-    },
 };

@@ -6,7 +6,6 @@ export const tripOptions = {
     day: {
         title: 'Day and time',
         date: 'Trip date',
-        today: 'Today',
         tomorrow: 'Tomorrow',
         otherDate: 'Other date',
         dateHint: 'Seasonal closures and daylight follow this date.',
@@ -32,7 +31,7 @@ export const tripOptions = {
     },
     avoided: {
         title: 'Avoided sections',
-        hint: 'To avoid a section, tap it on the map or in the route listing.',
+        hint: 'To avoid a section, tap it on the map or in the list of sections.',
         unknown: 'Section no longer on the map',
         allow: 'Stop avoiding {{name}}',
     },

@@ -21,7 +21,7 @@ export const about = {
         title: 'Linie',
         open: 'Szlak znakowany',
         closed: 'Zamknięty sezonowo w dniu wycieczki',
-        unmarked: 'Nieznakowany łącznik między szlakami',
+        unmarked: 'Łącznik bez znaków między szlakami',
         route: 'Twoja trasa',
         closedRoute: 'Zamknięta część trasy',
         walked: 'Przebyta część trasy',
@@ -33,11 +33,11 @@ export const about = {
         level2: 'Górskie ścieżki, miejscami strome lub kamieniste.',
         level3: 'Teren stromy, skalisty lub wysoko położony. Potrzebny jest pewny krok.',
         level4: 'Trzeba używać rąk: łańcuchy, klamry i drabinki albo skały bez ubezpieczeń.',
-        level5: 'Długie, eksponowane odcinki w skale, gdzie poślizgnięcie grozi śmiercią.',
+        level5: 'Długie, eksponowane odcinki w skale, gdzie upadek grozi śmiercią.',
     },
     accuracy: {
         title: 'Wiarygodność danych',
-        times: 'Czasy oparte na publikowanych danych obejmują {{percent}}% długości szlaków. Pozostałe oszacowano z odległości i przewyższenia i oznaczono znakiem ≈.',
+        times: 'Czasy oparte na publikowanych danych obejmują {{percent}}% długości szlaków. Pozostałe oszacowano z dystansu i przewyższenia i oznaczono znakiem ≈.',
         modelWritten:
             'Opisy miejsc i tłumaczenia napisał model sztucznej inteligencji. Stopnie trudności wyliczono z ukształtowania terenu, z poprawkami modelu. Nie sprawdzał ich żaden przewodnik górski.',
         regulations:
@@ -50,13 +50,12 @@ export const about = {
         derived: 'Dane opracowane na ich podstawie',
         network: 'Sieć szlaków Limby',
         relief: 'Mapa terenu Limby',
-        times: 'Czasy przejść',
+        times: 'Czasy przejścia',
         timesNote: 'Same liczby, uzgodnione na podstawie tych źródeł:',
         tracks: 'Ślady GPS użyte do sprawdzenia szlaków',
         provider: 'Podkłady map Szlaki i Satelita',
         providerNames: 'Mapy Apple na iPhonie, Mapy Google na Androidzie',
         fonts: 'Krój pisma i ikony',
         openLicense: 'Przeczytaj licencję {{license}}',
-        linkFailure: 'Nie udało się otworzyć linku',
     },
 };

@@ -2,10 +2,10 @@ export const backup = {
     title: 'Kopia zapasowa',
     overline: 'Twoje trasy w jednym pliku',
     footnote:
-        'Limba nie ma kont i nigdzie nie wysyła tras. Kopia trafia tylko tam, gdzie ją wyślesz. Zawiera trasy z opcjami wycieczki, ale bez ustawień aplikacji.',
+        'Limba nie wymaga konta i nigdzie nie wysyła tras. Kopia trafia tylko tam, gdzie ją wyślesz. Zawiera trasy z opcjami wycieczki, ale bez ustawień aplikacji.',
     export: {
         title: 'Utwórz kopię',
-        noRoutes: 'Brak tras do skopiowania',
+        noRoutes: 'Brak zapisanych tras',
         message: 'Zachowaj plik w chmurze albo wyślij go na inny telefon.',
         action: 'Eksportuj',
         failed: 'Nie udało się utworzyć pliku kopii. Sprawdź wolne miejsce w telefonie.',
@@ -28,7 +28,6 @@ export const backup = {
     },
     merge: { action: 'Połącz', explanation: '„Połącz” dodaje te trasy do Twoich.' },
     replace: {
-        action: 'Zastąp',
         explanation: '„Zastąp” najpierw usuwa Twoje trasy.',
         title: 'Zastąpić zapisane trasy?',
         message_one: 'Trasa zapisana w tym telefonie zostanie usunięta. Nie można tego cofnąć.',
@@ -44,7 +43,7 @@ export const backup = {
     limit: {
         mergeTitle: 'Brak miejsca na połączenie tras',
         importTitle: 'Brak miejsca na tę kopię',
-        tooManyRoutes: 'Limba mieści najwyżej {{limit}} tras.',
+        tooManyRoutes: 'Limba przechowuje najwyżej {{limit}} tras.',
         routesTooLarge: 'Zapisane trasy mogą zajmować najwyżej {{megabytes}}\u00a0MB.',
     },
     result: {
@@ -70,7 +69,7 @@ export const backup = {
         newerVersion:
             'Kopia ma format w wersji {{version}}, który wymaga nowszej Limby. Zaktualizuj aplikację i spróbuj ponownie.',
         tooManyRoutes:
-            'Plik zawiera za dużo tras ({{routeCount}}). Limba mieści najwyżej {{limit}}.',
+            'Plik zawiera za dużo tras ({{routeCount}}). Limba przechowuje najwyżej {{limit}}.',
         invalidField: 'Brakuje pola „{{field}}” albo ma ono błędną wartość.',
         invalidRoute:
             'W trasie nr {{routeNumber}} brakuje pola „{{field}}” albo ma ono błędną wartość.',

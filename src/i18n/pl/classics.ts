@@ -45,7 +45,7 @@ export const classics = {
     teryhoChata: {
         name: 'Chata Téryego',
         summary:
-            'Doliną Małej Zimnej Wody do schroniska powyżej 2000 m, przy Pięciu Stawach Spiskich.',
+            'Doliną Małej Zimnej Wody do schroniska powyżej 2000\u00a0m, przy Pięciu Stawach Spiskich.',
     },
     rusinowaPolana: {
         name: 'Rusinowa Polana',
@@ -103,7 +103,7 @@ export const classics = {
     rysyPoland: {
         name: 'Rysy od polskiej strony',
         summary:
-            'Najwyższy punkt Polski: bardzo długi dzień przez Morskie Oko, ze stromymi łańcuchami nad Czarnym Stawem.',
+            'Najwyższy punkt Polski: bardzo długa trasa przez Morskie Oko, ze stromą skałą i łańcuchami nad Czarnym Stawem.',
     },
     rohace: {
         name: 'Grań Rohaczy',

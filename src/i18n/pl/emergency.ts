@@ -22,7 +22,7 @@ export const emergency = {
         PL: { name: 'Polska: TOPR', note: 'Akcja ratunkowa jest bezpłatna.' },
         SK: {
             name: 'Słowacja: HZS',
-            note: 'Jeśli 18 300 nie łączy z zagranicznej karty SIM, dzwoń pod 112. Akcja jest płatna, więc warto mieć ubezpieczenie.',
+            note: 'Jeśli numer 18\u00a0300 nie działa z zagraniczną kartą SIM, dzwoń pod 112. Akcja jest płatna, więc warto mieć ubezpieczenie.',
         },
     },
     callFailed: {
@@ -34,7 +34,6 @@ export const emergency = {
         note: 'Oficjalne strony. Wymagają internetu.',
         conditions: 'Warunki na szlakach',
         avalanches: 'Komunikat lawinowy',
-        failed: 'Nie udało się otworzyć {{url}}',
     },
     privacy: 'Pozycja opuszcza ten telefon tylko wtedy, gdy ją skopiujesz lub wyślesz.',
 };

@@ -15,7 +15,6 @@ export const feedback = {
     message: {
         label: 'Wiadomość',
         tooShort: 'Wpisz co najmniej {{limit}} znaków',
-        tooLong: 'Wpisz najwyżej {{limit}} znaków',
     },
     attachment: {
         point: 'Dotyczy miejsca',
@@ -24,26 +23,26 @@ export const feedback = {
     },
     send: 'Wyślij',
     privacy:
-        'Limba wysyła ten formularz, czas zgłoszenia oraz wersję aplikacji i mapy. Nie wysyła nazwiska, pozycji ani adresu zwrotnego, więc nie możemy odpisać.',
+        'Limba wysyła ten formularz, czas zgłoszenia oraz wersję aplikacji i danych. Nie wysyła nazwiska, pozycji ani adresu zwrotnego, więc nie możemy odpisać.',
     offline: {
         title: 'Brak połączenia',
         message: 'Limba wyśle zgłoszenie przy następnym uruchomieniu z internetem.',
     },
     queueFull: {
         title: 'Za dużo niewysłanych zgłoszeń',
-        message: 'Limba mieści ich najwyżej {{limit}}. Wyślij lub usuń jedno z listy poniżej.',
+        message: 'Limba przechowuje ich najwyżej {{limit}}. Wyślij lub usuń jedno z listy poniżej.',
     },
     outcome: {
-        sent: 'Zgłoszenie wysłane. Dziękujemy!',
-        offline: 'Zgłoszenie zapisane w telefonie. Zostanie wysłane później.',
+        sent: 'Wysłano zgłoszenie. Dziękujemy!',
+        offline: 'Zapisano zgłoszenie w telefonie. Zostanie wysłane później.',
         queued: 'Nie udało się wysłać zgłoszenia. Jest zapisane, Limba spróbuje ponownie.',
         failed: 'Nie udało się wysłać zgłoszenia. Możesz je wysłać ponownie później.',
     },
-    lastRetryFailed: 'Nie udało się wysłać zgłoszenia. Otwórz Uwagi, aby wysłać je ponownie.',
+    lastRetryFailed: 'Nie udało się wysłać zgłoszenia. Otwórz „Uwagi”, aby wysłać je ponownie.',
     list: {
         title: 'Twoje zgłoszenia',
         empty: 'Tu zobaczysz swoje zgłoszenia i ich status.',
-        unreadable: 'Nie udało się otworzyć zgłoszeń. Nic nie zostało usunięte.',
+        unreadable: 'Nie udało się otworzyć zgłoszeń. Niczego nie usunięto.',
         showMore: 'Pokaż więcej',
         showLess: 'Pokaż mniej',
     },
@@ -60,11 +59,10 @@ export const feedback = {
         label: 'Usuń zgłoszenie z {{date}}',
         title: 'Usunąć to zgłoszenie?',
         message: 'Nie zostało jeszcze wysłane. Nie można tego cofnąć.',
-        done: 'Zgłoszenie usunięte z telefonu',
+        done: 'Usunięto zgłoszenie z telefonu',
     },
     discard: {
-        title: 'Odrzucić wiadomość?',
+        title: 'Odrzucić zgłoszenie?',
         message: 'Wpisany tekst nie został wysłany.',
-        confirm: 'Odrzuć',
     },
 };

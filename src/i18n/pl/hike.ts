@@ -2,7 +2,6 @@ export const hike = {
     next: { onward: 'Dalej', announcement: 'Następny punkt: {{name}}' },
     remaining: {
         time: 'Zostało',
-        label: 'Szczegóły trasy. {{figures}}',
         arrival: 'U celu {{time}}',
         beforeSunset: 'zachód słońca {{time}}',
         nearSunset: 'blisko zachodu ({{time}})',
@@ -17,14 +16,14 @@ export const hike = {
     },
     wrongWay: { title: 'Zły kierunek', message: 'Trasa prowadzi w przeciwną stronę.' },
     obsolete: {
-        title: 'Nie można wznowić wędrówki',
+        title: 'Nie można wznowić wycieczki',
         message:
-            'Aktualizacja zmieniła szlak na jej trasie. Sprawdź trasę i rozpocznij wędrówkę od nowa.',
+            'Aktualizacja zmieniła szlak na jej trasie. Sprawdź trasę i rozpocznij wycieczkę od nowa.',
     },
     closedAhead: 'Zamknięty odcinek',
     stop: {
-        button: 'Zakończ wędrówkę',
-        title: 'Zakończyć wędrówkę?',
+        button: 'Zakończ wycieczkę',
+        title: 'Zakończyć wycieczkę?',
         message: 'Limba przestanie śledzić Twój postęp na trasie.',
         confirm: 'Zakończ',
     },

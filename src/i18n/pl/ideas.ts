@@ -28,10 +28,9 @@ export const ideas = {
     },
     start: {
         title: 'Skąd wyruszasz?',
-        hint: 'Limba znajdzie wycieczki na Twój czas, z powrotem w to samo miejsce.',
+        hint: 'Limba dobierze do Twojego czasu wycieczki, które kończą się w miejscu startu.',
         label: 'Start i meta',
         nearest: 'Najbliżej mnie',
-        search: 'Szukaj',
         popular: 'Popularne miejsca startu',
         field: 'Początek szlaku lub schronisko',
         noMatches: 'Brak pasującego początku szlaku lub schroniska',
@@ -52,10 +51,9 @@ export const ideas = {
         startAndFinish: 'Start: {{start}} · Meta: {{finish}}',
         via: 'Po drodze: {{names}}',
         startBy: 'Za dnia: start do {{time}}',
-        tooLate: 'Na dziś za późno',
         closed: 'Część tej trasy jest zamknięta do {{date}}',
         winter: 'Sięga {{elevation}}: ryzyko lawin, potrzebny sprzęt zimowy',
-        mountaineering: 'Ryzyko lawin. Tylko z czekanem, rakami i zimowym doświadczeniem',
+        mountaineering: 'Ryzyko lawin. Tylko z czekanem, rakami i doświadczeniem zimowym',
         hint: 'Otwiera wycieczkę na mapie',
     },
     closedTitle: 'Część tej trasy jest zamknięta',
@@ -65,7 +63,7 @@ export const ideas = {
     },
     goalChanged: 'Ta wycieczka zmienia wybór trasy na „{{goal}}”',
     footnote:
-        'Czasy uwzględniają Twoje tempo ({{percent}}%), bez postojów. Najpóźniejszy start uwzględnia postoje i godzinę dnia w zapasie, ale nie bierze pod uwagę burz ani śniegu. Limba zna tylko zamknięcia sezonowe, więc sprawdź komunikaty parku i pogodę.',
+        'Czasy uwzględniają Twoje tempo ({{percent}}%), bez postojów. Najpóźniejszy start zakłada postoje i godzinę dnia w zapasie, ale nie bierze pod uwagę burz ani śniegu. Limba zna tylko zamknięcia sezonowe, więc sprawdź komunikaty parku i pogodę.',
     noClassics: {
         title: 'Brak pasujących wycieczek',
         message: 'Żadna wycieczka tego rodzaju nie spełnia wszystkich filtrów.',

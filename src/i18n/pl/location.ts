@@ -10,7 +10,7 @@ export const location = {
         denied: {
             title: 'Brak dostępu do lokalizacji',
             message:
-                'Zezwól na nią w ustawieniach, aby widzieć, gdzie jesteś. Reszta działa bez niej.',
+                'Zezwól na dostęp w ustawieniach, aby widzieć, gdzie jesteś. Reszta działa bez niego.',
         },
         servicesOff: {
             title: 'Lokalizacja jest wyłączona',
@@ -19,23 +19,23 @@ export const location = {
         approximate: {
             title: 'Lokalizacja jest przybliżona',
             message:
-                'Nie widać, na którym szlaku jesteś. Włącz dokładną lokalizację w ustawieniach.',
+                'Nie wiadomo, na którym szlaku jesteś. Włącz dokładną lokalizację w ustawieniach.',
         },
         waiting: {
-            title: 'Czekam na GPS',
+            title: 'Oczekiwanie na GPS',
             message: 'Bez zasięgu może to potrwać kilka minut. Pomaga odsłonięte niebo.',
         },
         stale: {
             title: 'Ostatnia pozycja: {{age}}',
-            message: 'Czekam na GPS. Możesz już być gdzie indziej.',
+            message: 'Oczekiwanie na GPS. Możesz już być gdzie indziej.',
         },
         outsideTatras: {
             title: 'Jesteś poza Tatrami',
-            message: 'Mapa zostaje na górach, więc możesz dalej planować.',
+            message: 'Mapa nadal pokazuje góry, więc możesz dalej planować.',
         },
         inaccurate: {
             title: 'Słaby GPS: ±{{accuracy}}',
-            message: 'To za mało, by wskazać miejsce na szlaku. Pomaga odsłonięte niebo.',
+            message: 'Za mała dokładność, by wskazać miejsce na szlaku. Pomaga odsłonięte niebo.',
         },
     },
     age: { now: 'teraz', minutes: '{{minutes}} min temu', hours: '{{duration}} temu' },

@@ -4,7 +4,7 @@ export const places = {
     backToPoint: 'Wróć do punktu {{name}}',
     startRoute: 'Zacznij trasę tutaj',
     addToRoute: 'Dodaj do trasy',
-    allowSection: 'Nie omijaj już tego odcinka',
+    allowSection: 'Przestań omijać ten odcinek',
     trails: 'Szlaki z tego miejsca',
     timeThere: 'Czas dojścia: {{time}}',
     timeBack: 'Czas powrotu: {{time}}',
@@ -13,7 +13,7 @@ export const places = {
         title: 'Nie prowadzi tu znakowany szlak',
         message: 'Trasy biegną szlakami, więc nie mogą obejmować tego miejsca.',
         nearest: 'Najbliższy punkt na szlaku',
-        distance: 'Leży {{distance}} stąd w linii prostej, która nie jest drogą dojścia.',
+        distance: 'Leży {{distance}} stąd w linii prostej. To nie jest droga dojścia.',
     },
     description: {
         sentence: '{{type}} {{side}}.',

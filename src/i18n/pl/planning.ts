@@ -6,7 +6,7 @@ export const planning = {
         start: 'Wybierz punkt startowy',
         destination: 'Wybierz cel',
         next: 'Wybierz kolejny punkt',
-        full: 'Wybrano wszystkie {{limit}} punktów',
+        full: 'Wybrano już {{limit}} punktów',
         insert: 'Wybierz punkt przed: {{name}}',
         undo: 'Cofnij ostatni punkt',
     },
@@ -30,13 +30,12 @@ export const planning = {
         optionsChanged: 'Zmieniono opcje wycieczki',
     },
     discard: {
-        exit: { title: 'Odrzucić tę trasę?', confirm: 'Odrzuć' },
-        replace: { title: 'Zastąpić obecną trasę?', confirm: 'Zastąp' },
+        exitTitle: 'Odrzucić tę trasę?',
+        replaceTitle: 'Zastąpić obecną trasę?',
         message: 'Planowana trasa nie jest zapisana.',
         saveFirst: 'Najpierw zapisz',
     },
     summary: {
-        label: 'Szczegóły trasy. {{figures}}',
         announcement: 'Trasa zmieniona. {{figures}}',
         newRoute: 'Nowa trasa',
         hint: 'Dotknij punktu na mapie',
@@ -57,7 +56,7 @@ export const planning = {
         noTrail: 'Brak znakowanego przejścia: {{leg}}. Zmień punkty w opcjach wycieczki.',
         leg: 'Brak przejścia: {{leg}}.',
         maxDifficulty: 'Trasa wymaga trudności {{required}}, a Twój limit to\u00a0{{limit}}.',
-        avoidedSections: 'Trasa musi prowadzić przez to, co omijasz:\n{{sections}}',
+        avoidedSections: 'Trasa musi prowadzić przez omijane odcinki:\n{{sections}}',
         raiseLimit: 'Dopuść trudność\u00a0{{level}}',
         allowSections: 'Przestań omijać',
         liftBoth: 'Dopuść jedno i drugie',
@@ -114,7 +113,6 @@ export const planning = {
             tomorrowAction: 'Wyrusz jutro o {{time}}',
         },
         tooLate: {
-            title: 'Na dziś za późno',
             short: 'Za późno',
             message:
                 'Jeśli wyruszysz teraz i doliczysz {{percent}}% na postoje, skończysz w ostatniej godzinie przed zachodem słońca lub później.',
@@ -147,7 +145,7 @@ export const planning = {
             maxDifficulty: 'Powyżej Twojego limitu trudności:\n{{sections}}',
             avoidedSections: 'Omijane na Twoje życzenie:\n{{sections}}',
         },
-        cost: 'Trasa prowadzi naokoło: {{time}}, {{distance}}.',
+        cost: 'Trasa prowadzi obejściem: {{time}}, {{distance}}.',
         removeLimit: 'Usuń limit',
     },
 };

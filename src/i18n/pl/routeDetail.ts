@@ -1,18 +1,17 @@
 export const routeDetail = {
     overline: 'Trasa · {{date}}',
-    hikeOverline: 'Wędrówka w toku',
+    hikeOverline: 'Wycieczka w toku',
     tab: { listing: 'Odcinki', profile: 'Profil' },
     empty: {
         title: 'Brak trasy',
         message: 'Zmień punkty lub opcje wycieczki, aby wyznaczyć trasę.',
-        action: 'Wróć do mapy',
     },
     listing: {
         fromTo: '{{from}} – {{to}}',
         waypoint: 'Punkt {{number}}',
         midSection: 'Start na szlaku',
         arrival: 'dojście o {{time}}',
-        walked: 'Pokonany',
+        walked: 'Przebyty',
         rowHint: 'Otwiera profil tego odcinka',
         scheduleNote: 'Godziny podano według czasu w Tatrach, z zapasem {{percent}}% na postoje.',
         timesNote: 'Czasy przejścia nie obejmują postojów i dotyczą warunków letnich.',
@@ -31,7 +30,7 @@ export const routeDetail = {
         highest: 'Najwyżej',
         gradient: 'Nachylenie',
         hint: 'Przytrzymaj palec na wykresie i przesuwaj.',
-        legend: { waypoint: 'Punkt trasy', hut: 'Schronisko', chains: 'Odcinek z łańcuchami' },
+        legend: { waypoint: 'Punkt trasy', chains: 'Odcinek z łańcuchami' },
         summary:
             'Profil wysokości na długości {{distance}}. Początek na wysokości {{start}}, koniec na {{end}}. Najwyższy punkt: {{highest}}, po {{highestDistance}}. Podejścia {{ascent}}, zejścia {{descent}}.',
         chainsSummary: 'Łańcuchy między {{from}} a {{to}}.',

@@ -16,18 +16,16 @@ export const savedRoutes = {
     },
     card: {
         saved: 'Zapisano {{date}}',
-        today: 'Dzisiaj',
         menu: 'Menu trasy: {{name}}',
     },
     failure: {
         missingPoint: 'Jednego z punktów nie ma już na mapie',
         message: 'Otwórz trasę, aby ją poprawić.',
     },
-    menu: { open: 'Otwórz na mapie', startHike: 'Rozpocznij wędrówkę', rename: 'Zmień nazwę' },
+    menu: { open: 'Otwórz na mapie', startHike: 'Rozpocznij wycieczkę', rename: 'Zmień nazwę' },
     name: {
         label: 'Nazwa trasy',
         blank: 'Wpisz nazwę',
-        tooLong: 'Użyj najwyżej {{limit}} znaków',
     },
     save: {
         title: 'Zapisz trasę',
@@ -44,7 +42,8 @@ export const savedRoutes = {
     },
     writeError: {
         title: 'Nie zapisano',
-        tooManyRoutes: 'Limba mieści najwyżej {{limit}} tras. Usuń niektóre i spróbuj ponownie.',
+        tooManyRoutes:
+            'Limba przechowuje najwyżej {{limit}} tras. Usuń niektóre i spróbuj ponownie.',
         routesTooLarge:
             'Zapisane trasy mogą zajmować najwyżej {{megabytes}}\u00a0MB. Usuń niektóre i spróbuj ponownie.',
         writeFailed: 'Pamięć telefonu jest pełna lub niedostępna. Zapisane trasy się nie zmieniły.',

@@ -1,7 +1,6 @@
 export const search = {
     field: 'Szukaj miejsc',
     placeholder: 'Szukaj w Tatrach',
-    shortPlaceholder: 'Szukaj',
     close: 'Zamknij wyszukiwanie',
     clearQuery: 'Wyczyść tekst',
     clearMode: 'Usuń filtr: {{mode}}',

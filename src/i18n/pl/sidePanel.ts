@@ -7,12 +7,4 @@ export const sidePanel = {
     goalTitle: 'Wybór trasy',
     languageTitle: 'Język',
     systemLanguage: 'Język telefonu',
-    link: {
-        HikeIdeas: 'Pomysły na wycieczki',
-        SavedRoutes: 'Zapisane trasy',
-        Backup: 'Kopia zapasowa',
-        Feedback: 'Uwagi',
-        About: 'O danych',
-        Emergency: 'Wezwij pomoc',
-    },
 };

@@ -5,7 +5,7 @@ export const storage = {
         plan: 'planowana trasa',
         recentPoints: 'ostatnie miejsca',
         feedback: 'Twoje zgłoszenia',
-        hike: 'bieżąca wędrówka',
+        hike: 'bieżąca wycieczka',
     },
     recovered: {
         title: 'Część danych była uszkodzona',

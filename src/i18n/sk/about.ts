@@ -33,15 +33,15 @@ export const about = {
         level2: 'Horské chodníky, miestami strmé alebo kamenisté.',
         level3: 'Strmý, skalnatý alebo vysoko položený terén. Treba mať istý krok.',
         level4: 'Treba použiť ruky: reťaze, stúpačky a rebríky alebo skaly bez istenia.',
-        level5: 'Dlhé exponované úseky v skale, kde môže byť pošmyknutie smrteľné.',
+        level5: 'Dlhé exponované úseky v skale, kde môže byť pád smrteľný.',
     },
     accuracy: {
         title: 'Spoľahlivosť údajov',
-        times: 'Časy založené na publikovaných údajoch pokrývajú {{percent}} % dĺžky chodníkov. Ostatné sú odhadnuté zo vzdialenosti a prevýšenia a označené znakom ≈.',
+        times: 'Časy založené na publikovaných údajoch pokrývajú {{percent}}\u00a0% dĺžky chodníkov. Ostatné sú odhadnuté z dĺžky a prevýšenia a označené znakom ≈.',
         modelWritten:
             'Opisy miest a preklady napísal model umelej inteligencie. Stupne náročnosti sú vypočítané z terénu, s opravami modelu. Nekontroloval ich žiadny horský vodca.',
         regulations:
-            'Uzávery a jednosmerné úseky pochádzajú z OpenStreetMap, zo sprievodcov a z tlače. Návštevné poriadky národných parkov neboli použité.',
+            'Uzávery a jednosmerné úseky pochádzajú z OpenStreetMap, zo sprievodcov a z tlače. Z návštevných poriadkov národných parkov sa nečerpalo.',
     },
     credits: {
         title: 'Zdroje a licencie',
@@ -57,6 +57,5 @@ export const about = {
         providerNames: 'Apple Mapy v iPhone, Mapy Google v Androide',
         fonts: 'Písmo a ikony',
         openLicense: 'Prečítať licenciu {{license}}',
-        linkFailure: 'Odkaz sa nepodarilo otvoriť',
     },
 };

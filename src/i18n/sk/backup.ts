@@ -2,7 +2,7 @@ export const backup = {
     title: 'Záloha a obnova',
     overline: 'Vaše trasy v jednom súbore',
     footnote:
-        'Limba nemá účty a trasy nikam neodosiela. Záloha sa dostane len tam, kam ju pošlete. Obsahuje trasy s možnosťami túry, ale nie nastavenia aplikácie.',
+        'Limba nevyžaduje účet a trasy nikam neodosiela. Záloha sa dostane len tam, kam ju pošlete. Obsahuje trasy s možnosťami túry, ale nie nastavenia aplikácie.',
     export: {
         title: 'Vytvoriť zálohu',
         noRoutes: 'Žiadne trasy na zálohovanie',
@@ -20,7 +20,7 @@ export const backup = {
     preview: {
         title: 'Import trás',
         noUsableRoutes: 'Žiadne trasy na import',
-        date: 'Záloha z {{date}}',
+        date: 'Záloha zo dňa {{date}}',
         usable: 'Na import',
         skipped: 'Vynechané',
         saved: 'V telefóne',
@@ -28,7 +28,6 @@ export const backup = {
     },
     merge: { action: 'Zlúčiť', explanation: '„Zlúčiť“ pridá tieto trasy k vašim.' },
     replace: {
-        action: 'Nahradiť',
         explanation: '„Nahradiť“ najprv vymaže vaše trasy.',
         title: 'Nahradiť uložené trasy?',
         message_one: 'Trasa uložená v tomto telefóne sa vymaže. Nedá sa to vrátiť späť.',
@@ -63,7 +62,7 @@ export const backup = {
             'Súbor sa nedá otvoriť alebo nie je textom v UTF-8. Ak je v cloude, najprv ho stiahnite.',
         empty: 'Súbor je prázdny.',
         notUtf8:
-            'Súbor nie je text v UTF-8. Ak ste zálohu uložili v editore, napríklad v Poznámkovom bloku, uložte ju znova s kódovaním UTF-8, nie UTF-16 ani ANSI.',
+            'Súbor nie je textom v UTF-8. Ak ste zálohu uložili v editore, napríklad v Poznámkovom bloku, uložte ju znova s kódovaním UTF-8, nie UTF-16 ani ANSI.',
         malformed: 'Súbor je neúplný alebo poškodený: nie je to platný JSON.',
         otherFormat: 'Toto je iný druh súboru. Vyberte súbor vytvorený tlačidlom „Exportovať“.',
         newerVersion:

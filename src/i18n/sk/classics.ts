@@ -43,7 +43,7 @@ export const classics = {
     teryhoChata: {
         name: 'Téryho chata',
         summary:
-            'Malou Studenou dolinou k chate vo výške nad 2000 m, pri Piatich Spišských plesách.',
+            'Malou Studenou dolinou k chate vo výške nad 2000\u00a0m, pri Piatich Spišských plesách.',
     },
     rusinowaPolana: {
         name: 'Rusinowa Polana',

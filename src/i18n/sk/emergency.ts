@@ -22,7 +22,7 @@ export const emergency = {
         PL: { name: 'Poľsko: TOPR', note: 'Záchrana je bezplatná.' },
         SK: {
             name: 'Slovensko: HZS',
-            note: 'Ak sa na 18 300 zo zahraničnej SIM karty nedovoláte, volajte 112. Zásah je spoplatnený, preto sa odporúča poistenie.',
+            note: 'Ak sa na 18\u00a0300 zo zahraničnej SIM karty nedovoláte, volajte 112. Zásah je spoplatnený, preto sa odporúča poistenie.',
         },
     },
     callFailed: {
@@ -31,10 +31,9 @@ export const emergency = {
     },
     links: {
         title: 'Podmienky a lavíny',
-        note: 'Oficiálne stránky. Potrebujú internet.',
+        note: 'Oficiálne stránky. Vyžadujú internet.',
         conditions: 'Podmienky na chodníkoch',
         avalanches: 'Lavínová situácia',
-        failed: 'Nepodarilo sa otvoriť {{url}}',
     },
     privacy: 'Poloha opustí tento telefón, len keď ju skopírujete alebo pošlete.',
 };

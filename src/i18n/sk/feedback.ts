@@ -15,7 +15,6 @@ export const feedback = {
     message: {
         label: 'Správa',
         tooShort: 'Napíšte aspoň {{limit}} znakov',
-        tooLong: 'Napíšte najviac {{limit}} znakov',
     },
     attachment: {
         point: 'Týka sa miesta',
@@ -24,7 +23,7 @@ export const feedback = {
     },
     send: 'Odoslať',
     privacy:
-        'Limba odošle tento formulár, čas podnetu a verziu aplikácie a mapy. Neodosiela meno, polohu ani spiatočnú adresu, preto vám nemôžeme odpísať.',
+        'Limba odošle tento formulár, čas podnetu a verziu aplikácie a údajov. Neodosiela meno, polohu ani spiatočnú adresu, preto vám nemôžeme odpísať.',
     offline: {
         title: 'Bez pripojenia',
         message: 'Limba podnet odošle pri najbližšom spustení s internetom.',
@@ -40,7 +39,7 @@ export const feedback = {
         queued: 'Podnet sa nepodarilo odoslať. Je uložený a Limba to skúsi znova.',
         failed: 'Podnet sa nepodarilo odoslať. Neskôr ho môžete odoslať znova.',
     },
-    lastRetryFailed: 'Podnet sa nepodarilo odoslať. Znova ho odošlete v časti Spätná väzba.',
+    lastRetryFailed: 'Podnet sa nepodarilo odoslať. Znova ho odošlete v časti „Spätná väzba“.',
     list: {
         title: 'Vaše podnety',
         empty: 'Tu uvidíte svoje podnety a ich stav.',
@@ -53,19 +52,18 @@ export const feedback = {
         queued: 'Odošle sa pri najbližšom spustení Limby s internetom.',
         retrying:
             'Pokus {{failureCount}} z {{limit}} zlyhal. Limba to skúsi znova pri najbližšom spustení.',
-        failed: 'Neodoslané ani po {{limit}} pokusoch. Odošlite ho znova, keď budete mať dobrý signál.',
+        failed: 'Podnet sa neodoslal ani po {{limit}} pokusoch. Odošlite ho znova, keď budete mať dobrý signál.',
     },
     sendNow: 'Odoslať teraz',
     sendAgain: 'Odoslať znova',
     delete: {
-        label: 'Vymazať podnet z {{date}}',
+        label: 'Vymazať podnet zo dňa {{date}}',
         title: 'Vymazať tento podnet?',
         message: 'Ešte nebol odoslaný. Nedá sa to vrátiť späť.',
         done: 'Podnet je vymazaný z telefónu',
     },
     discard: {
-        title: 'Zahodiť správu?',
+        title: 'Zahodiť podnet?',
         message: 'Napísaný text nebol odoslaný.',
-        confirm: 'Zahodiť',
     },
 };

@@ -2,7 +2,6 @@ export const hike = {
     next: { onward: 'Ďalej', announcement: 'Ďalší bod: {{name}}' },
     remaining: {
         time: 'Zostáva',
-        label: 'Podrobnosti trasy. {{figures}}',
         arrival: 'V cieli {{time}}',
         beforeSunset: 'západ slnka {{time}}',
         nearSunset: 'blízko západu ({{time}})',
@@ -49,7 +48,7 @@ export const hike = {
             closure: 'Sezónna uzávera pridáva {{duration}}',
             oneWay: 'Jednosmerný chodník pridáva {{duration}}',
         },
-        constraintsIgnored: 'Mimo možností túry',
+        constraintsIgnored: 'Nespĺňa možnosti túry',
         offTrail: {
             title: 'Ste mimo značeného chodníka',
             message:

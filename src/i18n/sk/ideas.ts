@@ -31,7 +31,6 @@ export const ideas = {
         hint: 'Limba nájde túry podľa vášho času, s návratom na to isté miesto.',
         label: 'Štart a cieľ',
         nearest: 'Najbližšie ku mne',
-        search: 'Hľadať',
         popular: 'Obľúbené východiská',
         field: 'Východisko alebo chata',
         noMatches: 'Nenašlo sa žiadne východisko ani chata',
@@ -52,7 +51,6 @@ export const ideas = {
         startAndFinish: 'Štart: {{start}} · Cieľ: {{finish}}',
         via: 'Po ceste: {{names}}',
         startBy: 'Za svetla: štart do {{time}}',
-        tooLate: 'Na dnes je neskoro',
         closed: 'Časť tejto trasy je uzavretá do {{date}}',
         winter: 'Stúpa do {{elevation}}: riziko lavín, nutný zimný výstroj',
         mountaineering: 'Riziko lavín. Len s čakanom, mačkami a zimnými skúsenosťami',
@@ -66,7 +64,7 @@ export const ideas = {
     },
     goalChanged: 'Táto túra mení výber trasy na „{{goal}}“',
     footnote:
-        'Časy zodpovedajú vášmu tempu ({{percent}} %), bez prestávok. Najneskorší štart ráta s prestávkami a hodinou svetla v rezerve, nie s búrkami či snehom. Limba pozná len sezónne uzávery, preto si overte oznamy parku a počasie.',
+        'Časy zodpovedajú vášmu tempu ({{percent}}\u00a0%), bez prestávok. Najneskorší štart ráta s prestávkami a hodinou svetla v rezerve, nie s búrkami či snehom. Limba pozná len sezónne uzávery, preto si overte oznamy parku a počasie.',
     noClassics: {
         title: 'Nenašla sa žiadna túra',
         message: 'Žiadna túra tohto druhu nespĺňa všetky filtre.',

@@ -1,5 +1,5 @@
 export const location = {
-    button: 'Ukázať moju polohu',
+    button: 'Zobraziť moju polohu',
     openSettings: 'Otvoriť nastavenia',
     dismiss: 'Skryť správu o polohe',
     status: {
@@ -21,16 +21,16 @@ export const location = {
             message: 'Nedá sa určiť, na ktorom chodníku ste. Zapnite presnú polohu v nastaveniach.',
         },
         waiting: {
-            title: 'Čakám na GPS',
+            title: 'Čaká sa na GPS',
             message: 'Bez signálu to môže trvať pár minút. Pomôže výhľad na oblohu.',
         },
         stale: {
             title: 'Posledná poloha: {{age}}',
-            message: 'Čakám na GPS. Medzitým už môžete byť inde.',
+            message: 'Čaká sa na GPS. Medzitým už môžete byť inde.',
         },
         outsideTatras: {
             title: 'Ste mimo Tatier',
-            message: 'Mapa zostáva na horách, takže môžete ďalej plánovať.',
+            message: 'Mapa stále zobrazuje hory, takže môžete ďalej plánovať.',
         },
         inaccurate: {
             title: 'Slabé GPS: ±{{accuracy}}',

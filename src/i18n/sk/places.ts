@@ -4,7 +4,7 @@ export const places = {
     backToPoint: 'Späť na bod {{name}}',
     startRoute: 'Začať trasu tu',
     addToRoute: 'Pridať do trasy',
-    allowSection: 'Už sa tomuto úseku nevyhýbať',
+    allowSection: 'Prestať vynechávať úsek',
     trails: 'Chodníky',
     timeThere: 'Čas tam: {{time}}',
     timeBack: 'Čas späť: {{time}}',
@@ -13,7 +13,7 @@ export const places = {
         title: 'Nevedie sem značený chodník',
         message: 'Trasy vedú po chodníkoch, preto toto miesto nemôžu obsahovať.',
         nearest: 'Najbližší bod na chodníku',
-        distance: 'Leží {{distance}} odtiaľto vzdušnou čiarou, ktorá nie je prístupovou cestou.',
+        distance: 'Leží {{distance}} odtiaľto vzdušnou čiarou. Nie je to prístupová cesta.',
     },
     description: {
         sentence: '{{type}} {{side}}.',

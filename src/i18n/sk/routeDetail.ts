@@ -5,7 +5,6 @@ export const routeDetail = {
     empty: {
         title: 'Žiadna trasa',
         message: 'Zmeňte body alebo možnosti túry, aby sa trasa našla.',
-        action: 'Späť na mapu',
     },
     listing: {
         fromTo: '{{from}} – {{to}}',
@@ -14,24 +13,25 @@ export const routeDetail = {
         arrival: 'príchod o {{time}}',
         walked: 'Prejdený',
         rowHint: 'Otvorí profil tohto úseku',
-        scheduleNote: 'Príchody sú podľa času v Tatrách, s rezervou {{percent}} % na prestávky.',
+        scheduleNote:
+            'Príchody sú podľa času v Tatrách, s rezervou {{percent}}\u00a0% na prestávky.',
         timesNote: 'Časy chôdze nezahŕňajú prestávky a platia pre letné podmienky.',
         estimateNote: 'Znak ≈ označuje čas odhadnutý z dĺžky a prevýšenia.',
-        paceNote: 'Zohľadňujú vaše tempo: {{percent}} % bežného času.',
+        paceNote: 'Zohľadňujú vaše tempo: {{percent}}\u00a0% bežného času.',
     },
-    position: { current: 'Tu ste', lastKnown: 'Posledná známa poloha' },
+    position: { current: 'Ste tu', lastKnown: 'Posledná známa poloha' },
     tag: {
         chains: 'Reťaze',
         closure: 'Uzávera {{period}}',
         oneWay: 'Jednosmerný',
-        forbidden: 'Jednosmerný: týmto smerom zákaz',
+        forbidden: 'Jednosmerný: zákaz týmto smerom',
     },
     profile: {
         lowest: 'Najnižšie',
         highest: 'Najvyššie',
         gradient: 'Sklon',
         hint: 'Podržte prst na grafe a posúvajte ho.',
-        legend: { waypoint: 'Bod trasy', hut: 'Chata', chains: 'Úsek s reťazami' },
+        legend: { waypoint: 'Bod trasy', chains: 'Úsek s reťazami' },
         summary:
             'Výškový profil v dĺžke {{distance}}. Začína sa vo výške {{start}} a končí vo výške {{end}}. Najvyšší bod: {{highest}}, po {{highestDistance}}. Stúpanie {{ascent}}, klesanie {{descent}}.',
         chainsSummary: 'Reťaze medzi {{from}} a {{to}}.',
@@ -40,7 +40,7 @@ export const routeDetail = {
         overline: 'Úsek chodníka',
         stepOverline: 'Úsek {{number}} z {{total}}',
         toward: 'Smer: {{name}}',
-        avoid: 'Vyhnúť sa tomuto úseku',
+        avoid: 'Vynechať tento úsek',
         report: 'Nahlásiť nesprávny údaj',
     },
 };

@@ -16,7 +16,6 @@ export const savedRoutes = {
     },
     card: {
         saved: 'Uložené {{date}}',
-        today: 'Dnes',
         menu: 'Ponuka trasy: {{name}}',
     },
     failure: {
@@ -27,7 +26,6 @@ export const savedRoutes = {
     name: {
         label: 'Názov trasy',
         blank: 'Zadajte názov',
-        tooLong: 'Použite najviac {{limit}} znakov',
     },
     save: {
         title: 'Uložiť trasu',

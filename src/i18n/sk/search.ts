@@ -1,7 +1,6 @@
 export const search = {
     field: 'Hľadať miesta',
     placeholder: 'Hľadať v Tatrách',
-    shortPlaceholder: 'Hľadať',
     close: 'Zavrieť vyhľadávanie',
     clearQuery: 'Vymazať text',
     clearMode: 'Zrušiť filter: {{mode}}',

@@ -7,12 +7,4 @@ export const sidePanel = {
     goalTitle: 'Výber trasy',
     languageTitle: 'Jazyk',
     systemLanguage: 'Jazyk telefónu',
-    link: {
-        HikeIdeas: 'Tipy na túry',
-        SavedRoutes: 'Uložené trasy',
-        Backup: 'Záloha a obnova',
-        Feedback: 'Spätná väzba',
-        About: 'O údajoch',
-        Emergency: 'Privolať pomoc',
-    },
 };

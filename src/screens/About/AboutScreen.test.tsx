@@ -44,5 +44,5 @@ it('shows a snackbar when no app opens the link', async () => {
 
     await pressMapCredit();
 
-    expect(await screen.findByText('Could not open the link')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Could not open https:/)).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ export function DaylightTag({ idea: { route, options } }: { idea: HikeIdea }): R
     }
     const label = t(
         status.kind === 'tooLate'
-            ? 'ideas.card.tooLate'
+            ? 'common.tooLateForToday'
             : 'planning.daylight.exceedsDaylight.title',
     );
     return <Tag icon="weather-night" tone="danger" label={label} />;

@@ -192,5 +192,5 @@ it('shows a failure to share the route', async () => {
     await pressButton('Share route');
     await pressButton(/^GPX track/);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/could not be shared/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Could not share the route/);
 });

@@ -36,7 +36,7 @@ function RouteDate({ route }: { route: SavedRoute }): ReactElement {
             </AppText>
         );
     }
-    const date = tripDate === today ? t('savedRoutes.card.today') : formatDate(tripDate, language);
+    const date = tripDate === today ? t('common.today') : formatDate(tripDate, language);
     return (
         <View style={styles.overline}>
             <Icon name="calendar-blank-outline" size={16} color="selectedText" />

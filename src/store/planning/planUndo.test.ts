@@ -27,7 +27,7 @@ describe('removeLastWaypoint', () => {
         plan.dispatch(removeLastWaypoint());
         plan.dispatch(removeLastWaypoint());
         plan.dispatch(removeLastWaypoint());
-        expect(plan.getSnackbar().message).toBe('Removed 3 points');
+        expect(plan.getSnackbar().message).toBe('Removed 3 stops');
 
         plan.pressSnackbarButton();
 

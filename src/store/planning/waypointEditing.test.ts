@@ -85,7 +85,7 @@ describe('appendWaypoint', () => {
         dispatch(appendWaypoint('c'));
 
         expect(getWaypointIds()).toEqual(TWENTY_POINT_IDS);
-        expect(getSnackbar().message).toBe('A route can have at most 20 points');
+        expect(getSnackbar().message).toBe('A route can have at most 20 stops');
     });
 
     it('uses a pending insertion index for one pick', async () => {

@@ -127,5 +127,5 @@ it.each(['gpx', 'text'])('shows a failure to share %s', async (format) => {
 
     await store.dispatch(shareRoute(format));
 
-    expect(selectSnackbarContent(store.getState()).message).toMatch(/could not be shared/);
+    expect(selectSnackbarContent(store.getState()).message).toMatch(/Could not share the route/);
 });
