@@ -31,7 +31,7 @@ impl Mailer {
 
     pub async fn send_feedback(&self, feedback: &PendingFeedback) -> Result<()> {
         let mail = self.compose_mail(feedback)?;
-        // lettre's own timeout does not cover a peer that connects and never answers.
+        // lettre's timeout does not apply when the relay accepts the connection and stays silent.
         timeout(self.send_timeout, self.transport.send(mail))
             .await
             .map_err(|_| Error::SmtpTimeout(self.send_timeout))??;
