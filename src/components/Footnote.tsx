@@ -5,7 +5,7 @@ import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-/** Small print on the page background. */
+/** Secondary text on the page background. */
 export function Footnote({ icon, text }: { icon: IconName; text: string }): ReactElement {
     return (
         <View style={styles.footnote}>

@@ -9,6 +9,11 @@ export interface Stat {
     caption: string;
 }
 
+/** Returns an accessibility label such as "Ascent: 670 m". */
+export function formatStat({ caption, value }: Stat): string {
+    return `${caption}: ${value}`;
+}
+
 interface StatRowProps {
     stats: readonly Stat[];
     valueVariant?: TextVariant;
@@ -24,7 +29,7 @@ export function StatRow({
     return (
         <View style={styles.row}>
             {stats.map(({ value, caption }) => (
-                <View key={caption} accessible aria-label={`${caption}: ${value}`}>
+                <View key={caption} accessible aria-label={formatStat({ caption, value })}>
                     <AppText variant={valueVariant} color={isOnPrimary ? 'onPrimary' : 'text'}>
                         {value}
                     </AppText>

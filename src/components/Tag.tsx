@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONE_COLORS } from './tone';
 
-interface TagProps {
+export interface TagProps {
     label: string;
     icon?: IconName;
     tone?: Tone;

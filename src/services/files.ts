@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-export interface TextFile {
+interface TextFile {
     /** A file name without a directory. */
     name: string;
     mimeType: string;
@@ -12,7 +12,7 @@ export interface TextFile {
     text: string;
 }
 
-export interface PickedFile {
+interface PickedFile {
     name: string;
     sizeBytes: number;
     readText(): Promise<string>;

@@ -14,7 +14,7 @@ import type { MapViewProps } from './map/mapView';
 import type { ReliefTileStore } from './reliefTiles/reliefTileStore';
 import type { SystemService } from './system';
 
-/** Every device capability that the app uses. The entry point hands them in. */
+/** Every device capability that the app uses. The entry point injects them. */
 export interface Services {
     DateTimePicker: ComponentType<DateTimePickerProps>;
     MapView: ComponentType<MapViewProps>;

@@ -75,10 +75,6 @@ export function pressMapSection(sectionId: string, network = loadBundledNetwork(
     return pressAt(getSectionMiddle(network, sectionId), SECTION_PRESS_ZOOM, 'onPress');
 }
 
-export function longPressMapSection(sectionId: string, network = loadBundledNetwork()) {
-    return pressAt(getSectionMiddle(network, sectionId), SECTION_PRESS_ZOOM, 'onLongPress');
-}
-
 export function pressEmptyMap() {
     return pressAt(EMPTY_POSITION, MAX_ZOOM, 'onPress');
 }

@@ -11,7 +11,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
 }
 
-/** A Pressable with the button role and the app's pressed and disabled looks. */
+/** A Pressable with the button role and the app's pressed and disabled styles. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
     return (
         <Pressable

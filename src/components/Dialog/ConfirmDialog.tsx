@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Controls/Button';
+import { CancelButton } from './CancelButton';
 import { Dialog, type DialogProps } from './Dialog';
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {
@@ -16,7 +16,6 @@ export function ConfirmDialog({
     onConfirm,
     ...dialogProps
 }: ConfirmDialogProps): ReactElement {
-    const { t } = useTranslation();
     return (
         <Dialog
             {...dialogProps}
@@ -27,11 +26,7 @@ export function ConfirmDialog({
                         variant={isDestructive ? 'danger' : 'filled'}
                         onPress={onConfirm}
                     />
-                    <Button
-                        label={t('common.action.cancel')}
-                        variant="tonal"
-                        onPress={dialogProps.onDismiss}
-                    />
+                    <CancelButton onPress={dialogProps.onDismiss} />
                 </>
             }
         />

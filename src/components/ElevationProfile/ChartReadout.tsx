@@ -16,7 +16,7 @@ import { useStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { useRouteStats } from '../Route/useRouteStats';
-import { type Stat, StatRow } from '../StatRow';
+import { formatStat, type Stat, StatRow } from '../StatRow';
 import { useIsCompact } from '../useIsCompact';
 import { createStyles } from './styles';
 
@@ -27,7 +27,7 @@ function CursorFigure({ value, caption, icon }: Stat & { icon: IconName }): Reac
     return (
         <View
             accessible
-            aria-label={`${caption}: ${value}`}
+            aria-label={formatStat({ caption, value })}
             style={isCompact ? styles.compactCursorFigure : styles.cursorFigure}
         >
             {isCompact && <Icon name={icon} size={16} color="textMuted" />}

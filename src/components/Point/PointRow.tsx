@@ -40,14 +40,14 @@ export function PointRow({
         query === undefined || isNameMatch(name, query) ? undefined : matchedName;
     const type = t(`common.pointType.${point.type}`);
     const elevation = formatElevation(point.elevationM);
-    const location = isTrailPoint(network, point.id)
+    const sideText = isTrailPoint(network, point.id)
         ? t(`common.side.${getPointSide(point)}`)
         : t('search.offTrail');
-    const details = isCompact ? [type, elevation, location] : [type, location];
+    const details = isCompact ? [type, elevation, sideText] : [type, sideText];
 
     return (
         <Touchable
-            aria-label={[name, alternativeName, type, elevation, location]
+            aria-label={[name, alternativeName, type, elevation, sideText]
                 .filter(Boolean)
                 .join(', ')}
             style={[styles.row, style]}

@@ -12,7 +12,7 @@ interface WaypointBadgeProps {
     size?: number;
 }
 
-/** Decorative: the row that holds the badge names the stop for screen readers. */
+/** Decorative: the row that holds the badge names the waypoint for screen readers. */
 export function WaypointBadge({ waypointNumber, size = 26 }: WaypointBadgeProps): ReactElement {
     const colors = useColors();
     return (

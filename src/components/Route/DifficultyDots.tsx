@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,10 @@ const DOT_COLORS: Record<Difficulty, ColorName> = {
     4: 'difficultyHigh',
     5: 'difficultyHigh',
 };
+
+export function formatDifficultyRating(level: Difficulty, t: TFunction): string {
+    return t('common.difficultyRating', { level, label: t(`common.difficulty.level${level}`) });
+}
 
 interface DifficultyDotsProps {
     difficulty: Difficulty;
@@ -40,7 +45,7 @@ export function DifficultyDots({
         <View
             accessible
             role="img"
-            aria-label={t('common.difficultyRating', { level: difficulty, label })}
+            aria-label={formatDifficultyRating(difficulty, t)}
             style={styles.row}
         >
             {DIFFICULTIES.map((level) => (

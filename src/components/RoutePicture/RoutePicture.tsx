@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, Text, View, type ViewStyle } from 'react-native';
+import { Text, View } from 'react-native';
 
 import type { LatLon } from '../../domain/geo/geometry';
 import { projectToScreen, type Viewport } from '../../domain/map/camera';
@@ -19,7 +19,6 @@ interface RoutePictureProps {
     cursor?: LatLon | null;
     /** A point of the route to mark with its type and elevation. */
     destination?: Point;
-    style?: StyleProp<ViewStyle>;
 }
 
 function CursorMarker({
@@ -46,7 +45,6 @@ export const RoutePicture = memo(function RoutePicture({
     steps,
     cursor,
     destination,
-    style,
 }: RoutePictureProps): ReactElement {
     const { t } = useTranslation();
     const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -59,7 +57,7 @@ export const RoutePicture = memo(function RoutePicture({
         <View
             aria-hidden
             testID="route-picture"
-            style={[styles.picture, style]}
+            style={styles.picture}
             onLayout={(event) => setSize(event.nativeEvent.layout)}
         >
             {layout && (

@@ -10,6 +10,7 @@ import { Touchable } from '../Controls/Touchable';
 import { Icon } from '../Icon';
 import { usePointName } from '../Point/usePointName';
 import { useRouteStats } from '../Route/useRouteStats';
+import { formatStat } from '../StatRow';
 import { Tag } from '../Tag';
 import { createStyles } from './styles';
 import { TraversalFigures } from './TraversalFigures';
@@ -42,9 +43,7 @@ function DirectionOption({ traversal, isSelected, onSelect }: DirectionOptionPro
             </View>
         );
     }
-    const figures = [time, distance, ascent, descent].map(
-        ({ caption, value }) => `${caption}: ${value}`,
-    );
+    const figures = [time, distance, ascent, descent].map(formatStat);
     return (
         <Touchable
             role="radio"

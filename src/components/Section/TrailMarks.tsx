@@ -1,12 +1,21 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TRAIL_MARK_COLORS } from '../../domain/map/mapColors';
-import type { SectionColor } from '../../domain/network/types';
+import { getSectionColors } from '../../domain/network/traversal';
+import type { Section, SectionColor } from '../../domain/network/types';
 import { lightColors } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+
+/** Returns a text such as "Red trail, Green trail". */
+export function formatTrailMarks(section: Section, t: TFunction): string {
+    return getSectionColors(section)
+        .map((markColor) => t(`common.trailMark.${markColor}`))
+        .join(', ');
+}
 
 interface TrailMarksProps {
     markColors: readonly SectionColor[];

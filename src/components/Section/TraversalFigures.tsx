@@ -7,11 +7,11 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { useRouteStats } from '../Route/useRouteStats';
-import type { Stat } from '../StatRow';
+import { formatStat, type Stat } from '../StatRow';
 
 function Figure({ stat, icon }: { stat: Stat; icon?: IconName }): ReactElement {
     return (
-        <View accessible aria-label={`${stat.caption}: ${stat.value}`} style={styles.figure}>
+        <View accessible aria-label={formatStat(stat)} style={styles.figure}>
             {icon && <Icon name={icon} size={14} color="textMuted" />}
             <AppText variant="bodySmall" color="textMuted">
                 {stat.value}

@@ -4,9 +4,8 @@ import { getSection } from '../../domain/network/lookup';
 import type { Traversal } from '../../domain/network/traversal';
 import { createPacedTraversal } from '../../domain/routing/pacedTraversal';
 import { useAppSelector } from '../../store/hooks';
-import { selectNetwork } from '../../store/selectNetwork';
 import { selectPacePercent } from '../../store/settings/settingsSlice';
-import { usePointName } from '../Point/usePointName';
+import { formatRangeName, useTextContext } from '../textContext';
 
 export interface SectionDirections {
     /** Both directions at the user's pace, the requested one first unless it is forbidden. */
@@ -19,8 +18,8 @@ export interface SectionDirections {
 }
 
 export function useSectionDirections(sectionId: string, isForward: boolean): SectionDirections {
-    const getName = usePointName();
-    const section = getSection(useAppSelector(selectNetwork), sectionId);
+    const context = useTextContext();
+    const section = getSection(context.network, sectionId);
     const pacePercent = useAppSelector(selectPacePercent);
     const [selectedIndex, setSelectedIndex] = useState(0);
 
@@ -38,7 +37,7 @@ export function useSectionDirections(sectionId: string, isForward: boolean): Sec
         traversals,
         selectedTraversal,
         steps,
-        title: `${getName(selectedTraversal.fromPointId)} – ${getName(selectedTraversal.toPointId)}`,
+        title: formatRangeName(selectedTraversal, context),
         setSelectedIndex,
     };
 }

@@ -21,7 +21,7 @@ import { selectLanguage } from '../../store/settings/language';
 import { useStyles } from '../../theme/theme';
 import { SQUARE_BUTTON_SIZE } from '../../theme/tokens';
 import { CreditsCard } from './CreditsCard';
-import { DifficultyCard, LinesCard, MarkingsCard, SymbolsCard } from './legendCards';
+import { DifficultyScaleCard, LinesCard, TrailMarksCard, SymbolsCard } from './legendCards';
 import { createStyles } from './styles';
 
 function VersionCard({ statistics }: { statistics: NetworkStatistics }): ReactElement {
@@ -80,10 +80,10 @@ export function AboutScreen(): ReactElement {
                 title={t('about.safety.title')}
                 message={t('about.safety.message')}
             />
-            <MarkingsCard />
+            <TrailMarksCard />
             <LinesCard />
             <SymbolsCard />
-            <DifficultyCard />
+            <DifficultyScaleCard />
             <Card title={t('about.accuracy.title')}>
                 <AccuracyNote icon="timer-outline" text={timesNote} />
                 <AccuracyNote icon="text-box-outline" text={t('about.accuracy.modelWritten')} />

@@ -6,9 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Controls/Touchable';
 import { Icon } from '../../components/Icon';
-import { useServices } from '../../providers/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { snackbarShown } from '../../store/snackbar/snackbarSlice';
+import { openLink } from '../../store/links/openLink';
 import { useStyles } from '../../theme/theme';
 import {
     type Credit,
@@ -26,13 +25,6 @@ function CreditRow({ name, license }: Credit): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const dispatch = useAppDispatch();
-    const { system } = useServices();
-
-    function openUrl(url: string): void {
-        system.openUrl(url).catch(() => {
-            dispatch(snackbarShown({ message: t('common.linkFailed', { url }) }));
-        });
-    }
 
     if (!license) {
         return (
@@ -46,7 +38,7 @@ function CreditRow({ name, license }: Credit): ReactElement {
             role="link"
             aria-label={`${name}. ${t('about.credits.openLicense', { license })}`}
             style={[styles.row, styles.credit, styles.licenseLink]}
-            onPress={() => openUrl(LICENSE_URLS[license])}
+            onPress={() => dispatch(openLink(LICENSE_URLS[license]))}
         >
             <View style={styles.fill}>
                 <AppText variant="bodySmall">{name}</AppText>

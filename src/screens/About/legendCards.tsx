@@ -31,7 +31,7 @@ function LegendItem({ label, isFullWidth = false, children }: LegendItemProps): 
     );
 }
 
-export function MarkingsCard(): ReactElement {
+export function TrailMarksCard(): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     return (
@@ -86,7 +86,7 @@ export function SymbolsCard(): ReactElement {
     );
 }
 
-export function DifficultyCard(): ReactElement {
+export function DifficultyScaleCard(): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     return (

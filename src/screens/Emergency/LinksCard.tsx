@@ -7,22 +7,14 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/Controls/ListRow';
 import { LINK_TOPICS, OFFICIAL_LINKS } from '../../domain/emergency/officialLinks';
 import type { Country } from '../../domain/network/types';
-import { useServices } from '../../providers/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { snackbarShown } from '../../store/snackbar/snackbarSlice';
+import { openLink } from '../../store/links/openLink';
 
 const TOPIC_ICONS = { conditions: 'hiking', avalanches: 'snowflake-alert' } as const;
 
 export function LinksCard({ countries }: { countries: readonly Country[] }): ReactElement {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const { system } = useServices();
-
-    function openLink(url: string): void {
-        system
-            .openUrl(url)
-            .catch(() => dispatch(snackbarShown({ message: t('common.linkFailed', { url }) })));
-    }
 
     return (
         <Card title={t('emergency.links.title')}>
@@ -39,7 +31,7 @@ export function LinksCard({ countries }: { countries: readonly Country[] }): Rea
                             label={t(`emergency.links.${topic}`)}
                             detail={t(`common.side.${country}`)}
                             trailingIcon="open-in-new"
-                            onPress={() => openLink(OFFICIAL_LINKS[country][topic])}
+                            onPress={() => dispatch(openLink(OFFICIAL_LINKS[country][topic]))}
                         />
                     )),
                 )}

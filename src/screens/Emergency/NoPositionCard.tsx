@@ -17,7 +17,7 @@ import { selectLanguage } from '../../store/settings/language';
 /** A hike that was resumed after a restart still knows its last matched section. */
 export function NoPositionCard(): ReactElement {
     const { t } = useTranslation();
-    const getPointName = usePointName();
+    const getName = usePointName();
     const isCompact = useIsCompact();
     const isPermissionUndetermined = useAppSelector(selectLocationStatus) === 'undetermined';
     const language = useAppSelector(selectLanguage);
@@ -31,8 +31,8 @@ export function NoPositionCard(): ReactElement {
                     {t('emergency.position.lastOnRoute', {
                         date: formatMonthDay(getTatraDate(matchedAtMs), language),
                         time: formatClockTime(matchedAtMs),
-                        from: getPointName(step.fromPointId),
-                        to: getPointName(step.toPointId),
+                        from: getName(step.fromPointId),
+                        to: getName(step.toPointId),
                     })}
                 </AppText>
             )}

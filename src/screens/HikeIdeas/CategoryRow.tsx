@@ -33,7 +33,7 @@ export function CategoryRow(): ReactElement {
         }
     }
 
-    function selectCategory(category: IdeaCategory): void {
+    function chooseCategory(category: IdeaCategory): void {
         dispatch(categorySelected(category));
         scrollViewRef.current?.scrollTo({ x: centeringOffsetsRef.current.get(category) });
     }
@@ -59,7 +59,7 @@ export function CategoryRow(): ReactElement {
                         aria-checked={isSelected}
                         style={[styles.category, isSelected && styles.selectedCategory]}
                         onLayout={(event) => recordLayout(category, event.nativeEvent.layout)}
-                        onPress={() => selectCategory(category)}
+                        onPress={() => chooseCategory(category)}
                     >
                         <View style={styles.categoryPicture}>
                             <CategoryPicture category={category} />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Controls/Button';
 import { type ChoiceProps, PillGroup } from '../../components/Controls/PillGroup';
+import { CancelButton } from '../../components/Dialog/CancelButton';
 import { Dialog } from '../../components/Dialog/Dialog';
 
 interface ChoiceDialogProps<Value> extends ChoiceProps<Value> {
@@ -17,8 +16,6 @@ export function ChoiceDialog<Value>({
     onDismiss,
     ...choiceProps
 }: ChoiceDialogProps<Value>): ReactElement {
-    const { t } = useTranslation();
-
     function chooseValue(value: Value): void {
         onDismiss();
         onChange(value);
@@ -28,9 +25,7 @@ export function ChoiceDialog<Value>({
         <Dialog
             title={choiceProps.label}
             message={message}
-            actions={
-                <Button label={t('common.action.cancel')} variant="tonal" onPress={onDismiss} />
-            }
+            actions={<CancelButton onPress={onDismiss} />}
             onDismiss={onDismiss}
         >
             <PillGroup {...choiceProps} onChange={chooseValue} />

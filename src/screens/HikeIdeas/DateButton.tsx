@@ -24,7 +24,7 @@ export function DateButton(): ReactElement {
     const todayText = t('common.today');
     const label = isToday ? `${todayText}, ${dateText}` : dateText;
 
-    function selectDate(date: string): void {
+    function chooseDate(date: string): void {
         setIsPickerOpen(false);
         dispatch(ideaDateSelected(date));
     }
@@ -42,7 +42,7 @@ export function DateButton(): ReactElement {
             {isPickerOpen && (
                 <TripDatePicker
                     initialValue={tripDate}
-                    onConfirm={selectDate}
+                    onConfirm={chooseDate}
                     onDismiss={() => setIsPickerOpen(false)}
                 />
             )}

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Button } from '../../components/Controls/Button';
 import { Pill } from '../../components/Controls/Pill';
+import { CancelButton } from '../../components/Dialog/CancelButton';
 import { Dialog } from '../../components/Dialog/Dialog';
 import { LocationNotice } from '../../components/Location/LocationNotice';
 import { useActiveLocation } from '../../components/Location/useActiveLocation';
@@ -43,9 +44,7 @@ function StartSearchDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
         <Dialog
             isForm
             title={t('ideas.start.title')}
-            actions={
-                <Button label={t('common.action.cancel')} variant="tonal" onPress={onDismiss} />
-            }
+            actions={<CancelButton onPress={onDismiss} />}
             onDismiss={onDismiss}
         >
             <PointSearch

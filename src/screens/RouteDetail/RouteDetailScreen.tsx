@@ -17,7 +17,7 @@ import { ShareButton } from './ShareButton';
 import { createStyles } from './styles';
 import { useHasFullHeader } from './useHasFullHeader';
 
-/** Reached when avoiding a section leaves no route. The notice offers to lift the option. */
+/** Reached when avoiding a section leaves no route. The notice offers to relax the option. */
 function MissingRoute(): ReactElement {
     const { t } = useTranslation();
     const failureNotice = useFailureNotice();

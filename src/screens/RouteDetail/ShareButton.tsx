@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Controls/Button';
 import { SquareButton } from '../../components/Controls/IconButton';
 import { ListRow } from '../../components/Controls/ListRow';
+import { CancelButton } from '../../components/Dialog/CancelButton';
 import { Dialog } from '../../components/Dialog/Dialog';
 import type { IconName } from '../../components/Icon';
 import { useAppDispatch } from '../../store/hooks';
@@ -33,13 +33,7 @@ export function ShareButton(): ReactElement {
                 <Dialog
                     title={t('share.title')}
                     onDismiss={closeDialog}
-                    actions={
-                        <Button
-                            variant="tonal"
-                            label={t('common.action.cancel')}
-                            onPress={closeDialog}
-                        />
-                    }
+                    actions={<CancelButton onPress={closeDialog} />}
                 >
                     {SHARE_CHOICES.map(({ format, icon }) => (
                         <ListRow

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Controls/Button';
 import { ListRow } from '../../components/Controls/ListRow';
+import { CancelButton } from '../../components/Dialog/CancelButton';
 import { Dialog } from '../../components/Dialog/Dialog';
 import { getRoutePlan, type SavedRoute } from '../../domain/savedRoutes/savedRoute';
 import { useAppNavigation } from '../../navigation/types';
@@ -49,9 +49,7 @@ export function RouteMenu({ route, onOpen, onDismiss }: RouteMenuProps): ReactEl
         <Dialog
             title={route.name}
             onDismiss={onDismiss}
-            actions={
-                <Button label={t('common.action.cancel')} variant="tonal" onPress={onDismiss} />
-            }
+            actions={<CancelButton onPress={onDismiss} />}
         >
             <View>
                 <ListRow

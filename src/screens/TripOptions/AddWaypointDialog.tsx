@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Controls/Button';
+import { CancelButton } from '../../components/Dialog/CancelButton';
 import { Dialog } from '../../components/Dialog/Dialog';
 import { PointSearch } from '../../components/Point/PointSearch';
 import { useTextContext } from '../../components/textContext';
@@ -52,7 +53,7 @@ export function AddWaypointDialog({ index, onDismiss }: AddWaypointDialogProps):
                         label={t('tripOptions.addStop.pickOnMap')}
                         onPress={startMapPick}
                     />
-                    <Button label={t('common.action.cancel')} variant="tonal" onPress={onDismiss} />
+                    <CancelButton onPress={onDismiss} />
                 </>
             }
         >

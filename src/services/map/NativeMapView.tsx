@@ -21,7 +21,7 @@ function getMapType(background: MapBackground): MapType {
 }
 
 /** In `offlineMode` the tiles are read from `tileCachePath`, and `urlTemplate` is never requested. */
-function ReliefTiles({ directoryPath }: { directoryPath: string }): ReactElement {
+function NativeReliefTiles({ directoryPath }: { directoryPath: string }): ReactElement {
     return (
         <UrlTile
             urlTemplate={`file://${directoryPath}/{z}/{x}/{y}`}
@@ -75,7 +75,9 @@ export function NativeMapView({ ref, ...props }: MapViewProps): ReactElement {
             >
                 {/* The key mounts the lines again after the tiles, which would cover them on iOS. */}
                 <Fragment key={String(hasRelief)}>
-                    {hasRelief && <ReliefTiles directoryPath={props.reliefTiles.directoryPath} />}
+                    {hasRelief && (
+                        <NativeReliefTiles directoryPath={props.reliefTiles.directoryPath} />
+                    )}
                     <NativeLines layers={props.lineLayers} />
                     {location && <NativeLocation {...location} />}
                 </Fragment>

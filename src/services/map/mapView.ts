@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { Ref } from 'react';
 
 import type { LatLon } from '../../domain/geo/geometry';
 import type { MapBackground } from '../../domain/map/background';
@@ -33,5 +33,3 @@ export interface MapViewProps {
     onPress(position: LatLon): void;
     onLongPress(position: LatLon): void;
 }
-
-export type MapViewComponent = ComponentType<MapViewProps>;

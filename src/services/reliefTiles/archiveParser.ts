@@ -9,7 +9,7 @@ export interface ArchiveEntry {
 }
 
 /** Takes the next chunk of an uncompressed ZIP archive and returns the entries it completes. */
-export type ArchiveParser = (chunk: Uint8Array) => ArchiveEntry[];
+type ArchiveParser = (chunk: Uint8Array) => ArchiveEntry[];
 
 export function createArchiveParser(): ArchiveParser {
     const completedEntries: ArchiveEntry[] = [];

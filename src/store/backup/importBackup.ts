@@ -22,7 +22,7 @@ import {
     selectImportPreview,
 } from './backupSlice';
 
-export type ImportMode = 'merge' | 'replace';
+type ImportMode = 'merge' | 'replace';
 
 /** Resolves to null when the user cancels the picker. */
 async function readPickedBackup(files: FileService): Promise<BackupResult | null> {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Language } from '../../domain/language';
 
-export interface EnvironmentState {
+interface EnvironmentState {
     /** The time of the last refresh, at most 30 s old while the app is in the foreground. */
     nowMs: number;
     /** `YYYY-MM-DD` in Tatra time. */

@@ -7,7 +7,7 @@ import type { AppThunk } from '../types';
 import { feedbackItemsChanged, selectFeedbackItems } from './feedbackSlice';
 
 /** `writeFailed` has already been shown to the user. */
-export type FeedbackWriteError = 'queueFull' | 'writeFailed';
+type FeedbackWriteError = 'queueFull' | 'writeFailed';
 
 /** Resolves to null once the change is stored. After an error, storage and state are unchanged. */
 export type FeedbackWriteThunk = AppThunk<Promise<FeedbackWriteError | null>>;

@@ -21,7 +21,7 @@ import type { AppThunk } from '../types';
 import { hikeChanged, selectHike, selectHikeProgress, selectStoredHike } from './hikeSlice';
 import { updateHikeProgress } from './hikeTracking';
 
-/** Enters hike mode. It replaces a hike in progress, which a snackbar offers to bring back. */
+/** Enters hike mode. It replaces a hike in progress, which a snackbar offers to restore. */
 export function startHikeOnPath(route: Pick<Hike, 'path' | 'options' | 'savedRouteId'>): AppThunk {
     return (dispatch, getState) => {
         const state = getState();

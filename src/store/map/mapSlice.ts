@@ -6,7 +6,7 @@ import type { MapFeature } from '../../domain/map/mapFeature';
 interface MapState {
     /** The feature whose sheet is open. */
     selectedFeature: MapFeature | null;
-    /** The map carries out each new request object, within the area that panels leave free. */
+    /** The map executes each new request object, within the area that panels leave free. */
     cameraRequest: CameraGoal | null;
 }
 

@@ -3,7 +3,7 @@ import { isSamePlan } from '../../domain/plan/routePlan';
 import { getRoutePlan } from '../../domain/savedRoutes/savedRoute';
 import { selectIsHiking } from '../hike/hikeSlice';
 import { cameraRequested, selectionCleared } from '../map/mapSlice';
-import { selectSavedRouteById } from '../savedRoutes/savedRoutesSlice';
+import { selectOpenedRoute } from '../savedRoutes/savedRouteSelectors';
 import { settingsChanged } from '../settings/settingsSlice';
 import type { AppThunk, RootState } from '../types';
 import {
@@ -14,13 +14,12 @@ import {
     selectIsPlanning,
     selectPendingDiscard,
     selectPlanOptions,
-    selectPlanSavedRouteId,
 } from './planningSlice';
 import { selectCurrentPlan, selectPlannedRoute } from './routeSelectors';
 
 function selectHasUnsavedRoute(state: RootState): boolean {
     const plan = selectCurrentPlan(state);
-    const savedRoute = selectSavedRouteById(state, selectPlanSavedRouteId(state));
+    const savedRoute = selectOpenedRoute(state);
     const isSaved = savedRoute !== undefined && isSamePlan(getRoutePlan(savedRoute), plan);
     return plan.pointIds.length >= 2 && !isSaved;
 }
@@ -84,7 +83,7 @@ export function confirmDiscard(): AppThunk {
     };
 }
 
-/** Carries out the pending operation if the route has been saved in the meantime. */
+/** Executes the pending operation if the route has been saved in the meantime. */
 export function confirmDiscardIfSaved(): AppThunk {
     return (dispatch, getState) => {
         if (!selectHasUnsavedRoute(getState())) {

@@ -13,7 +13,7 @@ export interface PlanRequest {
 }
 
 /** An operation that would discard an unsaved route, and awaits the user's confirmation. */
-export type PendingDiscard = { type: 'exit' } | { type: 'replace'; request: PlanRequest };
+type PendingDiscard = { type: 'exit' } | { type: 'replace'; request: PlanRequest };
 
 interface PlanningState {
     /** Null outside planning mode. */

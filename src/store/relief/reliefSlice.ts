@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** `checking` lasts until the tile store reports either progress or an existing installation. */
-export type ReliefStatus = 'checking' | 'installing' | 'installed' | 'failed';
+type ReliefStatus = 'checking' | 'installing' | 'installed' | 'failed';
 
-export type ReliefFailureReason = 'insufficientStorage' | 'unknown';
+type ReliefFailureReason = 'insufficientStorage' | 'unknown';
 
-export interface ReliefState {
+interface ReliefState {
     status: ReliefStatus;
     /** Integer from 0 to 100. */
     progressPercent: number;

@@ -7,11 +7,12 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon } from '../../../components/Icon';
 import { usePointName } from '../../../components/Point/usePointName';
-import { DifficultyDots } from '../../../components/Route/DifficultyDots';
+import { DifficultyDots, formatDifficultyRating } from '../../../components/Route/DifficultyDots';
 import { useRouteStats } from '../../../components/Route/useRouteStats';
 import { SectionTags, useSectionTags } from '../../../components/Section/SectionTags';
-import { TrailMarks } from '../../../components/Section/TrailMarks';
+import { formatTrailMarks, TrailMarks } from '../../../components/Section/TrailMarks';
 import { TraversalFigures } from '../../../components/Section/TraversalFigures';
+import { formatStat } from '../../../components/StatRow';
 import { formatDuration } from '../../../domain/format/quantities';
 import {
     getSectionColors,
@@ -35,16 +36,15 @@ function useTrailLabel({ outbound, inbound }: LeavingTrail): string {
     const getName = usePointName();
     const tags = useSectionTags(outbound);
     const { distance, ascent, descent } = useRouteStats(computeRouteTotals([outbound]));
-    const timeThere = formatAllowedTime(outbound);
-    const timeBack = formatAllowedTime(inbound);
-    const level = outbound.section.difficulty;
+    const outboundTime = formatAllowedTime(outbound);
+    const inboundTime = formatAllowedTime(inbound);
     return [
         t('routeDetail.section.toward', { name: getName(outbound.toPointId) }),
-        ...getSectionColors(outbound.section).map((color) => t(`common.trailMark.${color}`)),
-        timeThere && t('places.timeThere', { time: timeThere }),
-        timeBack && t('places.timeBack', { time: timeBack }),
-        ...[distance, ascent, descent].map(({ caption, value }) => `${caption}: ${value}`),
-        t('common.difficultyRating', { level, label: t(`common.difficulty.level${level}`) }),
+        formatTrailMarks(outbound.section, t),
+        outboundTime && t('places.timeThere', { time: outboundTime }),
+        inboundTime && t('places.timeBack', { time: inboundTime }),
+        ...[distance, ascent, descent].map(formatStat),
+        formatDifficultyRating(outbound.section.difficulty, t),
         ...tags.map((tag) => tag.label),
     ]
         .filter(Boolean)
@@ -84,8 +84,8 @@ export function TrailRow({ trail, onPress }: TrailRowProps): ReactElement {
     const getName = usePointName();
     const label = useTrailLabel(trail);
     const { outbound, inbound } = trail;
-    const timeThere = formatAllowedTime(outbound);
-    const timeBack = formatAllowedTime(inbound);
+    const outboundTime = formatAllowedTime(outbound);
+    const inboundTime = formatAllowedTime(inbound);
 
     return (
         <Touchable testID="trail-row" aria-label={label} style={styles.trailRow} onPress={onPress}>
@@ -95,17 +95,17 @@ export function TrailRow({ trail, onPress }: TrailRowProps): ReactElement {
                     <AppText variant="bodyStrong" style={styles.fill}>
                         {getName(outbound.toPointId)}
                     </AppText>
-                    {timeThere === null ? (
+                    {outboundTime === null ? (
                         <Icon name="minus-circle" color="dangerText" />
                     ) : (
-                        <AppText variant="bodyStrong">{timeThere}</AppText>
+                        <AppText variant="bodyStrong">{outboundTime}</AppText>
                     )}
                 </View>
                 <View style={styles.trailFigures}>
                     <TraversalFigures traversal={outbound} />
-                    {timeBack !== null && (
+                    {inboundTime !== null && (
                         <AppText variant="bodySmall" color="textMuted">
-                            {t('places.shortTimeBack', { time: timeBack })}
+                            {t('places.shortTimeBack', { time: inboundTime })}
                         </AppText>
                     )}
                 </View>

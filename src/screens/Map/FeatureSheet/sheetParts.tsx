@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/Controls/Touchable';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
 
-/** The library's own background is a screen reader stop with a fixed English label. */
+/** The library's own background is an accessibility element with a fixed English label. */
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
     const styles = useStyles(createStyles);
     return <View style={[style, styles.background]} />;

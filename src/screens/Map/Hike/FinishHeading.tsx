@@ -15,9 +15,9 @@ import { createStyles } from './styles';
 export function FinishHeading({ finishedAtMs }: { finishedAtMs: number }): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
-    const getPointName = usePointName();
+    const getName = usePointName();
     const waypointIds = useAppSelector(selectDisplayedWaypointIds);
-    const name = getPointName(waypointIds[waypointIds.length - 1]);
+    const name = getName(waypointIds[waypointIds.length - 1]);
     useAnnouncement(t('hike.finish.title'));
     return (
         <View style={styles.row}>

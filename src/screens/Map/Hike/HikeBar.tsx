@@ -19,7 +19,7 @@ import { EndHikeDialog } from './EndHikeDialog';
 import { HikeFigures } from './HikeFigures';
 import { createStyles } from './styles';
 
-function StopButton(): ReactElement {
+function EndHikeButton(): ReactElement {
     const { t } = useTranslation();
     const [isConfirming, setIsConfirming] = useState(false);
     return (
@@ -58,7 +58,7 @@ function RemainingSummary({ totals, toFinish }: RemainingSummaryProps): ReactEle
                     </View>
                     <ArrivalRow />
                 </View>
-                <StopButton />
+                <EndHikeButton />
             </View>
         </>
     );

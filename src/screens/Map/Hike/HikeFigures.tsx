@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon } from '../../../components/Icon';
-import { type Stat, StatRow } from '../../../components/StatRow';
+import { formatStat, type Stat, StatRow } from '../../../components/StatRow';
 import { useAppNavigation } from '../../../navigation/types';
 import { useStyles } from '../../../theme/theme';
 import type { TextVariant } from '../../../theme/tokens';
@@ -29,7 +29,7 @@ export function HikeFigures({ stats }: { stats: readonly Stat[] }): ReactElement
     const styles = useStyles(createStyles);
     const navigation = useAppNavigation();
     const figureVariant = useFigureVariant();
-    const figures = stats.map(({ caption, value }) => `${caption}: ${value}`).join(', ');
+    const figures = stats.map(formatStat).join(', ');
     return (
         <Touchable
             aria-label={t('common.routeDetailLabel', { figures })}

@@ -23,7 +23,7 @@ import { createStyles } from './styles';
 function OnwardTrail({ step }: { step: RouteStep }): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
-    const getPointName = usePointName();
+    const getName = usePointName();
     return (
         <View style={styles.onwardRow}>
             <AppText variant="label" color="textMuted">
@@ -31,7 +31,7 @@ function OnwardTrail({ step }: { step: RouteStep }): ReactElement {
             </AppText>
             <TrailMarks markColors={getSectionColors(step.section)} size={21} />
             <AppText variant="bodyMedium" numberOfLines={1} style={styles.fill}>
-                {getPointName(step.toPointId)}
+                {getName(step.toPointId)}
             </AppText>
         </View>
     );
@@ -42,11 +42,11 @@ export function NextPoint(): ReactElement | null {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const isCompact = useIsCompact();
-    const getPointName = usePointName();
+    const getName = usePointName();
     const language = useAppSelector(selectLanguage);
     const guidance = useAppSelector(selectHikeGuidance);
     const isCurrent = useAppSelector(selectLocationStatus) === 'current';
-    const name = guidance ? getPointName(guidance.currentStep.toPointId) : undefined;
+    const name = guidance ? getName(guidance.currentStep.toPointId) : undefined;
     useAnnouncement(name && t('hike.next.announcement', { name }));
     if (!guidance) {
         return null;

@@ -55,7 +55,6 @@ export function createStyles(colors: ThemeColors) {
             justifyContent: 'center',
             borderRadius: radius.pill,
         },
-        offRouteSymbol: { backgroundColor: colors.dangerSurface },
         finishSymbol: { backgroundColor: colors.selectedSurface },
         legButton: {
             alignSelf: 'flex-start',

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Controls/Button';
+import { CancelButton } from '../../../components/Dialog/CancelButton';
 import { Dialog } from '../../../components/Dialog/Dialog';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { confirmDiscard, confirmDiscardIfSaved } from '../../../store/planning/planLifecycle';
@@ -51,11 +52,7 @@ export function DiscardDialog(): ReactElement | null {
                         variant="tonal"
                         onPress={() => setIsSaveDialogOpen(true)}
                     />
-                    <Button
-                        label={t('common.action.cancel')}
-                        variant="tonal"
-                        onPress={cancelDiscard}
-                    />
+                    <CancelButton onPress={cancelDiscard} />
                 </>
             }
         />

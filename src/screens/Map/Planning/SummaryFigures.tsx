@@ -6,10 +6,10 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Controls/Touchable';
 import { ProfileSparkline } from '../../../components/ElevationProfile/ProfileSparkline';
 import { Icon, type IconName } from '../../../components/Icon';
-import { DifficultyDots } from '../../../components/Route/DifficultyDots';
+import { DifficultyDots, formatDifficultyRating } from '../../../components/Route/DifficultyDots';
 import { DurationText } from '../../../components/Route/DurationText';
 import { type RouteStats, useRouteStats } from '../../../components/Route/useRouteStats';
-import { StatRow } from '../../../components/StatRow';
+import { formatStat, StatRow } from '../../../components/StatRow';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact } from '../../../components/useIsCompact';
 import type { ComputedRoute } from '../../../domain/routing/types';
@@ -40,8 +40,8 @@ export function SummaryFigures({ route, noticeTitles }: SummaryFiguresProps): Re
     const { difficulty } = route.totals;
     const difficultyLabel = t(`common.difficulty.level${difficulty}`);
     const figures = [
-        ...[stats.time, ...secondaryStats].map(({ caption, value }) => `${caption}: ${value}`),
-        t('common.difficultyRating', { level: difficulty, label: difficultyLabel }),
+        ...[stats.time, ...secondaryStats].map(formatStat),
+        formatDifficultyRating(difficulty, t),
     ].join(', ');
     useAnnouncement([t('planning.summary.announcement', { figures }), ...noticeTitles].join('. '));
 

@@ -17,10 +17,10 @@ import {
 export function SaveRouteDialog({ onDismiss }: { onDismiss(): void }): ReactElement {
     const { t } = useTranslation();
     const { system } = useServices();
-    const linkedRoute = useAppSelector(selectOpenedRoute);
+    const currentOpenedRoute = useAppSelector(selectOpenedRoute);
     const suggestedName = useAppSelector(selectSuggestedRouteName);
     // Both are fixed at mount: saving links the plan to a route, and a double tap must reuse the id.
-    const [openedRoute] = useState(linkedRoute);
+    const [openedRoute] = useState(currentOpenedRoute);
     const [newRouteId] = useState(() => system.createUuid());
     const form = useRouteNameForm(suggestedName, onDismiss);
 

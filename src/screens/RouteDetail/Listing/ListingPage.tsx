@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Footnote } from '../../../components/Footnote';
 import { RouteNotices } from '../../../components/RouteNotices/RouteNotices';
+import { FIXED_SCROLL_OFFSET } from '../../../components/Screen/fixedScrollOffset';
 import { useContentPadding } from '../../../components/Screen/Screen';
 import { useAppSelector } from '../../../store/hooks';
 import {
@@ -16,7 +17,7 @@ import { useStyles } from '../../../theme/theme';
 import { CompactRouteHeader } from '../RouteHeader';
 import { useHasFullHeader } from '../useHasFullHeader';
 import { PointHeading } from './PointHeading';
-import { getStepProgress, selectCurrentStepIndex } from './stepProgress';
+import { getStepProgress, selectMatchedStepIndex } from './stepProgress';
 import { StepRow } from './StepRow';
 import { createStyles } from './styles';
 import { TimelineMarker } from './timeline';
@@ -42,7 +43,7 @@ function ListingHeader({ itinerary }: ListingProps): ReactElement {
 function ListingFooter({ itinerary }: ListingProps): ReactElement {
     const styles = useStyles(createStyles);
     const { steps, points, totals, pacePercent } = itinerary;
-    const isFinished = useAppSelector(selectCurrentStepIndex) === steps.length;
+    const isFinished = useAppSelector(selectMatchedStepIndex) === steps.length;
     const finish = points[steps.length];
     return (
         <View style={styles.footer}>
@@ -66,7 +67,7 @@ function ListingFooter({ itinerary }: ListingProps): ReactElement {
 
 export const ListingPage = memo(function ListingPage({ itinerary }: ListingProps): ReactElement {
     const contentPadding = useContentPadding();
-    const currentStepIndex = useAppSelector(selectCurrentStepIndex);
+    const currentStepIndex = useAppSelector(selectMatchedStepIndex);
     // During a hike the listing opens at the last walked section.
     const [initialScrollIndex] = useState(currentStepIndex ? currentStepIndex - 1 : undefined);
     return (
@@ -74,7 +75,7 @@ export const ListingPage = memo(function ListingPage({ itinerary }: ListingProps
             testID="route-listing"
             data={itinerary.steps}
             initialScrollIndex={initialScrollIndex}
-            maintainVisibleContentPosition={{ disabled: true }}
+            maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
             contentContainerStyle={contentPadding}
             ListHeaderComponent={<ListingHeader itinerary={itinerary} />}
             ListFooterComponent={<ListingFooter itinerary={itinerary} />}

@@ -8,7 +8,7 @@ export type StepProgress = 'walked' | 'current' | 'ahead';
  * Returns the index of the step that the hiker is on, the step count at the finish, and null
  * without a position. It changes only at a point, so a fix does not re-render the listing.
  */
-export function selectCurrentStepIndex(state: RootState): number | null {
+export function selectMatchedStepIndex(state: RootState): number | null {
     const walkedDistanceM = selectMatchedDistanceM(state);
     const steps = selectDisplayedRoute(state)?.steps;
     if (walkedDistanceM === null || !steps) {

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePositionLabel } from '../../../components/Location/usePositionLabel';
+import { formatDifficultyRating } from '../../../components/Route/DifficultyDots';
 import { useRouteStats } from '../../../components/Route/useRouteStats';
 import { useSectionTags } from '../../../components/Section/SectionTags';
+import { formatTrailMarks } from '../../../components/Section/TrailMarks';
+import { formatStat } from '../../../components/StatRow';
 import { getPointName } from '../../../domain/network/pointName';
-import { getSectionColors } from '../../../domain/network/traversal';
 import { computeRouteTotals } from '../../../domain/routing/routeTotals';
 import { useAppSelector } from '../../../store/hooks';
 import { formatArrivalTime } from '../../../store/itinerary/itineraryText';
@@ -26,7 +28,6 @@ export function useStepLabel(
     const tags = useSectionTags(step, true);
     const positionLabel = usePositionLabel();
     const arrivalTime = formatArrivalTime(itinerary, end);
-    const level = step.section.difficulty;
 
     return [
         t('routeDetail.listing.fromTo', {
@@ -36,9 +37,9 @@ export function useStepLabel(
         end.waypointNumber && t('routeDetail.listing.waypoint', { number: end.waypointNumber }),
         progress === 'walked' && t('routeDetail.listing.walked'),
         progress === 'current' && positionLabel,
-        ...getSectionColors(step.section).map((markColor) => t(`common.trailMark.${markColor}`)),
-        ...[time, distance, ascent, descent].map(({ caption, value }) => `${caption}: ${value}`),
-        t('common.difficultyRating', { level, label: t(`common.difficulty.level${level}`) }),
+        formatTrailMarks(step.section, t),
+        ...[time, distance, ascent, descent].map(formatStat),
+        formatDifficultyRating(step.section.difficulty, t),
         ...tags.map(({ label }) => label),
         arrivalTime && t('routeDetail.listing.arrival', { time: arrivalTime }),
     ]

@@ -15,7 +15,7 @@ import type { RouteQuery } from './RouteOptionGroup';
 
 const SHELTER_POINT_TYPES = ['hut', 'trailhead'] as const;
 
-/** The button stays while the signal comes and goes: its dialog waits for a current fix. */
+/** The button stays under an intermittent signal: its dialog waits for a current fix. */
 const STATUSES_WITH_BUTTON: readonly LocationStatus[] = ['current', 'inaccurate', 'stale'];
 
 /** Without a fix, only a plan that has a single point suggests a route from the position. */

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../../components/Controls/Button';
+import { CancelButton } from '../../../../components/Dialog/CancelButton';
 import { Dialog } from '../../../../components/Dialog/Dialog';
 import { LocationNotice } from '../../../../components/Location/LocationNotice';
 import { formatDisplacement } from '../../../../components/Location/locationText';
@@ -86,9 +86,7 @@ export function FromPositionDialog({ queries, onDismiss }: FromPositionDialogPro
     return (
         <Dialog
             title={t('hike.fromHere.title')}
-            actions={
-                <Button label={t('common.action.cancel')} variant="tonal" onPress={onDismiss} />
-            }
+            actions={<CancelButton onPress={onDismiss} />}
             onDismiss={onDismiss}
         >
             {fix ? (

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,14 +6,16 @@ import { AppText } from '../../../../components/AppText';
 import { Touchable } from '../../../../components/Controls/Touchable';
 import { Icon } from '../../../../components/Icon';
 import { usePointName } from '../../../../components/Point/usePointName';
-import { DifficultyDots } from '../../../../components/Route/DifficultyDots';
+import {
+    DifficultyDots,
+    formatDifficultyRating,
+} from '../../../../components/Route/DifficultyDots';
 import { useRouteStats } from '../../../../components/Route/useRouteStats';
-import { Tag } from '../../../../components/Tag';
+import { formatStat } from '../../../../components/StatRow';
+import { Tag, type TagProps } from '../../../../components/Tag';
 import type { ComputedRoute } from '../../../../domain/routing/types';
 import { useStyles } from '../../../../theme/theme';
 import { createStyles } from './styles';
-
-type TagProps = ComponentProps<typeof Tag>;
 
 interface RouteOptionProps {
     route: ComputedRoute;
@@ -43,15 +45,15 @@ function useRouteTags({ steps }: ComputedRoute, isEasier: boolean): TagProps[] {
 export function RouteOption({ route, isEasier = false, onPress }: RouteOptionProps): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
-    const getPointName = usePointName();
+    const getName = usePointName();
     const { time, distance, ascent } = useRouteStats(route.totals);
     const tags = useRouteTags(route, isEasier);
     const { difficulty } = route.totals;
-    const name = route.legs.map((leg) => getPointName(leg.toPointId)).join(' – ');
+    const name = route.legs.map((leg) => getName(leg.toPointId)).join(' – ');
     const accessibilityLabel = [
         t('hike.fromHere.start', { name }),
-        ...[time, distance, ascent].map(({ caption, value }) => `${caption}: ${value}`),
-        t(`common.difficulty.level${difficulty}`),
+        ...[time, distance, ascent].map(formatStat),
+        formatDifficultyRating(difficulty, t),
         ...tags.map((tag) => tag.label),
     ].join(', ');
 
