@@ -62,7 +62,7 @@ function CursorFigures({ cursor }: { cursor: RoutePosition }): ReactElement {
             <CursorFigure
                 icon="angle-acute"
                 caption={t('routeDetail.profile.gradient')}
-                value={formatGradient(cursor.gradientPercent)}
+                value={t('common.percent', { percent: formatGradient(cursor.gradientPercent) })}
             />
             <CursorFigure
                 icon="clock-outline"

@@ -57,9 +57,9 @@ describe('formatElevation', () => {
 
 describe('formatGradient', () => {
     it.each([
-        [12.4, '+12%'],
-        [-7.6, '−8%'],
-        [-0.2, '0%'],
+        [12.4, '+12'],
+        [-7.6, '−8'],
+        [-0.2, '0'],
     ])('formats %d as %s', (percent, expected) => {
         expect(formatGradient(percent)).toBe(expected);
     });

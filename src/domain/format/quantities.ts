@@ -33,9 +33,9 @@ export function formatElevation(elevationM: number): string {
     return `${Math.round(elevationM)} m`;
 }
 
-/** Returns a signed whole percentage, such as "+12%", "−8%" or "0%". */
+/** Returns a signed whole percentage without its unit, such as "+12", "−8" or "0". */
 export function formatGradient(gradientPercent: number): string {
     const magnitude = Math.round(Math.abs(gradientPercent));
     const sign = gradientPercent > 0 ? '+' : '−';
-    return magnitude === 0 ? '0%' : `${sign}${magnitude}%`;
+    return magnitude === 0 ? '0' : `${sign}${magnitude}`;
 }

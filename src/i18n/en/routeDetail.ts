@@ -36,7 +36,6 @@ export const routeDetail = {
         chainsSummary: 'Chains between {{from}} and {{to}}.',
     },
     section: {
-        overline: 'Trail section',
         stepOverline: 'Section {{number}} of {{total}}',
         toward: 'To {{name}}',
         avoid: 'Avoid this section',

@@ -36,7 +36,6 @@ export const routeDetail = {
         chainsSummary: 'Łańcuchy między {{from}} a {{to}}.',
     },
     section: {
-        overline: 'Odcinek szlaku',
         stepOverline: 'Odcinek {{number}} z {{total}}',
         toward: 'Kierunek: {{name}}',
         avoid: 'Omijaj ten odcinek',

@@ -37,7 +37,6 @@ export const routeDetail = {
         chainsSummary: 'Reťaze medzi {{from}} a {{to}}.',
     },
     section: {
-        overline: 'Úsek chodníka',
         stepOverline: 'Úsek {{number}} z {{total}}',
         toward: 'Smer: {{name}}',
         avoid: 'Vynechať tento úsek',

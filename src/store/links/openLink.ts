@@ -8,7 +8,7 @@ export function openLink(url: string): AppThunk<Promise<void>> {
         try {
             await system.openUrl(url);
         } catch {
-            dispatch(snackbarShown({ message: i18n.t('emergency.links.failed', { url }) }));
+            dispatch(snackbarShown({ message: i18n.t('common.linkFailed', { url }) }));
         }
     };
 }
