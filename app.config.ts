@@ -22,6 +22,14 @@ const LOCATION_PERMISSION_TEXTS = {
     sk: 'Limba zobrazuje vašu polohu na mape chodníkov. Poloha zostáva v tomto telefóne.',
 };
 
+/** Expo's template and the libraries' manifests declare these. */
+const UNUSED_ANDROID_PERMISSIONS = [
+    'android.permission.ACCESS_WIFI_STATE',
+    'android.permission.READ_EXTERNAL_STORAGE',
+    'android.permission.SYSTEM_ALERT_WINDOW',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
 const config: ExpoConfig = {
     name: 'Limba',
     slug: 'limba',
@@ -34,6 +42,7 @@ const config: ExpoConfig = {
     ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
     android: {
         package: APPLICATION_ID,
+        blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
         predictiveBackGestureEnabled: false,
         adaptiveIcon: {
             foregroundImage: './assets/icons/adaptive-icon.png',
@@ -55,6 +64,8 @@ const config: ExpoConfig = {
                 locationWhenInUsePermission: LOCATION_PERMISSION_TEXTS.en,
                 locationAlwaysPermission: false,
                 locationAlwaysAndWhenInUsePermission: false,
+                locationFullAccuracyPermission: false,
+                motionUsagePermission: false,
             },
         ],
         ['expo-localization', { supportedLocales: Object.keys(LOCATION_PERMISSION_TEXTS) }],
