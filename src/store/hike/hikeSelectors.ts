@@ -44,15 +44,16 @@ export const selectArrivalEstimate = createSelector(
 );
 
 /** Where the leg correction would move the hiker. Null when the route passes here only once. */
-export function selectOtherPassOrder(state: RootState): 'earlier' | 'later' | null {
-    const route = selectHikeRoute(state);
-    const progress = selectHikeProgress(state);
-    const otherPass = route && findOtherPass(route, progress);
-    if (!otherPass || isOffRoute(progress)) {
-        return null;
-    }
-    return otherPass.distanceM > getMatchedDistanceM(progress) ? 'later' : 'earlier';
-}
+export const selectOtherPassOrder = createSelector(
+    [selectHikeRoute, selectHikeProgress],
+    (route, progress): 'earlier' | 'later' | null => {
+        const otherPass = route && findOtherPass(route, progress);
+        if (!otherPass || isOffRoute(progress)) {
+            return null;
+        }
+        return otherPass.distanceM > getMatchedDistanceM(progress) ? 'later' : 'earlier';
+    },
+);
 
 /** False without a current fix, since the hiker may have turned round in the meantime. */
 export function selectIsWrongWay(state: RootState): boolean {

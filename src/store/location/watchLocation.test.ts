@@ -63,7 +63,7 @@ it.each([
     expect(services.location.requestCount).toBe(1);
 });
 
-it('notices that location services were switched on without leaving the app', async () => {
+it('detects that location services were switched on without leaving the app', async () => {
     const { services, advanceTime, selectValue } = await startWatching('servicesOff');
 
     services.location.access = 'precise';
@@ -92,7 +92,17 @@ it('marks the dot as stale when fixes stop', async () => {
     expect(selectValue(selectMapLocation).isStale).toBe(true);
 });
 
-it('keeps a standing hiker current', async () => {
+it('keeps the identity of the dot across a clock tick', async () => {
+    const { emitFix, advanceTime, selectValue } = await startWatching();
+    emitFix(getGridPosition(0));
+    const mapLocation = selectValue(selectMapLocation);
+
+    await advanceTime(30_000);
+
+    expect(selectValue(selectMapLocation)).toBe(mapLocation);
+});
+
+it('keeps the status current while fixes repeat one position', async () => {
     const { emitFix, advanceTime, selectValue } = await startWatching();
 
     for (let fixCount = 0; fixCount < 20; fixCount++) {
