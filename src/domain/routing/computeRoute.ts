@@ -18,7 +18,7 @@ export function computeRoute(
     options: RoutingOptions,
 ): RouteResult {
     const legs: RouteLeg[] = [];
-    const legPaths: Traversal[][] = [];
+    const legPaths: (readonly Traversal[])[] = [];
     for (const [fromPointId, toPointId] of pairs(pointIds)) {
         const path = findPath(network, fromPointId, toPointId, options);
         if (!path) {

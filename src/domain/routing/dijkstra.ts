@@ -3,6 +3,7 @@ import FlatQueue from 'flatqueue';
 import { memoizeByObject } from '../memoizeByObject';
 import { getDeadEnds } from './deadEnds';
 import type { Graph, GraphEdge } from './graph';
+import { createDistanceHeuristic } from './heuristic';
 import { getLegalEdges } from './legalEdges';
 import { isPreferredOnTie, type PathTree } from './pathTree';
 import { createTraversalFilter, hasUserConstraint, type Restrictions } from './restrictions';
@@ -47,7 +48,7 @@ function createInitialCosts(graph: Graph, query: DijkstraQuery): number[] {
     return costs;
 }
 
-/** Times and distances must be positive integers. */
+/** A shortest path to one target uses A*. Times and distances must be positive integers. */
 export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
     const { originIndex, targetIndex, restrictions } = query;
     const edgesByNode = getLegalEdges(graph, restrictions);
@@ -55,13 +56,20 @@ export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
     const isQuickest = query.goal === 'quickest';
     const isAllowed = createTraversalFilter(restrictions);
     const isConstrained = hasUserConstraint(restrictions);
+    // A straight line bounds the time too loosely to repay the cost of computing it.
+    const estimateRemainingM =
+        isQuickest || targetIndex === undefined
+            ? undefined
+            : createDistanceHeuristic(graph, targetIndex);
 
     const costs = createInitialCosts(graph, query);
     const parentEdges = new Array<GraphEdge | undefined>(edgesByNode.length);
     const queue = new FlatQueue<number>();
     // Only forks and the target go through the costly queue. A node between two forks is expanded
     // at once, and again if the second fork reaches it at a lower cost.
-    const passThroughIndexes: number[] = [];
+    const passThroughStack: number[] = [];
+    // An interpreter indexes an array much faster than it calls `push` and `pop`.
+    let stackSize = 0;
     costs[originIndex] = 0;
 
     let nodeIndex: number | undefined = originIndex;
@@ -85,12 +93,12 @@ export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
             costs[nextIndex] = cost;
             parentEdges[nextIndex] = edge;
             if (throughDegrees[nextIndex] > 2 || nextIndex === targetIndex) {
-                queue.push(nextIndex, cost);
+                queue.push(nextIndex, cost + (estimateRemainingM?.(nextIndex) ?? 0));
             } else {
-                passThroughIndexes.push(nextIndex);
+                passThroughStack[stackSize++] = nextIndex;
             }
         }
-        nodeIndex = passThroughIndexes.length > 0 ? passThroughIndexes.pop() : queue.pop();
+        nodeIndex = stackSize > 0 ? passThroughStack[--stackSize] : queue.pop();
     }
     return { costs, parentEdges };
 }

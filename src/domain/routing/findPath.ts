@@ -3,6 +3,7 @@ import type { Traversal } from '../network/traversal';
 import type { Point, TrailNetwork } from '../network/types';
 import { runDijkstra } from './dijkstra';
 import { getGraph } from './graph';
+import { findCachedPath } from './pathCache';
 import { listReachedIndexes, tracePath } from './pathTree';
 import type { Restrictions } from './restrictions';
 import type { RouteGoal } from './types';
@@ -18,8 +19,8 @@ export interface PathOptions extends Restrictions {
 /** Takes a fully open path if one exists, and otherwise the best path with closures ignored. */
 function searchWithClosureFallback(
     restrictions: Restrictions,
-    searchPath: (restrictions: Restrictions) => Traversal[] | undefined,
-): Traversal[] | undefined {
+    searchPath: (restrictions: Restrictions) => readonly Traversal[] | undefined,
+): readonly Traversal[] | undefined {
     if (restrictions.tripDate === undefined) {
         return searchPath(restrictions);
     }
@@ -32,7 +33,7 @@ export function findPath(
     fromPointId: string,
     toPointId: string,
     options: PathOptions,
-): Traversal[] | undefined {
+): readonly Traversal[] | undefined {
     const graph = getGraph(network);
     const originIndex = graph.nodeIndexByPointId.get(fromPointId);
     const targetIndex = graph.nodeIndexByPointId.get(toPointId);
@@ -42,11 +43,9 @@ export function findPath(
     if (originIndex === targetIndex) {
         return [];
     }
-    return searchWithClosureFallback(options, (restrictions) => {
-        const query = { originIndex, targetIndex, goal: options.goal, restrictions };
-        const { parentEdges } = runDijkstra(graph, query);
-        return parentEdges[targetIndex] && tracePath(parentEdges, targetIndex).reverse();
-    });
+    return searchWithClosureFallback(options, (restrictions) =>
+        findCachedPath(graph, { originIndex, targetIndex, goal: options.goal, restrictions }),
+    );
 }
 
 /** Returns the path to the nearest point that `isTarget` accepts: empty if that is the origin. */
@@ -55,7 +54,7 @@ export function findPathToNearest(
     fromPointId: string,
     isTarget: (point: Point) => boolean,
     options: PathOptions,
-): Traversal[] | undefined {
+): readonly Traversal[] | undefined {
     const graph = getGraph(network);
     const originIndex = graph.nodeIndexByPointId.get(fromPointId);
     if (originIndex === undefined) {
@@ -64,7 +63,7 @@ export function findPathToNearest(
     const searchWithinCost = (
         restrictions: Restrictions,
         maxCost: number,
-    ): Traversal[] | undefined => {
+    ): readonly Traversal[] | undefined => {
         const tree = runDijkstra(graph, { originIndex, goal: options.goal, restrictions, maxCost });
         const targetIndex = listReachedIndexes(tree).find((nodeIndex) =>
             isTarget(getPoint(network, graph.pointIds[nodeIndex])),

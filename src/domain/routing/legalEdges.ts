@@ -15,18 +15,26 @@ const getClosureSamples = memoizeByObject(({ edgesByNode }: Graph) => {
 
 const getEdgeCache = memoizeByObject((_graph: Graph) => new Map<string, GraphEdge[][]>());
 
+/** Equal for any two `restrictions` under which the same one-way rules and closures apply. */
+export function getParkRuleKey(
+    graph: Graph,
+    { isOneWayIgnored = false, tripDate }: Restrictions,
+): string {
+    const closedFlags = getClosureSamples(graph).map(
+        (section) => tripDate !== undefined && isSectionClosed(section, tripDate),
+    );
+    return [isOneWayIgnored, ...closedFlags].join();
+}
+
 /**
  * Returns, for each node, the edges that one-way rules and closures leave. Dates with the same
  * closures share a cache entry, so a network has only a few.
  */
 export function getLegalEdges(
     graph: Graph,
-    { isOneWayIgnored = false, tripDate }: Restrictions,
+    { isOneWayIgnored, tripDate }: Restrictions,
 ): GraphEdge[][] {
-    const closedFlags = getClosureSamples(graph).map(
-        (section) => tripDate !== undefined && isSectionClosed(section, tripDate),
-    );
-    const cacheKey = [isOneWayIgnored, ...closedFlags].join();
+    const cacheKey = getParkRuleKey(graph, { isOneWayIgnored, tripDate });
     const cache = getEdgeCache(graph);
     let edgesByNode = cache.get(cacheKey);
     if (!edgesByNode) {
