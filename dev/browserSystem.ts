@@ -7,6 +7,9 @@ export const browserSystem: SystemService = {
     // A browser exposes no accessibility settings.
     getAccessibleTimeoutMs: async (timeoutMs) => timeoutMs,
 
+    // react-native-web implements no announcements.
+    announceText: () => undefined,
+
     async openUrl(url) {
         // A computer with a calling app would really dial mountain rescue.
         if (url.startsWith('tel:')) {

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '../providers/ServicesContext';
 
 /** Has the screen reader speak `message` whenever it changes. */
-export function useAnnouncement(message: string | undefined): void {
+export function useAnnouncement(message: string | undefined, { isQueued = false } = {}): void {
+    const { system } = useServices();
     useEffect(() => {
         if (message) {
-            AccessibilityInfo.announceForAccessibility(message);
+            system.announceText(message, isQueued);
         }
-    }, [message]);
+    }, [message, isQueued, system]);
 }

@@ -8,8 +8,8 @@ export type RootStackParams = {
     /** The map inside the side panel's drawer. */
     Home: undefined;
     RouteDetail: undefined;
-    /** `stepIndex` is given when the section is opened from the displayed route's listing. */
-    SectionDetail: { sectionId: string; isForward: boolean; stepIndex?: number };
+    /** `stepIndex` is an index into the steps of the displayed route. */
+    SectionDetail: { sectionId: string; isForward: boolean; stepIndex: number };
     TripOptions: undefined;
     SavedRoutes: undefined;
     Backup: undefined;

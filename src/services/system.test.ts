@@ -17,6 +17,15 @@ it('rejects a URL that no installed app handles', async () => {
     await expect(deviceSystem.openUrl('tel:112')).rejects.toThrow('No Activity found');
 });
 
+it('passes a queued announcement to the screen reader', () => {
+    deviceSystem.announceText('Route saved', true);
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        'Route saved',
+        { queue: true },
+    );
+});
+
 it('shares text as the message of the share sheet', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 

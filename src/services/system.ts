@@ -13,6 +13,8 @@ export interface SystemService {
     getLanguageCodes(): string[];
     /** Extends the `timeoutMs` of a temporary message as the accessibility settings require. */
     getAccessibleTimeoutMs(timeoutMs: number): Promise<number>;
+    /** Has the screen reader speak `text`. On iOS it interrupts other speech unless `isQueued`. */
+    announceText(text: string, isQueued: boolean): void;
     createUuid(): string;
     /** Rejects when no installed app handles `url`. */
     openUrl(url: string): Promise<unknown>;
@@ -32,6 +34,8 @@ export const deviceSystem: SystemService = {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     getAccessibleTimeoutMs,
+    announceText: (text, isQueued) =>
+        AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: isQueued }),
     createUuid: randomUUID,
     openUrl: (url) => Linking.openURL(url),
     openAppSettings: () => Linking.openSettings(),

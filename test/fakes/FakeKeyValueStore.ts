@@ -1,9 +1,13 @@
 import type { KeyValueStore } from '../../src/storage/JsonStorage';
 
 export class FakeKeyValueStore implements KeyValueStore {
-    readonly values = new Map<string, string>();
+    readonly values: Map<string, string>;
     readonly unreadableKeys = new Set<string>();
     isFull = false;
+
+    constructor(entries: [key: string, text: string][] = []) {
+        this.values = new Map(entries);
+    }
 
     async getItem(key: string) {
         if (this.unreadableKeys.has(key)) {

@@ -1,4 +1,5 @@
 import { JsonStorage } from '../../src/storage/JsonStorage';
+import { serializeStoredValues } from '../fixtures/storedValues';
 import { FakeClock, SUMMER_MORNING } from './FakeClock';
 import { FakeFeedbackGateway } from './FakeFeedbackGateway';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
@@ -11,8 +12,9 @@ export function createFakeServices({
     now = SUMMER_MORNING,
     isOnline = true,
     languageCode = 'en',
+    stored = {},
 } = {}) {
-    const keyValueStore = new FakeKeyValueStore();
+    const keyValueStore = new FakeKeyValueStore(serializeStoredValues(stored));
     let uuidCount = 0;
     return {
         keyValueStore,
@@ -32,6 +34,7 @@ export function createFakeServices({
             appVersion: '1.0.0',
             getLanguageCodes: () => [languageCode],
             getAccessibleTimeoutMs: async (timeoutMs: number) => timeoutMs,
+            announceText: jest.fn(),
             createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
             openUrl: jest.fn().mockResolvedValue(undefined),
             openAppSettings: jest.fn().mockResolvedValue(undefined),

@@ -45,6 +45,11 @@ export async function renderWithProviders(element: ReactElement, storeOptions = 
     return { store, services };
 }
 
+/** Requires fake timers. */
+export async function advanceFrame() {
+    await act(() => jest.advanceTimersByTime(20));
+}
+
 /** iOS has no device Back button. */
 export const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
 

@@ -18,10 +18,16 @@ interface StepperProps {
     increment: StepperButton;
 }
 
+/** iOS has no live regions, so each button also carries the value. */
 export function Stepper({ valueText, caption, decrement, increment }: StepperProps): ReactElement {
     return (
         <View style={styles.row}>
-            <IconButton icon="minus" background="surfaceMuted" {...decrement} />
+            <IconButton
+                icon="minus"
+                background="surfaceMuted"
+                aria-valuetext={valueText}
+                {...decrement}
+            />
             <View accessible aria-live="polite" style={styles.value}>
                 <AppText variant="title" style={styles.text}>
                     {valueText}
@@ -30,7 +36,12 @@ export function Stepper({ valueText, caption, decrement, increment }: StepperPro
                     {caption}
                 </AppText>
             </View>
-            <IconButton icon="plus" background="surfaceMuted" {...increment} />
+            <IconButton
+                icon="plus"
+                background="surfaceMuted"
+                aria-valuetext={valueText}
+                {...increment}
+            />
         </View>
     );
 }

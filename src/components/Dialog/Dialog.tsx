@@ -50,6 +50,7 @@ export function Dialog({
                     style={StyleSheet.absoluteFill}
                 />
                 <Pressable
+                    aria-hidden
                     accessible={false}
                     onPress={isForm ? undefined : onDismiss}
                     style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}

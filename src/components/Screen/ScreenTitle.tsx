@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 import { useIsCompact } from '../useIsCompact';
 
 export interface ScreenTitleProps {
@@ -11,6 +12,7 @@ export interface ScreenTitleProps {
 
 export function ScreenTitle({ overline, title }: ScreenTitleProps): ReactElement {
     const isCompact = useIsCompact();
+    useAnnouncement(title, { isQueued: true });
     return (
         <View>
             <AppText variant="label" color="textMuted">

@@ -67,7 +67,8 @@ function SnackbarView({
     const dispatch = useAppDispatch();
     const colors = useColors();
     const { message, button } = content;
-    useAnnouncement(message);
+    // A route edit also announces the new route, which this message must not interrupt.
+    useAnnouncement(message, { isQueued: true });
     useDismissTimeout(content);
 
     return (

@@ -67,7 +67,7 @@ function DirectionOption({ traversal, isSelected, onSelect }: DirectionOptionPro
 /** Both directions of a section with their figures, for a `surface` background. */
 export function DirectionChoice({ directions }: { directions: SectionDirections }): ReactElement {
     return (
-        <View role="radiogroup">
+        <View role="radiogroup" aria-label={directions.title}>
             {directions.traversals.map((traversal, index) => (
                 <DirectionOption
                     key={traversal.toPointId}

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ComponentRef, type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput, type View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { FeedbackItem } from '../../domain/feedback/feedbackItem';
 
@@ -28,14 +29,18 @@ export function useFormScrolling(): FormScrolling {
     const headerRef = useRef<ComponentRef<typeof View>>(null);
     const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
     const [newItemCount, setNewItemCount] = useState(0);
+    const isMotionReduced = useReducedMotion();
 
     const scrollToFocusedInput = useCallback(() => {
         if (headerRef.current && inputRef.current?.isFocused()) {
             inputRef.current.measureLayout(headerRef.current, (_left, top) =>
-                listRef.current?.scrollToOffset({ offset: top - LABEL_MARGIN, animated: true }),
+                listRef.current?.scrollToOffset({
+                    offset: top - LABEL_MARGIN,
+                    animated: !isMotionReduced,
+                }),
             );
         }
-    }, []);
+    }, [isMotionReduced]);
 
     useEffect(() => {
         const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
@@ -45,9 +50,9 @@ export function useFormScrolling(): FormScrolling {
     useEffect(() => {
         if (newItemCount > 0 && listRef.current) {
             const offset = listRef.current.getFirstItemOffset() - HEADING_MARGIN;
-            listRef.current.scrollToOffset({ offset, animated: true });
+            listRef.current.scrollToOffset({ offset, animated: !isMotionReduced });
         }
-    }, [newItemCount]);
+    }, [newItemCount, isMotionReduced]);
 
     return {
         listRef,

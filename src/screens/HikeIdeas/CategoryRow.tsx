@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Controls/Touchable';
@@ -22,6 +23,7 @@ export function CategoryRow(): ReactElement {
     const dispatch = useAppDispatch();
     const selectedCategory = useAppSelector(selectIdeaCategory);
     const { width: windowWidth } = useWindowDimensions();
+    const isMotionReduced = useReducedMotion();
     const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
     const centeringOffsetsRef = useRef(new Map<IdeaCategory, number>());
 
@@ -35,7 +37,10 @@ export function CategoryRow(): ReactElement {
 
     function chooseCategory(category: IdeaCategory): void {
         dispatch(categorySelected(category));
-        scrollViewRef.current?.scrollTo({ x: centeringOffsetsRef.current.get(category) });
+        scrollViewRef.current?.scrollTo({
+            x: centeringOffsetsRef.current.get(category),
+            animated: !isMotionReduced,
+        });
     }
 
     return (

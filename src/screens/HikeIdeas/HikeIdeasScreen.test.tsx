@@ -1,19 +1,15 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { WINTER_MORNING } from '../../../test/fakes/FakeClock';
+import { emitFix } from '../../../test/support/location';
 import { getMapWaypointIds, querySummary } from '../../../test/support/planning';
-import { renderApp } from '../../../test/support/renderApp';
+import { advanceFrame, renderApp } from '../../../test/support/renderApp';
 import { chooseOption, openSidePanelLink, pressButton } from '../../../test/support/userActions';
 import { loadBundledNetwork } from '../../domain/network/bundledNetwork';
 import { getPoint } from '../../domain/network/lookup';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-async function advanceFrame() {
-    await act(() => jest.advanceTimersByTime(20));
-}
+jest.useFakeTimers();
 
 async function openIdeas(services = createFakeServices()) {
     await renderApp(services);
@@ -62,13 +58,13 @@ describe('classic hikes', () => {
         expect(screen.getAllByTestId('idea-card')[0]).toHaveTextContent(/Only with ice axe/);
     });
 
-    it('says on a winter afternoon that it is too late to start', async () => {
+    it('states on a winter afternoon that it is too late to start', async () => {
         await openIdeas(createFakeServices({ now: '2027-01-08T13:00:00+01:00' }));
 
         expect(screen.getAllByTestId('idea-card')[0]).toHaveTextContent(/Too late for today/);
     });
 
-    it('says in winter that times and grades assume summer', async () => {
+    it('states in winter that times and grades assume summer', async () => {
         await openIdeas(createFakeServices({ now: WINTER_MORNING }));
 
         expect(screen.getByText(/^Times and grades assume summer conditions/)).toBeOnTheScreen();
@@ -108,7 +104,7 @@ describe('suggestions', () => {
         expect(screen.getByText('No trailhead or hut matches')).toBeOnTheScreen();
     });
 
-    it('does not ask for permission on "Nearest to me"', async () => {
+    it('does not request permission on "Nearest to me"', async () => {
         const { location } = await openStartPicker();
 
         await pressButton('Nearest to me');
@@ -118,20 +114,12 @@ describe('suggestions', () => {
     });
 
     it('starts at the nearest hut once the location button has given a fix', async () => {
-        const { location, clock } = await openStartPicker();
-        const { lat, lon } = getPoint(loadBundledNetwork(), 'czarny-staw-gasienicowy');
+        const services = await openStartPicker();
+        const position = getPoint(loadBundledNetwork(), 'czarny-staw-gasienicowy');
         await pressButton('Nearest to me');
         await pressButton('Show my location');
 
-        await act(() =>
-            location.emitFix({
-                lat,
-                lon,
-                accuracyM: 5,
-                altitudeM: null,
-                timestampMs: clock.getNowMs(),
-            }),
-        );
+        await emitFix(services, position);
 
         expect(
             screen.getByRole('button', { name: 'Murowaniec, Start and finish' }),

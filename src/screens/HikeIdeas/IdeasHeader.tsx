@@ -25,7 +25,7 @@ export function IdeasHeader({ ideaCount }: { ideaCount: number }): ReactElement 
     const sunsetTime = formatClockTime(computeDaylight(tripDate).sunsetMs);
     const countText = ideaCount > 0 ? t('ideas.hikeCount', { count: ideaCount }) : undefined;
     const overline = `${countText ?? t('ideas.overline')} · ${t('ideas.sunset', { time: sunsetTime })}`;
-    useAnnouncement(countText);
+    useAnnouncement(countText, { isQueued: true });
 
     return (
         <View style={styles.header}>

@@ -31,6 +31,7 @@ export function MapScreen(): ReactElement {
     const [topPanelHeight, setTopPanelHeight] = useState(0);
     const [bottomBarHeight, setBottomBarHeight] = useState(0);
     const [sheetHeight, setSheetHeight] = useState(0);
+    const [isSearchOpen, setIsSearchOpen] = useState(false);
 
     const searchPanelTop = safeArea.top + spacing.sm;
     const topPanelTop = isHiking
@@ -43,28 +44,33 @@ export function MapScreen(): ReactElement {
     return (
         <View style={styles.screen}>
             <MapStatusBar />
-            <TrailMap insets={mapInsets} />
-            {/* The Android map takes every touch, so the drawer's edge swipe needs a view above it. */}
-            <View style={styles.edgeSwipeStrip} collapsable={false} />
-            <MapControls bottomInset={bottom}>
-                <LocationControls />
-            </MapControls>
-            <View
-                style={[styles.topPanels, { top: topPanelTop }]}
-                onLayout={(event) => setTopPanelHeight(event.nativeEvent.layout.height)}
-            >
-                {isHiking ? <HikeCard /> : <PlanningBanner />}
+            {/* Without `collapsable`, a change of `aria-hidden` would re-attach the native map. */}
+            <View style={styles.fill} aria-hidden={isSearchOpen} collapsable={false}>
+                <TrailMap insets={mapInsets} />
+                {/* The Android map takes every touch, so the drawer's edge swipe needs a view above it. */}
+                <View style={styles.edgeSwipeStrip} collapsable={false} />
+                <MapControls bottomInset={bottom}>
+                    <LocationControls />
+                </MapControls>
+                <View
+                    style={[styles.topPanels, { top: topPanelTop }]}
+                    onLayout={(event) => setTopPanelHeight(event.nativeEvent.layout.height)}
+                >
+                    {isHiking ? <HikeCard /> : <PlanningBanner />}
+                </View>
+                <View
+                    aria-hidden={sheetHeight > 0}
+                    collapsable={false}
+                    style={styles.bottomPanels}
+                    onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
+                >
+                    {isHiking ? <HikeBar /> : <RouteSummary />}
+                </View>
+                <FeatureSheet onHeightChange={setSheetHeight} />
+                <ObsoleteHikeDialog />
+                <Snackbar bottomInset={bottom + CONTROL_INSET} rightInset={CONTROL_INSET} />
             </View>
-            <View
-                style={styles.bottomPanels}
-                onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
-            >
-                {isHiking ? <HikeBar /> : <RouteSummary />}
-            </View>
-            {!isHiking && <SearchPanel top={searchPanelTop} />}
-            <FeatureSheet onHeightChange={setSheetHeight} />
-            <ObsoleteHikeDialog />
-            <Snackbar bottomInset={bottom + CONTROL_INSET} rightInset={CONTROL_INSET} />
+            {!isHiking && <SearchPanel top={searchPanelTop} onOpenChange={setIsSearchOpen} />}
         </View>
     );
 }

@@ -6,6 +6,7 @@ export const EDGE_SWIPE_WIDTH = 20;
 
 export const styles = StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden' },
+    fill: { flex: 1 },
     edgeSwipeStrip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: EDGE_SWIPE_WIDTH },
     topPanels: {
         position: 'absolute',

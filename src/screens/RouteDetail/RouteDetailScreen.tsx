@@ -7,6 +7,7 @@ import { PlanNotice } from '../../components/RouteNotices/PlanNotice';
 import { useFailureNotice } from '../../components/RouteNotices/useFailureNotice';
 import { EmptyState } from '../../components/Screen/EmptyState';
 import { Screen, useContentPadding } from '../../components/Screen/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppNavigation } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectItinerary } from '../../store/itinerary/selectItinerary';
@@ -45,6 +46,7 @@ export function RouteDetailScreen(): ReactElement {
     const styles = useStyles(createStyles);
     const itinerary = useAppSelector(selectItinerary);
     const hasFullHeader = useHasFullHeader();
+    useAnnouncement(itinerary?.name, { isQueued: true });
     if (!itinerary) {
         return <MissingRoute />;
     }

@@ -2,6 +2,7 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import type { Itinerary } from '../../store/itinerary/selectItinerary';
@@ -30,12 +31,14 @@ export function RouteTabs({ itinerary }: { itinerary: Itinerary }): ReactElement
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const { width } = useWindowDimensions();
+    const isMotionReduced = useReducedMotion();
     return (
         <Tabs.Navigator
             // Device Back leaves the screen from either page, as the back button does.
             backBehavior="none"
             initialLayout={{ width }}
             screenOptions={{
+                animationEnabled: !isMotionReduced,
                 tabBarLabel: renderTabLabel,
                 tabBarStyle: styles.tabBar,
                 tabBarItemStyle: styles.tabItem,

@@ -10,8 +10,11 @@ import { DirectionChoice } from '../../components/Section/DirectionChoice';
 import { SectionActions } from '../../components/Section/SectionActions';
 import { SectionFacts } from '../../components/Section/SectionFacts';
 import { TimesNote } from '../../components/Section/TimesNote';
+import { formatTrailMarks } from '../../components/Section/TrailMarks';
 import { useSectionDirections } from '../../components/Section/useSectionDirections';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsCompact } from '../../components/useIsCompact';
+import type { Section } from '../../domain/network/types';
 import type { ScreenProps } from '../../navigation/types';
 import { selectDisplayedRoute } from '../../store/displayedRoute';
 import { useAppSelector } from '../../store/hooks';
@@ -20,12 +23,18 @@ import { styles } from './styles';
 const PICTURE_HEIGHT = 150;
 const CHART_HEIGHT = 160;
 
-function useOverline(stepIndex: number | undefined): string {
+function useOverline(section: Section, stepIndex: number): string {
     const { t } = useTranslation();
     const stepCount = useAppSelector(selectDisplayedRoute)?.steps.length;
-    return stepIndex === undefined || stepCount === undefined
-        ? t('routeDetail.section.overline')
-        : t('routeDetail.section.stepOverline', { number: stepIndex + 1, total: stepCount });
+    const trailMarks = formatTrailMarks(section, t);
+    if (stepCount === undefined) {
+        return trailMarks;
+    }
+    const stepText = t('routeDetail.section.stepOverline', {
+        number: stepIndex + 1,
+        total: stepCount,
+    });
+    return `${stepText} · ${trailMarks}`;
 }
 
 export function SectionDetailScreen({
@@ -35,8 +44,9 @@ export function SectionDetailScreen({
     const { sectionId, isForward, stepIndex } = route.params;
     const contentPadding = useContentPadding();
     const isCompact = useIsCompact();
-    const overline = useOverline(stepIndex);
     const directions = useSectionDirections(sectionId, isForward);
+    const overline = useOverline(directions.selectedTraversal.section, stepIndex);
+    useAnnouncement(directions.title, { isQueued: true });
 
     return (
         <Screen>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { emitMapEvent, getHostViews, renderNativeMap } from '../../../test/support/nativeMap';
@@ -8,6 +9,7 @@ import { projectToScreen } from '../../domain/map/camera';
 import type { MapViewHandle } from './mapView';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 const IS_ANDROID = Platform.OS === 'android';
 const coordinate = { latitude: 49.25, longitude: 20.1 };
@@ -36,6 +38,7 @@ async function emitMarkerPress(markerCoordinate = coordinate) {
 }
 
 afterEach(() => {
+    jest.mocked(useReducedMotion).mockReset();
     jest.restoreAllMocks();
     jest.useRealTimers();
 });
@@ -120,6 +123,17 @@ describe('camera', () => {
         expect(animateToRegion.mock.calls).toMatchObject([
             [{ ...coordinate, longitudeDelta: expect.closeTo(region.longitudeDelta, 5) }, 0],
         ]);
+    });
+
+    it.each([
+        [false, 400],
+        [true, 0],
+    ])('with reduced motion %s moves in %i ms', async (isMotionReduced, expectedDurationMs) => {
+        jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+
+        const { animateToRegion } = await startCameraMove();
+
+        expect(animateToRegion).toHaveBeenLastCalledWith(expect.anything(), expectedDurationMs);
     });
 
     it('keeps a panned camera when the map becomes ready a second time', async () => {

@@ -14,6 +14,7 @@ import type {
     MapViewProps as LibraryProps,
     Region,
 } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Camera, Size } from '../../domain/map/camera';
@@ -51,6 +52,7 @@ export function useNativeCamera(
     handleRef: Ref<MapViewHandle> | undefined,
     { size, camera, logoInset, onCameraChange, onPan }: MapViewProps,
 ): LibraryProps {
+    const isMotionReduced = useReducedMotion();
     const [initialCamera] = useState(camera);
     const isReadyRef = useRef(false);
     const hasLayoutRef = useRef(false);
@@ -106,7 +108,7 @@ export function useNativeCamera(
             isPanningRef.current = false;
             requestedCameraRef.current = targetCamera;
             setPendingCamera(targetCamera);
-            moveToRequestedCamera(CAMERA_ANIMATION_MS);
+            moveToRequestedCamera(isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
         },
     }));
 

@@ -87,9 +87,14 @@ describe('point sheet', () => {
         expect(queryButton(/^To Ridge/)).not.toHaveAccessibleName(/Time there/);
     });
 
-    it('starts a route, and has no "Add to route" outside planning mode', async () => {
-        const { store } = await renderSheet({ type: 'point', pointId: 'hut' });
+    it('has no "Add to route" outside planning mode', async () => {
+        await renderSheet({ type: 'point', pointId: 'hut' });
+
         expect(queryButton('Add to route')).toBeNull();
+    });
+
+    it('starts a route', async () => {
+        const { store } = await renderSheet({ type: 'point', pointId: 'hut' });
 
         await pressButton('Start route here');
 
@@ -133,6 +138,12 @@ describe('section sheet', () => {
 
         await pressButton('Back to High Pass');
         expect(screen.getByRole('heading', { name: 'High Pass' })).toBeOnTheScreen();
+    });
+
+    it('names the colours of the trail marks in text', async () => {
+        await renderSheet(feature);
+
+        expect(screen.getByText('Red trail, Green trail')).toBeOnTheScreen();
     });
 
     it('reverses the profile with the direction', async () => {

@@ -9,6 +9,7 @@ import { DirectionChoice } from '../../../components/Section/DirectionChoice';
 import { SectionActions } from '../../../components/Section/SectionActions';
 import { SectionFacts } from '../../../components/Section/SectionFacts';
 import { TimesNote } from '../../../components/Section/TimesNote';
+import { formatTrailMarks } from '../../../components/Section/TrailMarks';
 import { useSectionDirections } from '../../../components/Section/useSectionDirections';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { getSection } from '../../../domain/network/lookup';
@@ -38,7 +39,7 @@ export function SectionDetails({ sectionId, fromPointId }: SectionDetailsProps):
         <>
             <View>
                 <SheetHeader
-                    overline={t('routeDetail.section.overline')}
+                    overline={formatTrailMarks(section, t)}
                     title={directions.title}
                     titleVariant={isCompact ? 'bodyStrong' : 'heading'}
                 >

@@ -14,7 +14,7 @@ import { selectSearchMode } from '../../../store/settings/settingsSlice';
 import { SearchPanel } from './SearchPanel';
 
 function renderPanel() {
-    return renderWithProviders(<SearchPanel top={0} />);
+    return renderWithProviders(<SearchPanel top={0} onOpenChange={jest.fn()} />);
 }
 
 it('shows the alternative name that matched', async () => {

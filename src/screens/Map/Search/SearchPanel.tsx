@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,14 +16,25 @@ import { SearchResults } from './SearchResults';
 import { createStyles } from './styles';
 import { Suggestions } from './Suggestions';
 
+interface SearchPanelProps {
+    top: number;
+    /** Also called with false on unmount. Its identity must be stable. */
+    onOpenChange(isOpen: boolean): void;
+}
+
 /** Fills its parent. While closed, only the field takes touches. */
-export function SearchPanel({ top }: { top: number }): ReactElement {
+export function SearchPanel({ top, onOpenChange }: SearchPanelProps): ReactElement {
     const styles = useStyles(createStyles);
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const safeArea = useSafeAreaInsets();
     const [isOpen, setIsOpen] = useState(false);
     const [query, setQuery] = useState('');
+
+    useEffect(() => {
+        onOpenChange(isOpen);
+        return () => onOpenChange(false);
+    }, [isOpen, onOpenChange]);
 
     function closeSearch(): void {
         Keyboard.dismiss();
@@ -49,7 +60,6 @@ export function SearchPanel({ top }: { top: number }): ReactElement {
         <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-safeArea.bottom}
-            aria-modal={isOpen}
             testID="search-panel"
             style={styles.panel}
             onAccessibilityEscape={closeSearch}
@@ -58,6 +68,7 @@ export function SearchPanel({ top }: { top: number }): ReactElement {
                 <Animated.View entering={FadeIn.duration(150)} style={styles.backdrop}>
                     <StatusBar style="light" />
                     <Pressable
+                        aria-hidden
                         accessible={false}
                         style={StyleSheet.absoluteFill}
                         onPress={closeSearch}

@@ -20,8 +20,7 @@ export function createStyles(colors: ThemeColors) {
         boxShadow: FLOATING_SHADOW,
     };
     return StyleSheet.create({
-        // zIndex is constant, because a change re-inserts the native view and blurs the input.
-        panel: { position: 'absolute', inset: 0, zIndex: 1, pointerEvents: 'box-none' },
+        panel: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
         backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
         cards: {
             flex: 1,

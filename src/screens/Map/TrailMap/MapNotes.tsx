@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Controls/Touchable';
 import { Icon, type IconName } from '../../../components/Icon';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { isBackgroundUnavailable, type MapBackground } from '../../../domain/map/background';
 import { selectIsOnline } from '../../../store/environment/environmentSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -22,12 +23,15 @@ import { styles } from './styles';
 interface MapNoteProps {
     icon: IconName;
     message: string;
+    /** False for a message that changes too often to be spoken. */
+    isAnnounced?: boolean;
     onRetry?(): void;
 }
 
-function MapNote({ icon, message, onRetry }: MapNoteProps): ReactElement {
+function MapNote({ icon, message, isAnnounced = true, onRetry }: MapNoteProps): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
+    useAnnouncement(isAnnounced ? message : undefined, { isQueued: true });
     return (
         <View role="status" style={[styles.note, { backgroundColor: colors.surface }]}>
             <Icon name={icon} size={18} color={onRetry ? 'warningText' : 'textMuted'} />
@@ -69,6 +73,7 @@ export function MapNotes({
                 <MapNote
                     icon="progress-download"
                     message={t('map.relief.installing', { percent })}
+                    isAnnounced={false}
                 />
             )}
             {failureReason && mapMode === 'terrain' && (
