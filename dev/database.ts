@@ -1,6 +1,6 @@
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/limba';
+const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/limba';
 
 const CONNECTION_TIMEOUT_MS = 3000;
 const MAINTENANCE_DATABASE_NAME = 'postgres';

@@ -157,7 +157,7 @@ describe('the map of the bundled network', () => {
         );
     });
 
-    it('lets a press take every trail point at the closest zoom', () => {
+    it('lets a press select every trail point at the closest zoom', () => {
         const trailPoints = network.points.filter(({ id }) => isTrailPoint(network, id));
         const unreachablePoints = trailPoints.filter((point) => {
             const markers = computeMarkers(network, {

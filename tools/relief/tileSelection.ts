@@ -14,7 +14,7 @@ import {
     type TileCoordinates,
 } from '../../src/domain/relief/tiles';
 import { createElevationSampler } from '../trail-data/sources/elevationModel';
-import { toLatLon } from '../trail-data/sources/geoJson';
+import { convertToLatLon } from '../trail-data/sources/geoJson';
 import type { ReliefSources } from './sources';
 
 const MOUNTAIN_TRAIL_MIN_ELEVATION_M = 1000;
@@ -57,7 +57,7 @@ export function listMountainTiles(sources: ReliefSources): TileCoordinates[] {
     const trailTiles = sources.features
         .findShapes('trail', RELIEF_BOUNDS)
         .flat(2)
-        .map(toLatLon)
+        .map(convertToLatLon)
         .filter((position) => getElevationM(position) >= MOUNTAIN_TRAIL_MIN_ELEVATION_M)
         .map((position) => findTile(position, RELIEF_FULL_COVERAGE_ZOOM));
     const highGroundTiles = listTilesInBounds(RELIEF_BOUNDS, RELIEF_FULL_COVERAGE_ZOOM).filter(

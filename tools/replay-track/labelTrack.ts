@@ -11,7 +11,7 @@ const VISIT_RADIUS_M = 60;
 /** A hiker resting this close to a waypoint is on both of its legs. */
 const WAYPOINT_RADIUS_M = 30;
 
-export interface LabelledFix {
+export interface LabeledFix {
     fix: LocationFix;
     /** The legs that count as correct. */
     legIndexes: number[];
@@ -50,7 +50,7 @@ export function labelTrack(
     network: TrailNetwork,
     route: ComputedRoute,
     fixes: readonly LocationFix[],
-): LabelledFix[] {
+): LabeledFix[] {
     const innerWaypoints = route.pointIds.slice(1, -1).map((id) => getPoint(network, id));
     const arrivalIndexes: number[] = [];
     for (const waypoint of innerWaypoints) {

@@ -32,7 +32,7 @@ function readTrack(trackPath: string): LocationFix[] {
     }));
 }
 
-function formatResult(result: ReplayResult): string {
+function formatReplayResult(result: ReplayResult): string {
     const { fixCount, correctLegCount, offRouteCount, wrongWayCount } = result;
     const correctPercent = ((100 * correctLegCount) / fixCount).toFixed(2);
     return `${correctLegCount} of ${fixCount} on the right leg (${correctPercent}%), ${offRouteCount} reported off route, ${wrongWayCount} reported as wrong way`;
@@ -51,10 +51,10 @@ function runReplay([trackPath, ...pointIds]: string[]): void {
     }
     const { route } = result;
     const track = labelTrack(network, route, readTrack(trackPath));
-    console.log(`Every fix: ${formatResult(replayTrack(route, track))}`);
+    console.log(`Every fix: ${formatReplayResult(replayTrack(route, track))}`);
     for (const intervalMin of [30, 60]) {
         console.log(
-            `Every ${intervalMin} min: ${formatResult(replaySparseTrack(route, track, intervalMin))}`,
+            `Every ${intervalMin} min: ${formatReplayResult(replaySparseTrack(route, track, intervalMin))}`,
         );
     }
 }

@@ -9,7 +9,7 @@ import {
 } from '../../src/domain/hike/hikeProgress';
 import { getRoutePosition } from '../../src/domain/profile/routePosition';
 import type { ComputedRoute } from '../../src/domain/routing/types';
-import type { LabelledFix } from './labelTrack';
+import type { LabeledFix } from './labelTrack';
 
 const ON_TRAIL_DISTANCE_M = 40;
 const PHASE_STEP_MS = 10_000;
@@ -22,7 +22,7 @@ export interface ReplayResult {
     wrongWayCount: number;
 }
 
-export function replayTrack(route: ComputedRoute, track: readonly LabelledFix[]): ReplayResult {
+export function replayTrack(route: ComputedRoute, track: readonly LabeledFix[]): ReplayResult {
     const result = { fixCount: 0, correctLegCount: 0, offRouteCount: 0, wrongWayCount: 0 };
     let progress = INITIAL_PROGRESS;
     for (const { fix, legIndexes, deviationM } of track) {
@@ -41,7 +41,7 @@ export function replayTrack(route: ComputedRoute, track: readonly LabelledFix[])
 /** Keeps one fix in each `intervalMin`, and sums the replays of every phase offset. */
 export function replaySparseTrack(
     route: ComputedRoute,
-    track: readonly LabelledFix[],
+    track: readonly LabeledFix[],
     intervalMin: number,
 ): ReplayResult {
     const intervalMs = intervalMin * MINUTE_MS;

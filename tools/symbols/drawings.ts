@@ -12,7 +12,7 @@ export interface Shape {
 }
 
 const WHITE = '#FFFFFF';
-const INK = '#23292C';
+const OUTLINE_COLOR = '#23292C';
 
 function fillPath(path: string, fill: string): Shape {
     return { path, fill };
@@ -71,10 +71,10 @@ export const DRAWINGS: Record<SymbolName, Shape[]> = {
     ],
     chains: [
         fillPath(createCirclePath(10), WHITE),
-        strokePath(createCirclePath(10), INK, 1.1),
-        strokePath(CHAIN_LINKS, INK, 1.8),
+        strokePath(createCirclePath(10), OUTLINE_COLOR, 1.1),
+        strokePath(CHAIN_LINKS, OUTLINE_COLOR, 1.8),
     ],
-    oneWay: fillWithHalo('M0-10 7.2-.4H2.2V9.8h-4.4V-.4h-5z', INK, 1.9),
+    oneWay: fillWithHalo('M0-10 7.2-.4H2.2V9.8h-4.4V-.4h-5z', OUTLINE_COLOR, 1.9),
     routeArrow: [strokePath(ARROWHEAD, ROUTE_COLORS.casing, 4.4), fillPath(ARROWHEAD, WHITE)],
     selection: [
         fillPath(createCirclePath(10.4), `${ROUTE_COLORS.line}B3`),

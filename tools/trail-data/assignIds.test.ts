@@ -17,7 +17,7 @@ describe('assignPointIds', () => {
     const assignIds = (points, previous = [], shippedIds = []) =>
         getIds(assignPointIds(points.map(removeId), previous, shippedIds));
 
-    it('gives the bare slug to the most important bearer of a name', () => {
+    it('gives the bare slug to the most important point with a name', () => {
         const points = [
             createPeak('', 'Kopa', 0, 20),
             createPeak('', 'Kopa', 5000, 60),
@@ -27,7 +27,7 @@ describe('assignPointIds', () => {
         expect(assignIds(points)).toEqual(['kopa-peak', 'kopa', 'kopa-peak-2']);
     });
 
-    it('keeps the id of a point that moved, when a more important namesake appears', () => {
+    it('keeps the id of a point that moved, when a more important one gets its name', () => {
         const points = [createPeak('', 'Kopa', 100, 20), createPeak('', 'Kopa', 5000, 60)];
 
         expect(assignIds(points, [createPeak('kopa', 'Kopa', 0)])).toEqual(['kopa', 'kopa-peak']);
@@ -50,7 +50,7 @@ describe('assignSectionIds', () => {
     const red = createSection('a', 'b', { id: 'a--b' });
     const blue = createSection('a', 'b', { id: 'a--b--blue', markColor: 'blue' });
 
-    it('tells parallel sections apart by their marking', () => {
+    it('distinguishes parallel sections by their marking', () => {
         expect(assignIds([red, blue])).toEqual(['a--b', 'a--b--blue']);
     });
 

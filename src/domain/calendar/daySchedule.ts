@@ -11,7 +11,7 @@ export const SUNSET_MARGIN_MS = HOUR_MS;
 
 const START_TIME_INTERVAL_MS = 5 * MINUTE_MS;
 
-export type DaylightAssessment =
+type DaylightAssessment =
     | { status: 'enoughDaylight' }
     | { status: 'startsBeforeSunrise' }
     /** Ends within `SUNSET_MARGIN_MS` of sunset or later. `latestStartTime` (`HH:MM`) avoids it. */

@@ -32,7 +32,7 @@ export interface ChartOptions {
     language: Language;
 }
 
-export interface ChartTick {
+interface ChartTick {
     value: number;
     /** The pixel coordinate along the tick's axis. */
     position: number;

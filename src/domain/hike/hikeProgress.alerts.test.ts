@@ -109,7 +109,7 @@ describe('the finish', () => {
         expect(applyFixes(ONE_WAY, fixes).finishedAtMs).toBe(fixes[1].timestampMs);
     });
 
-    it('holds during a stroll near the end', () => {
+    it('persists for fixes near the end', () => {
         expect(applyFixes(ONE_WAY, createLineWalk(1900, 2000, 1900)).finishedAtMs).not.toBeNull();
     });
 

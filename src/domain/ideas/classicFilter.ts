@@ -3,7 +3,7 @@ import type { Country, Difficulty, TrailNetwork } from '../network/types';
 import type { HikeIdea } from './hikeIdea';
 
 export const DURATION_CLASSES = ['short', 'medium', 'long'] as const;
-export type DurationClass = (typeof DURATION_CLASSES)[number];
+type DurationClass = (typeof DURATION_CLASSES)[number];
 
 /** Inclusive upper limits. */
 export const MAX_DURATION_HOURS = { short: 4, medium: 7 };

@@ -1,5 +1,5 @@
 export const CLASSIC_CATEGORIES = ['valleys', 'lakes', 'summits', 'ridges'] as const;
-export type ClassicCategory = (typeof CLASSIC_CATEGORIES)[number];
+type ClassicCategory = (typeof CLASSIC_CATEGORIES)[number];
 
 interface ClassicHike {
     category: ClassicCategory;

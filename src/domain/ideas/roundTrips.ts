@@ -13,7 +13,7 @@ export interface SuggestionRequest {
     pacePercent: number;
 }
 
-interface Destination extends Highlight {
+interface TripDestination extends Highlight {
     outbound: ReachablePoint;
     inbound: ReachablePoint;
     /** The quickest time there and back. */
@@ -21,7 +21,7 @@ interface Destination extends Highlight {
 }
 
 export interface RoundTrip {
-    destination: Destination;
+    destination: TripDestination;
     pointIds: string[];
     path: Traversal[];
     timeMin: number;
@@ -48,8 +48,8 @@ function listDestinations(
     network: TrailNetwork,
     { startPointId, maxTimeMin }: SuggestionRequest,
     startPaths: StartPaths,
-): Destination[] {
-    const destinations: Destination[] = [];
+): TripDestination[] {
+    const destinations: TripDestination[] = [];
     for (const [pointId, highlight] of getHighlightsByPointId(network)) {
         const outbound = startPaths.outbound.get(pointId);
         const inbound = startPaths.inbound.get(pointId);
@@ -80,7 +80,7 @@ function listDestinationTrips(
     network: TrailNetwork,
     request: SuggestionRequest,
     startPaths: StartPaths,
-    destination: Destination,
+    destination: TripDestination,
 ): RoundTrip[] {
     const { startPointId } = request;
     const { point, outbound, inbound, directTimeMin } = destination;

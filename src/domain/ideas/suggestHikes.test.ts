@@ -71,12 +71,12 @@ describe('suggestHikes', () => {
         );
     });
 
-    it('leaves out a hike above the difficulty limit', () => {
+    it('omits a hike above the difficulty limit', () => {
         const sections = [createSection('start', 'peak', { difficulty: 4 })];
         expect(listSuggestedPaths(sections, peaks)).toEqual([]);
     });
 
-    it('leaves out a hike with no open path', () => {
+    it('omits a hike with no open path', () => {
         const sections = [createSection('start', 'peak', { seasonalClosure: WINTER_CLOSURE })];
         expect(listSuggestedPaths(sections, peaks, JANUARY)).toEqual([]);
     });
@@ -97,7 +97,7 @@ describe('suggestHikes', () => {
         );
     });
 
-    it('leaves out a walk along unmarked roads when a trail is in reach', () => {
+    it('omits a walk along unmarked roads when a trail is in reach', () => {
         const sections = [
             createSection('start', 'peak'),
             createSection('start', 'hill', { markColor: 'none' }),

@@ -3,7 +3,7 @@ import { isWithinBounds } from '../geo/geometry';
 import { RELIEF_BOUNDS } from '../relief/coverage';
 import type { LocationAccess, LocationFix } from './locationFix';
 
-export const MAX_FIX_AGE_MS = MINUTE_MS;
+const MAX_FIX_AGE_MS = MINUTE_MS;
 export const MAX_USABLE_ACCURACY_M = 50;
 /** Both systems blur an approximate location to a radius above this. */
 const MIN_APPROXIMATE_ACCURACY_M = 1000;

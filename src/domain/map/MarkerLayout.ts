@@ -30,12 +30,12 @@ const MAX_SYMBOL_COUNT = MAX_MARKER_COUNT - MAX_TEXT_COUNT - 1;
 /** Points leave this many symbols for arrows and chains. */
 const RESERVED_LINE_SYMBOL_COUNT = 10;
 
-/** Markers are also laid out this far outside the screen, so a short pan reveals no bare map. */
+/** Markers are also laid out this far outside the screen, so a short pan reveals no empty map. */
 const OVERSCAN = 64;
 /** Labels avoid a coarser line than the drawn one, with about one vertex in this many points. */
 const RASTER_VERTEX_SPACING = 14;
 
-/** Collects the markers of one viewport, and refuses those that collide or exceed the budget. */
+/** Collects the markers of one viewport, and rejects those that collide or exceed the budget. */
 export class MarkerLayout {
     readonly area: MarkerArea;
     readonly symbols: MapSymbol[] = [];

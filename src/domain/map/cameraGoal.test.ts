@@ -59,7 +59,7 @@ describe('resolveCameraGoal', () => {
         expect(camera.zoom).toBe(14);
     });
 
-    it('leaves the camera alone for a position that is in view', () => {
+    it('does not move the camera for a position that is in view', () => {
         const bounds = createPositionBounds({ lat: 49.21, lon: 20 });
 
         expect(resolveGoal({ type: 'reveal', bounds })).toBe(viewport.camera);
@@ -100,19 +100,19 @@ describe('getRouteChangeGoal', () => {
         expect(goal).toEqual({ type: 'reveal', bounds, fallbackPosition: b });
     });
 
-    it('reveals a new path between the same stops', () => {
+    it('reveals a new path between the same waypoints', () => {
         const previousRoute = computeTestRoute(network, ['a', 'b'], { goal: 'shortest' });
 
         expect(getRouteChangeGoal({ previousRoute, route })).toEqual({ type: 'reveal', bounds });
     });
 
-    it('stays put when the last stop is removed', () => {
+    it('returns null when the last waypoint is removed', () => {
         const previousRoute = computeTestRoute(network, ['a', 'b', 'c']);
 
         expect(getRouteChangeGoal({ previousRoute, route })).toBeNull();
     });
 
-    it('stays put when only the times change', () => {
+    it('returns null when only the times change', () => {
         const previousRoute = computeTestRoute(network, ['a', 'b'], { pacePercent: 120 });
 
         expect(getRouteChangeGoal({ previousRoute, route })).toBeNull();

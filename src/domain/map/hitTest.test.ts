@@ -20,20 +20,20 @@ function pressNear(position: LatLon, offsetX: number, offsetY: number, zoom = 13
 }
 
 describe('findPressedFeature', () => {
-    it('prefers a point within 24 pt to the trail under the finger', () => {
+    it('prefers a point within 24 pt to the pressed trail', () => {
         expect(pressNear(summit, 0, 23)).toEqual(SUMMIT);
     });
 
-    it('takes the trail beyond 24 pt from the point', () => {
+    it('selects the trail beyond 24 pt from the point', () => {
         expect(pressNear(summit, 0, 25)).toEqual(SECTION);
     });
 
-    it('takes a trail only within 24 pt of it', () => {
+    it('selects a trail only within 24 pt of it', () => {
         expect(pressNear(summit, 23, 100)).toEqual(SECTION);
         expect(pressNear(summit, 25, 100)).toBeNull();
     });
 
-    it('takes a point from a press on its name', () => {
+    it('selects a point from a press on its name', () => {
         expect(pressNear(summit, 50, 0)).toEqual(SUMMIT);
     });
 

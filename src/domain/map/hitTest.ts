@@ -18,7 +18,7 @@ export function getLabelBox({ position, offset, width, height }: MapLabel, zoom:
     return createBox({ x: x + offset.x, y: y + offset.y }, width, height);
 }
 
-/** A press on a name takes its point, unless the press is also directly on a symbol. */
+/** A press on a name selects its point, unless the press is also directly on a symbol. */
 function findPressedPointId(
     markers: MapMarkers,
     pixel: PixelPoint,

@@ -34,7 +34,7 @@ export interface LabelPlacement extends Pick<MapLabel, 'offset' | 'textAnchor'> 
     box: Box;
 }
 
-/** Returns null when every direction is taken, cut by the screen's edge, or costs `costLimit`. */
+/** Returns null when every direction is occupied, clipped by the screen's edge, or costs `costLimit`. */
 export function findLabelPlacement(
     { screenBox, placed, costs }: LayoutSpace,
     pixel: PixelPoint,
@@ -54,7 +54,7 @@ export function findLabelPlacement(
             y: direction.y * ((symbolSize.height + height) / 2 + SYMBOL_GAP),
         };
         const box = createBox({ x: pixel.x + offset.x, y: pixel.y + offset.y }, width, height);
-        const isCut = isOnScreen
+        const isClipped = isOnScreen
             ? !isBoxInBox(box, screenBox)
             : areBoxesOverlapping(box, screenBox);
         const clearanceBox = {
@@ -63,7 +63,9 @@ export function findLabelPlacement(
             right: box.right + (direction.x < 0 ? 0 : SIDE_CLEARANCE),
         };
         const cost =
-            !isCut && placed.isFree(clearanceBox) ? direction.cost + costs.sumCosts(box) : Infinity;
+            !isClipped && placed.isFree(clearanceBox)
+                ? direction.cost + costs.sumCosts(box)
+                : Infinity;
         if (cost < bestCost) {
             bestPlacement = { textAnchor: direction.textAnchor, offset, box };
             bestCost = cost;

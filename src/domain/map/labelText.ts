@@ -7,7 +7,7 @@ import { getPointName } from '../network/pointName';
 import type { Point, PointType } from '../network/types';
 import type { Size } from './camera';
 import type { LabelLine, LabelWeight } from './mapContent';
-import { isLandmark } from './visiblePoints';
+import { isMajorPoint } from './visiblePoints';
 
 /** Space around the text for its halo. */
 export const LABEL_PADDING = 2;
@@ -50,7 +50,7 @@ function wrapName(name: string, weight: LabelWeight): string[] {
 }
 
 function getNameFont(point: Point): Font {
-    if (isLandmark(point)) {
+    if (isMajorPoint(point)) {
         return { fontSize: 12, weight: 'bold' };
     }
     return { fontSize: 11, weight: BOLD_TYPES.includes(point.type) ? 'bold' : 'medium' };

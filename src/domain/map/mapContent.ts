@@ -30,7 +30,7 @@ export interface MapSymbol {
     position: LatLon;
     /** Clockwise from north. */
     rotationDeg?: number;
-    /** The point that a press on this symbol takes. */
+    /** The point that a press on this symbol selects. */
     pointId?: string;
 }
 
@@ -57,7 +57,7 @@ export interface MapLabel extends Size {
     haloColor: string;
 }
 
-/** The stop numbers of a waypoint, centred on `position`. */
+/** The numbers of a waypoint, centred on `position`. */
 export interface MapBadge extends Size {
     id: string;
     pointId: string;

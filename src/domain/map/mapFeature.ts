@@ -1,4 +1,4 @@
-/** What a press on the map takes. */
+/** What a press on the map selects. */
 export type MapFeature =
     | { type: 'point'; pointId: string }
     /** `fromPointId` is set when the section was opened from that point's sheet. */

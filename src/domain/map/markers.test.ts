@@ -89,14 +89,14 @@ describe('labels', () => {
         ]);
     });
 
-    it('stand on the side that has no trail', () => {
+    it('are placed on the side that has no trail', () => {
         const [summitLabel, junctionLabel] = computeAtZoom(13).labels;
 
         expect(summitLabel.offset.x).toBeLessThan(0);
         expect(junctionLabel.offset.x).toBeGreaterThan(0);
     });
 
-    it('turn away from the edge of the screen', () => {
+    it('are placed away from the edge of the screen', () => {
         const viewport = createViewport({ lat: summit.lat, lon: summit.lon - 0.12 }, 11);
 
         expect(computeAtZoom(11, { viewport }).labels[0].textAnchor).toBe('end');
@@ -146,7 +146,7 @@ describe('route markers', () => {
         expect(getSymbolNames(13.5, { routeSteps }, network)).toContain('routeArrow');
     });
 
-    it("leave out a landmark's label that would cover the route", () => {
+    it("omit a major point's label that would cover the route", () => {
         const hut = createPoint('hut', { name: 'Murowaniec', lon: 20.007, importanceScore: 85 });
         const network = createTrail({ geometry: ZIGZAG_GEOMETRY }, [hut]);
         const routeSteps = computeTestRoute(network, ['junction', 'summit']).steps;
@@ -156,7 +156,7 @@ describe('route markers', () => {
         expect(labels.map((label) => label.pointId)).not.toContain('hut');
     });
 
-    it('leave out a minor point whose label would cover the route', () => {
+    it('omit a minor point whose label would cover the route', () => {
         const crag = createPoint('crag', { type: 'sight', lon: 20.007, importanceScore: 20 });
         const network = createTrail({ geometry: ZIGZAG_GEOMETRY }, [crag]);
         const routeSteps = computeTestRoute(network, ['junction', 'summit']).steps;
@@ -174,7 +174,7 @@ describe('route markers', () => {
         ]);
     });
 
-    it('skip a stored stop that the network no longer has', () => {
+    it('skip a stored waypoint that the network no longer has', () => {
         expect(computeAtZoom(14, { waypointIds: ['removed', 'summit'] }).badges).toMatchObject([
             { text: '2' },
         ]);

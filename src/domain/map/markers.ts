@@ -15,20 +15,20 @@ import type { MapMarkers, MapSymbol } from './mapContent';
 import { MarkerLayout } from './MarkerLayout';
 import { splitStepsByProgress } from './routeLayers';
 import { getSymbolSize, type SymbolName } from './symbols';
-import { findCandidatePoints, isLandmark } from './visiblePoints';
+import { findCandidatePoints, isMajorPoint } from './visiblePoints';
 import { CLOSE_BAND, VALLEY_BAND } from './zoomBands';
 
 const MAX_CANDIDATE_COUNT = 110;
 const POINT_CLEARANCE = 1;
 const MIN_ARROW_DISTANCE = 44;
 /** From this zoom, a point that a route can use is shown even without its label. */
-const UNLABELLED_POINT_MIN_ZOOM = 12;
+const UNLABELED_POINT_MIN_ZOOM = 12;
 /** From this zoom, symbols may overlap, so that every point can be seen and pressed. */
 const OVERLAP_MIN_ZOOM = MAX_ZOOM - 0.5;
 /** The cost of a label that covers one raster cell of each of these. */
 const OCCLUSION_COSTS = { trail: 1, symbol: 8, route: 60 };
-/** A label is left out when its best placement costs this much. */
-const LABEL_COST_LIMITS = { landmark: 300, minor: 24 };
+/** A label is omitted when its best placement costs this much. */
+const LABEL_COST_LIMITS = { major: 300, minor: 24 };
 
 export interface MarkerOptions {
     viewport: Viewport;
@@ -45,7 +45,7 @@ function createPointSymbol(point: Point, name: SymbolName = point.type): MapSymb
     return { id: `${name}:${point.id}`, name, position: point, pointId: point.id };
 }
 
-/** The stops and the selected point are always shown. */
+/** The waypoints and the selected point are always shown. */
 function addUserPoints(
     layout: MarkerLayout,
     network: TrailNetwork,
@@ -69,7 +69,7 @@ function addUserPoints(
 }
 
 function tryAddPointLabel(layout: MarkerLayout, point: Point): boolean {
-    const costLimit = LABEL_COST_LIMITS[isLandmark(point) ? 'landmark' : 'minor'];
+    const costLimit = LABEL_COST_LIMITS[isMajorPoint(point) ? 'major' : 'minor'];
     return layout.tryAddLabel(point, getSymbolSize(point.type), costLimit);
 }
 
@@ -94,22 +94,22 @@ function addTrailSymbols(layout: MarkerLayout, sections: readonly Section[]): vo
 
 /** Each point's label is placed before the symbols of less important points. */
 function addPointsByImportance(layout: MarkerLayout, network: TrailNetwork, points: Point[]): void {
-    const isZoomedOut = layout.area.zoom < UNLABELLED_POINT_MIN_ZOOM;
+    const isZoomedOut = layout.area.zoom < UNLABELED_POINT_MIN_ZOOM;
     for (const point of points) {
         tryAddPoint(layout, point, isZoomedOut || !isTrailPoint(network, point.id));
     }
 }
 
-/** A hiker navigates at close zoom, so only a landmark's name may hide a junction or an arrow. */
+/** A hiker navigates at close zoom, so only a major point's name may hide a junction or arrow. */
 function addCloseZoomDetails(
     layout: MarkerLayout,
     network: TrailNetwork,
     points: Point[],
     sections: Section[],
 ): void {
-    addPointsByImportance(layout, network, points.filter(isLandmark));
+    addPointsByImportance(layout, network, points.filter(isMajorPoint));
 
-    const minorPoints = points.filter((point) => !isLandmark(point));
+    const minorPoints = points.filter((point) => !isMajorPoint(point));
     const shownTrailPoints: Point[] = [];
     for (const point of minorPoints.filter(({ id }) => isTrailPoint(network, id))) {
         const symbol = createPointSymbol(point);
@@ -147,7 +147,7 @@ function addRouteArrows(layout: MarkerLayout, steps: readonly RouteStep[]): void
     }
 }
 
-/** Chooses the symbols, labels and stop badges of a viewport. Earlier ones win a collision. */
+/** Chooses the symbols, labels and badges of a viewport. Earlier ones win a collision. */
 export function computeMarkers(network: TrailNetwork, options: MarkerOptions): MapMarkers {
     const { waypointIds = [], routeSteps = [], currentStepIndex = 0, selectedPointId } = options;
     const isDarkBackground = options.background === 'satellite';
@@ -163,7 +163,7 @@ export function computeMarkers(network: TrailNetwork, options: MarkerOptions): M
     layout.avoidSections(sections, OCCLUSION_COSTS.trail);
     layout.avoidSections(routeSections, OCCLUSION_COSTS.route);
     points
-        .filter((point) => isLandmark(point) || isTrailPoint(network, point.id))
+        .filter((point) => isMajorPoint(point) || isTrailPoint(network, point.id))
         .forEach((point) => layout.avoidSymbol(createPointSymbol(point), OCCLUSION_COSTS.symbol));
     addUserPoints(layout, network, options);
     if (zoom >= OVERLAP_MIN_ZOOM) {

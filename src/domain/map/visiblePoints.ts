@@ -21,7 +21,7 @@ const DETAIL_LEVELS: DetailLevel[] = [
     { minZoom: 10, minScore: 88 },
 ];
 
-const LANDMARK_MIN_SCORE = 80;
+const MIN_MAJOR_POINT_SCORE = 80;
 
 const lonBisector = bisector((point: Point) => point.lon);
 
@@ -47,6 +47,6 @@ export function findCandidatePoints(
         .sort((first, second) => second.importanceScore - first.importanceScore);
 }
 
-export function isLandmark(point: Point): boolean {
-    return point.importanceScore >= LANDMARK_MIN_SCORE;
+export function isMajorPoint(point: Point): boolean {
+    return point.importanceScore >= MIN_MAJOR_POINT_SCORE;
 }

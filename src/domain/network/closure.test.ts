@@ -42,7 +42,7 @@ describe('findFirstOpenDate', () => {
         expect(findFirstOpenDate([winterSection], fromDate)).toBe(expected);
     });
 
-    it('waits for the end of an overlapping closure', () => {
+    it('is the day after an overlapping closure ends', () => {
         const sections = [winterSection, createSeasonalSection('04-01', '06-14')];
         expect(findFirstOpenDate(sections, '2027-01-08')).toBe('2027-06-15');
     });

@@ -40,7 +40,7 @@ describe('findNearestSection', () => {
 });
 
 describe('findSectionsInBounds', () => {
-    it('leaves out a section whose bounding box lies outside', () => {
+    it('omits a section whose bounding box lies outside', () => {
         const bounds = { south: 49.2, north: 49.21, west: 20.002, east: 20.01 };
 
         expect(findSectionsInBounds(network, bounds)).toEqual([bent]);

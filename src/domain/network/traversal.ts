@@ -56,16 +56,16 @@ export function getSectionColors(section: Section): SectionColor[] {
     return [section.markColor, ...(section.extraMarkColors ?? [])];
 }
 
-const getTraversalsByStart = memoizeByObject((network: TrailNetwork) => {
+const getTraversalsByPointId = memoizeByObject((network: TrailNetwork) => {
     const traversals = network.sections.flatMap(createBothTraversals);
     return group(traversals, (traversal) => traversal.fromPointId);
 });
 
 /** Returns every section at the point, directed away from it, forbidden directions included. */
 export function getTraversalsFrom(network: TrailNetwork, pointId: string): readonly Traversal[] {
-    return getTraversalsByStart(network).get(pointId) ?? [];
+    return getTraversalsByPointId(network).get(pointId) ?? [];
 }
 
 export function isTrailPoint(network: TrailNetwork, pointId: string): boolean {
-    return getTraversalsByStart(network).has(pointId);
+    return getTraversalsByPointId(network).has(pointId);
 }

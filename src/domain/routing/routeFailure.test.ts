@@ -33,7 +33,7 @@ describe('route failure', () => {
         });
     });
 
-    it('names the avoided sections when lifting either option would do', () => {
+    it('names the avoided sections when lifting either option is sufficient', () => {
         expect(getFailure({ maxDifficulty: 3, avoidedSectionIds: ['demanding'] })).toEqual({
             fromPointId: 'A',
             toPointId: 'B',

@@ -4,7 +4,7 @@ import type { Restrictions } from './restrictions';
 import type { RouteFailure, RoutingOptions } from './types';
 
 /**
- * Finds the fewest options to lift for a leg that has no path. When either option would do, it
+ * Finds the fewest options to lift for a leg that has no path. When either option suffices, it
  * names the avoided sections, so that the difficulty limit stays.
  */
 export function diagnoseLegFailure(

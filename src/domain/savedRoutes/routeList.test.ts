@@ -4,13 +4,13 @@ import { mergeRoutes, sortRoutes } from './routeList';
 describe('mergeRoutes', () => {
     const createUuid = () => createRouteId(99);
 
-    it('keeps an id that does not clash', () => {
+    it('keeps an id that does not collide', () => {
         const routes = [createSavedRoute(1), createSavedRoute(2)];
 
         expect(mergeRoutes([routes[0]], [routes[1]], createUuid)).toEqual(routes);
     });
 
-    it('gives the imported route a new id on a clash', () => {
+    it('gives the imported route a new id on a collision', () => {
         const importedRoute = createSavedRoute(1, { name: 'Imported' });
 
         expect(mergeRoutes([createSavedRoute(1)], [importedRoute], createUuid)).toEqual([

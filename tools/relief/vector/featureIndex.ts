@@ -34,11 +34,11 @@ const FEATURE_CLASS_BY_TAG = new Map(
 );
 
 /** The lines of a linear feature or the rings of an area, as `[lon, lat]` positions. */
-export type Shape = Position[][];
+type FeatureShape = Position[][];
 
 export interface FeatureIndex {
     /** Returns the shapes whose bounding box intersects `bounds`, in source order. */
-    findShapes(featureClass: FeatureClass, bounds: GeoBounds): Shape[];
+    findShapes(featureClass: FeatureClass, bounds: GeoBounds): FeatureShape[];
 }
 
 function classifyFeature({ properties }: Feature): FeatureClass | undefined {
@@ -48,7 +48,7 @@ function classifyFeature({ properties }: Feature): FeatureClass | undefined {
         .find((featureClass) => featureClass !== undefined);
 }
 
-function getShape(geometry: Geometry): Shape {
+function getShape(geometry: Geometry): FeatureShape {
     switch (geometry.type) {
         case 'LineString':
             return [geometry.coordinates];

@@ -14,7 +14,7 @@ export interface SectionPosition {
     offsetM: number;
 }
 
-interface GraphNode {
+interface SegmentEnd {
     id: string;
     offsetM: number;
 }
@@ -23,8 +23,8 @@ interface GraphNode {
 export interface Segment {
     id: string;
     section: Section;
-    start: GraphNode;
-    end: GraphNode;
+    start: SegmentEnd;
+    end: SegmentEnd;
 }
 
 export interface DirectedSegment {

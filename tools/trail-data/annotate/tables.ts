@@ -24,7 +24,7 @@ export function createPathSchema<Item>(
         .pipe(z.array(itemSchema).min(2, 'expected two or more items separated by ">"'));
 }
 
-export const publishedTimeSchema = z
+const publishedTimeSchema = z
     .object({
         from: z.string(),
         to: z.string(),
@@ -39,14 +39,14 @@ export const publishedTimeSchema = z
         message: 'forward_min or backward_min is required',
     });
 
-export const timeSourceSchema = z.object({
+const timeSourceSchema = z.object({
     key: z.string(),
     publisher: z.string(),
     kind: z.enum(['signpost', 'guide', 'secondary']),
     url: z.url(),
 });
 
-export const timeOverrideSchema = z.object({
+const timeOverrideSchema = z.object({
     path: createPathSchema(z.string()),
     time_min: minutesSchema,
     source: z.string(),
@@ -78,7 +78,7 @@ const terrainSchema = z.object({
     aided_m: metersSchema,
 });
 
-export const descriptionSchema = z.object({
+const descriptionSchema = z.object({
     point_id: z.string(),
     en: z.string(),
     pl: z.string(),

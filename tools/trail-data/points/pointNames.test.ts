@@ -17,7 +17,7 @@ describe('resolveNames', () => {
     it.each([
         ['Volovec', 'Wołowiec'],
         ['Wołowiec', 'Volovec'],
-    ])('tells the languages of "%s / %s" apart', (...names) => {
+    ])('detects the language of each part of "%s / %s"', (...names) => {
         expect(resolveNames({ names, altNames: [] }, BORDER_POSITION, border)).toEqual({
             name: 'Wołowiec',
             nameSk: 'Volovec',

@@ -122,7 +122,7 @@ describe('off-trail points', () => {
         expect(isTrailPoint(network, 'tower')).toBe(false);
     });
 
-    it('leaves out an ignored place', () => {
+    it('omits an ignored place', () => {
         const network = buildFixtureNetwork({
             ways: STRAIGHT_WAYS,
             places,

@@ -12,12 +12,12 @@ import { removeDuplicateNames } from './pointNames';
 /** A place within this distance of a trail is not off-trail. */
 export const TRAILSIDE_RADIUS_M = 20;
 
-interface TrailPosition extends LatLon {
+interface TrailSample extends LatLon {
     /** The index of the nearer end of the section, measured along the trail. */
     pointIndex: number;
 }
 
-function listTrailPositions({ edges, fromSiteIndex, toSiteIndex }: TracedSection): TrailPosition[] {
+function listTrailSamples({ edges, fromSiteIndex, toSiteIndex }: TracedSection): TrailSample[] {
     const offsetsM = cumsum(edges, (edge) => edge.lengthM);
     const halfLengthM = sumLengthM(edges) / 2;
     return edges.map(({ to: { lat, lon } }, index) => ({
@@ -36,7 +36,7 @@ export function addTrailsideNames(
     sections: readonly TracedSection[],
     unusedPlaces: readonly Place[],
 ): Point[] {
-    const trailIndex = new SpatialIndex(sections.flatMap(listTrailPositions));
+    const trailIndex = new SpatialIndex(sections.flatMap(listTrailSamples));
     const findPointIndex = (place: Place): number | undefined =>
         (place.outline ?? [place])
             .flatMap((position) => trailIndex.findNearest(position, TRAILSIDE_RADIUS_M) ?? [])

@@ -53,7 +53,7 @@ describe('direction', () => {
         expect(() => buildSections(ways)).toThrow('oppose each other');
     });
 
-    it('asks for a point on a loop, which would otherwise be lost', () => {
+    it('rejects a loop without a point, which would otherwise be lost', () => {
         const ways = [createWay('0,0 1000,0'), createWay('1000,0 1300,200 1300,-200 1000,0')];
 
         expect(() => buildSections(ways)).toThrow('needs a row in trail-points.csv');

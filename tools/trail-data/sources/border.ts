@@ -5,7 +5,7 @@ import type { LatLon } from '../../../src/domain/geo/geometry';
 import type { Country } from '../../../src/domain/network/types';
 import { densifyPolyline } from '../polyline';
 import { SpatialIndex } from '../spatialIndex';
-import { toLatLon, type OsmExtract } from './geoJson';
+import { convertToLatLon, type OsmExtract } from './geoJson';
 
 const BORDER_TOLERANCE_M = 35;
 const BORDER_SAMPLE_SPACING_M = 5;
@@ -18,7 +18,9 @@ export interface Border {
 /** `line` starts and ends north of the trails, so that closing it encloses the Polish side. */
 export function createBorder(line: Position[]): Border {
     const polishSide: Polygon = { type: 'Polygon', coordinates: [[...line, line[0]]] };
-    const samples = new SpatialIndex(densifyPolyline(line.map(toLatLon), BORDER_SAMPLE_SPACING_M));
+    const samples = new SpatialIndex(
+        densifyPolyline(line.map(convertToLatLon), BORDER_SAMPLE_SPACING_M),
+    );
     return {
         getCountry: ({ lat, lon }) => (booleanPointInPolygon([lon, lat], polishSide) ? 'PL' : 'SK'),
         isOnBorder: (position) => samples.findNearest(position, BORDER_TOLERANCE_M) !== undefined,

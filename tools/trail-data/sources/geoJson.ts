@@ -29,6 +29,6 @@ export function readOsmExtract<Properties = OsmTags>(filePath: string): OsmExtra
     }
 }
 
-export function toLatLon([lon, lat]: Position): LatLon {
+export function convertToLatLon([lon, lat]: Position): LatLon {
     return { lat, lon };
 }

@@ -37,7 +37,7 @@ describe('parsePlaces', () => {
         ['a spot height', { natural: 'peak', name: '2174' }],
         ['an ice climb', { waterway: 'waterfall', name: 'Lomnický ľad' }],
         ['a cave', { natural: 'cave_entrance', name: 'Jaskinia Zimna' }],
-    ])('leaves out %s', (_, tags) => {
+    ])('omits %s', (_, tags) => {
         expect(parseTagSets(tags)).toEqual([]);
     });
 

@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../src/domain/geo/geometry';
 import { densifyPolyline } from '../polyline';
 import { SpatialIndex } from '../spatialIndex';
-import { toLatLon, type OsmExtract, type OsmTags } from './geoJson';
+import { convertToLatLon, type OsmExtract, type OsmTags } from './geoJson';
 
 export type PlaceKind =
     'hut' | 'peak' | 'pass' | 'lake' | 'waterfall' | 'guidepost' | 'settlement' | 'locality';
@@ -100,14 +100,14 @@ function findShore(lake: Place, waterAreas: OsmExtract['features']): LatLon[] | 
     return waterAreas
         .filter(({ properties }) => parseNames(properties.name ?? '')[0] === lake.names[0])
         .flatMap(({ geometry }) => (geometry.type === 'Polygon' ? [geometry.coordinates[0]] : []))
-        .map((ring) => densifyPolyline(ring.map(toLatLon), SHORE_SAMPLE_SPACING_M))
+        .map((ring) => densifyPolyline(ring.map(convertToLatLon), SHORE_SAMPLE_SPACING_M))
         .find((shore) => new SpatialIndex(shore).findNearest(lake, DUPLICATE_RADIUS_M));
 }
 
 export function parsePlaces(points: OsmExtract, basemap: OsmExtract): Place[] {
     const places = points.features.flatMap(({ geometry, properties }) =>
         geometry.type === 'Point'
-            ? (parsePlace(properties, toLatLon(geometry.coordinates)) ?? [])
+            ? (parsePlace(properties, convertToLatLon(geometry.coordinates)) ?? [])
             : [],
     );
     const waterAreas = basemap.features.filter(({ properties }) => properties.natural === 'water');

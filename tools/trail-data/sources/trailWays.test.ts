@@ -51,7 +51,7 @@ describe('parseWayAttributes', () => {
 });
 
 describe('parseTrailWays', () => {
-    it('leaves out a way that is closed to everyone', () => {
+    it('omits a way that is closed to everyone', () => {
         expect(parseTrailWays(createExtract({ access: 'no' }))).toEqual([]);
     });
 

@@ -4,7 +4,7 @@ import {
     type MarkColor,
     type SeasonalClosure,
 } from '../../../src/domain/network/types';
-import { toLatLon, type OsmExtract, type OsmTags } from './geoJson';
+import { convertToLatLon, type OsmExtract, type OsmTags } from './geoJson';
 
 export type WayProperties = OsmTags & { '@relations'?: { reltags: OsmTags }[] };
 
@@ -46,7 +46,7 @@ function hasTag(tags: OsmTags, key: string): boolean {
     return tags[key] !== undefined && tags[key] !== 'no';
 }
 
-function formatMonthDay(monthName: string, day: string): string {
+function convertToMonthDay(monthName: string, day: string): string {
     return `${String(MONTHS.indexOf(monthName) + 1).padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
@@ -59,7 +59,10 @@ function parseClosure(tags: OsmTags): SeasonalClosure | undefined {
     if (!match) {
         throw new Error(`conditional access "${condition}" is not like "no @ (Nov 01-May 31)"`);
     }
-    return { from: formatMonthDay(match[1], match[2]), to: formatMonthDay(match[3], match[4]) };
+    return {
+        from: convertToMonthDay(match[1], match[2]),
+        to: convertToMonthDay(match[3], match[4]),
+    };
 }
 
 export function parseWayAttributes(tags: WayProperties): WayAttributes {
@@ -80,13 +83,13 @@ export function parseWayAttributes(tags: WayProperties): WayAttributes {
     };
 }
 
-/** Leaves out ways that are permanently closed to walkers. */
+/** Omits ways that are permanently closed to walkers. */
 export function parseTrailWays({ features }: OsmExtract<WayProperties>): TrailWay[] {
     return features.flatMap(({ id, geometry, properties }) => {
         if (geometry.type !== 'LineString' || (properties.foot ?? properties.access) === 'no') {
             return [];
         }
-        const positions = geometry.coordinates.map(toLatLon);
+        const positions = geometry.coordinates.map(convertToLatLon);
         try {
             return { ...parseWayAttributes(properties), positions };
         } catch (error) {

@@ -24,7 +24,7 @@ export type Method = (typeof METHODS)[number];
 
 /** How the remaining publishers cover a held-out route. */
 export const COVERAGES = ['same direction', 'opposite direction', 'partial or none'] as const;
-export type Coverage = (typeof COVERAGES)[number];
+type Coverage = (typeof COVERAGES)[number];
 
 export interface Prediction {
     observation: Observation;

@@ -5,7 +5,7 @@ import type { Observation } from './matchPublishedTimes';
 import {
     computeSegmentFeatures,
     createPublisherFeature,
-    type Feature,
+    type PaceFeature,
     type SegmentFeatures,
 } from './paceFeatures';
 import { evaluateEquation, solveRidgeRegression, type SparseEquation } from './ridgeRegression';
@@ -22,7 +22,7 @@ const SAFETY_FACTOR = 1.04;
 /** Returns unrounded minutes. */
 export type PaceModel = (directedSegment: DirectedSegment) => number;
 
-interface Parameters {
+interface ModelParameters {
     columnsByName: Map<string, number>;
     coefficients: Float64Array;
 }
@@ -41,12 +41,18 @@ function createSample(observation: Observation): Sample {
     return { observation, segments };
 }
 
-function getEffect([name, value]: Feature, { columnsByName, coefficients }: Parameters): number {
+function getEffect(
+    [name, value]: PaceFeature,
+    { columnsByName, coefficients }: ModelParameters,
+): number {
     const column = columnsByName.get(name);
     return column === undefined ? 0 : value * coefficients[column];
 }
 
-function predictTimeMin({ effortMin, features }: SegmentFeatures, parameters: Parameters): number {
+function predictTimeMin(
+    { effortMin, features }: SegmentFeatures,
+    parameters: ModelParameters,
+): number {
     return effortMin * Math.exp(sum(features, (feature) => getEffect(feature, parameters)));
 }
 
@@ -58,7 +64,7 @@ function computeWeight({ source, timeMin }: Observation, logError: number): numb
 /** Returns the first-order expansion of the logarithm of the sample's time around `parameters`. */
 function linearizeSample(
     { observation, segments }: Sample,
-    parameters: Parameters,
+    parameters: ModelParameters,
 ): SparseEquation {
     const timesMin = segments.map((segment) => predictTimeMin(segment, parameters));
     const totalMin = sum(timesMin);
@@ -91,7 +97,7 @@ export function fitPaceModel(observations: readonly Observation[]): PaceModel {
             .flatMap((sample) => sample.segments)
             .flatMap((segment) => segment.features.map(([name]) => name)),
     );
-    const parameters: Parameters = {
+    const parameters: ModelParameters = {
         columnsByName: new Map([...names].map((name, column) => [name, column])),
         coefficients: new Float64Array(names.size),
     };

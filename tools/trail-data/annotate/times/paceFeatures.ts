@@ -19,11 +19,11 @@ const PRIOR_DEVIATION = {
 };
 
 /** Values are scaled by the prior deviation, so every coefficient has a unit normal prior. */
-export type Feature = [name: string, value: number];
+export type PaceFeature = [name: string, value: number];
 
 export interface SegmentFeatures {
     effortMin: number;
-    features: Feature[];
+    features: PaceFeature[];
 }
 
 /** Returns the effort times a factor from -1 for a clear descent to 1 for a clear ascent. */
@@ -58,6 +58,6 @@ export function computeSegmentFeatures(directedSegment: DirectedSegment): Segmen
     };
 }
 
-export function createPublisherFeature(publisher: string): Feature {
+export function createPublisherFeature(publisher: string): PaceFeature {
     return [`publisher:${publisher}`, PRIOR_DEVIATION.publisher];
 }
