@@ -1,8 +1,9 @@
 import { projectToScreen } from '../src/domain/map/camera';
 import { loadBundledNetwork } from '../src/domain/network/bundledNetwork';
 import { getPoint } from '../src/domain/network/lookup';
+import { createStoredPlan } from '../test/fixtures/storedPlan';
 import { getMapCamera, panMap, waitForRelief } from './support/map';
-import { createStoredPlan, openTripOptions } from './support/planning';
+import { openTripOptions } from './support/planning';
 import { expect, test } from './support/test';
 
 const KRAKOW = { lat: 50.06, lon: 19.94 };
@@ -46,8 +47,8 @@ test('draws a route that changed while another screen covered the map', async ({
     await expect(page.locator('.leaflet-pane canvas').last()).toBeInViewport({ ratio: 0.5 });
 });
 
-test('takes a summit from a tap near its symbol in the opening view', async ({ app, page }) => {
-    await app.open({ stored: { plan: { pointIds: [], options: {}, savedRouteId: null } } });
+test('picks a summit by a tap near its symbol in the opening view', async ({ app, page }) => {
+    await app.open({ stored: { plan: createStoredPlan([]) } });
     await waitForRelief(page);
     const viewport = { camera: await getMapCamera(page), size: page.viewportSize()! };
     const { x, y } = projectToScreen(getPoint(loadBundledNetwork(), 'krivan'), viewport);

@@ -44,12 +44,16 @@ test('a long press starts a cursor that moves the marker and not the page', asyn
     await expect(page.getByRole('tab', { name: 'Profile', selected: true })).toBeVisible();
 });
 
-test('the route is shared as a GPX track and as a plan', async ({ app }) => {
-    await openPlannedRouteDetail(app, POINT_IDS, { startTime: '05:30' });
+test('the route is shared as a GPX track', async ({ app }) => {
+    await openPlannedRouteDetail(app, POINT_IDS);
 
     const gpxFile = await shareAsDownload(app, /^GPX track/);
     expect(gpxFile.name).toBe('limba-palenica-bialczanska-rysy.gpx');
     expect(parseGpx(gpxFile.text).track.properties.name).toBe('Palenica Białczańska – Rysy');
+});
+
+test('the route is shared as a plan', async ({ app }) => {
+    await openPlannedRouteDetail(app, POINT_IDS, { startTime: '05:30' });
 
     const plan = await shareAsDownload(app, /^Hiking plan/);
     expect(plan.text).toContain('05:30 Palenica Białczańska');

@@ -1,10 +1,10 @@
 import { loadBundledNetwork } from '../src/domain/network/bundledNetwork';
 import { getPoint } from '../src/domain/network/lookup';
 import { WINTER_MORNING } from '../test/fakes/FakeClock';
+import { createStoredPlan } from '../test/fixtures/storedPlan';
 import { parseDurationMin } from '../test/support/summaryLabel';
 import { panMap, tapMapPoint } from './support/map';
 import {
-    createStoredPlan,
     getNoticeChips,
     getSummary,
     getSummaryFigures,

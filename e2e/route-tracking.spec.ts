@@ -1,6 +1,7 @@
+import { createStoredPlan } from '../test/fixtures/storedPlan';
 import { openHike, sendSimulationCommand, walkRoute } from './support/location';
 import { getMapCamera } from './support/map';
-import { createStoredPlan, getSummary } from './support/planning';
+import { getSummary } from './support/planning';
 import { expect, test } from './support/test';
 
 const OUT_AND_BACK = ['karb', 'koscielec', 'karb'];

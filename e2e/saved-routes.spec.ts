@@ -19,7 +19,7 @@ async function getCardTimeMin(app: AppDriver, name: string) {
     return parseDurationMin(await getRouteCard(app, name).getByLabel(/^Time/).innerText());
 }
 
-test('a saved route survives a restart and opens with the time on its card', async ({
+test('a saved route persists across a restart and opens with the time on its card', async ({
     app,
     page,
 }) => {

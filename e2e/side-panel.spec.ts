@@ -1,4 +1,5 @@
-import { createStoredPlan, getSummary } from './support/planning';
+import { createStoredPlan } from '../test/fixtures/storedPlan';
+import { getSummary } from './support/planning';
 import { getSearchField, getSheet, openPointBySearch } from './support/search';
 import { expect, test } from './support/test';
 

@@ -1,8 +1,8 @@
 import { WINTER_MORNING } from '../test/fakes/FakeClock';
+import { createStoredPlan } from '../test/fixtures/storedPlan';
 import { tapMapPoint } from './support/map';
 import {
     confirmPickerValue,
-    createStoredPlan,
     getNoticeChips,
     getSummaryFigures,
     openTripOptions,
@@ -13,7 +13,10 @@ import { expect, test } from './support/test';
 // Dates and clock times must be those of the Tatras wherever the phone is.
 test.use({ timezoneId: 'America/Los_Angeles' });
 
-test('plans in January for July, without chains, to be down before dark', async ({ app, page }) => {
+test('plans in January for July, without chains, to finish before sunset', async ({
+    app,
+    page,
+}) => {
     await app.open({ now: WINTER_MORNING });
 
     await test.step('the default route is in winter and has chains', async () => {
@@ -63,7 +66,7 @@ test('plans in January for July, without chains, to be down before dark', async 
     });
 });
 
-test('edits the stops', async ({ app, page }) => {
+test('edits the waypoints', async ({ app, page }) => {
     const stopRows = app.getButton(/^Stop \d/);
     await app.open({ stored: { plan: createStoredPlan(['kuznice', 'giewont']) } });
     await openTripOptions(app);

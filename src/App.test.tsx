@@ -22,9 +22,7 @@ describe('start-up', () => {
 
 describe('damaged stored data', () => {
     async function renderWithDamagedSettings() {
-        const services = createFakeServices();
-        services.keyValueStore.values.set(SETTINGS_KEY, '{"mapMode":');
-        return renderApp(services);
+        return renderApp(createFakeServices({ stored: { settings: '{"mapMode":' } }));
     }
 
     it('names the damaged data in a dialog', async () => {
@@ -56,8 +54,7 @@ describe('damaged stored data', () => {
 
 describe('unreadable stored data', () => {
     async function renderWithUnreadableSettings() {
-        const services = createFakeServices();
-        services.keyValueStore.values.set(SETTINGS_KEY, '{}');
+        const services = createFakeServices({ stored: { settings: '{}' } });
         services.keyValueStore.unreadableKeys.add(SETTINGS_KEY);
         return renderApp(services);
     }

@@ -1,4 +1,4 @@
-import { createStoredPlan } from '../support/planning';
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
 import { getSearchField } from '../support/search';
 import { expect, test } from '../support/test';
 

@@ -1,6 +1,6 @@
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
 import { switchLocationScenario } from '../support/location';
 import { tapMapPoint } from '../support/map';
-import { createStoredPlan } from '../support/planning';
 import { test } from '../support/test';
 
 const SCENARIOS = [

@@ -1,7 +1,7 @@
 import { settingsEntry } from '../../src/storage/settingsEntry';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
 import { panMap, tapMap, tapMapPoint, waitForRelief } from '../support/map';
-import { createStoredPlan } from '../support/planning';
 import { expect, test } from '../support/test';
 
 const AREAS = {

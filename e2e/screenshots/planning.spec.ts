@@ -2,8 +2,9 @@ import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
 import { getTraversalsFrom } from '../../src/domain/network/traversal';
 import { settingsEntry } from '../../src/storage/settingsEntry';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
 import { tapMapPoint } from '../support/map';
-import { createStoredPlan, getNoticeChips } from '../support/planning';
+import { getNoticeChips } from '../support/planning';
 import { expect, test } from '../support/test';
 
 const FIVE_LAKES_HUT_ID = 'schronisko-w-dolinie-pieciu-stawow';

@@ -1,6 +1,6 @@
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
-import { createHikeInProgress } from '../../test/fixtures/hikeInProgress';
 import { computeTestRoute } from '../../test/fixtures/routing';
+import { createHikeInProgress } from '../../test/fixtures/storedHike';
 import {
     getChart,
     openPlannedRouteDetail,

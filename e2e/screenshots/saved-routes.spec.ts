@@ -1,5 +1,5 @@
 import { createSavedRoute, createSavedRoutes } from '../../test/fixtures/savedRoutes';
-import { createStoredPlan } from '../support/planning';
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
 import {
     failStorageWrites,
     getNameField,

@@ -1,6 +1,6 @@
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
 import { waitForRelief } from '../support/map';
-import { createStoredPlan } from '../support/planning';
 import { openPointBySearch, toggleSheet } from '../support/search';
 import { test } from '../support/test';
 

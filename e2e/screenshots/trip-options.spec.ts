@@ -1,7 +1,8 @@
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
 import { getTraversalsFrom } from '../../src/domain/network/traversal';
 import { WINTER_MORNING } from '../../test/fakes/FakeClock';
-import { confirmPickerValue, createStoredPlan, openTripOptions } from '../support/planning';
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
+import { confirmPickerValue, openTripOptions } from '../support/planning';
 import { type AppDriver, expect, test } from '../support/test';
 
 async function scrollToCard(app: AppDriver, title: string) {

@@ -1,4 +1,3 @@
-import type { PlanOptions } from '../../src/domain/plan/routePlan';
 import { parseSummaryLabel } from '../../test/support/summaryLabel';
 import { tapMapPoint } from './map';
 import type { AppDriver } from './test';
@@ -9,11 +8,6 @@ export async function planRoute(app: AppDriver, ...pointIds: string[]) {
     for (const pointId of pointIds) {
         await tapMapPoint(app.page, pointId);
     }
-}
-
-/** For `app.open({ stored: { plan } })`, which starts in planning mode with the route in view. */
-export function createStoredPlan(pointIds: string[], options: PlanOptions = {}) {
-    return { pointIds, options, savedRouteId: null };
 }
 
 export function getSummary(app: AppDriver) {

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 import type { PlanOptions } from '../../src/domain/plan/routePlan';
-import { createStoredPlan, openRouteDetail } from './planning';
+import { createStoredPlan } from '../../test/fixtures/storedPlan';
+import { openRouteDetail } from './planning';
 import { type AppDriver, expect } from './test';
 
 const LONG_PRESS_DURATION_MS = 500;

@@ -2,14 +2,14 @@ import { expect, type Page, test as baseTest } from '@playwright/test';
 
 import { i18n } from '../../src/i18n/i18n';
 import { SUMMER_MORNING } from '../../test/fakes/FakeClock';
+import { serializeStoredValues, type StoredValues } from '../../test/fixtures/storedValues';
 import { scaleFonts } from './scaleFonts';
 
 const ANIMATION_DURATION_MS = 700;
 
 interface OpenOptions {
     now?: string;
-    /** Values by storage entry name, such as `{ settings: {...} }`. A string is stored as it is. */
-    stored?: Record<string, unknown>;
+    stored?: StoredValues;
     /** Further URL parameters for the preview's stand-ins. */
     urlParameters?: Record<string, string>;
 }
@@ -27,12 +27,11 @@ export class AppDriver {
     }
 
     async open({ now = SUMMER_MORNING, stored = {}, urlParameters = {} }: OpenOptions = {}) {
-        await this.page.addInitScript((values) => {
-            for (const [name, value] of Object.entries(values)) {
-                localStorage[`limba/${name}/v1`] ??=
-                    typeof value === 'string' ? value : JSON.stringify(value);
+        await this.page.addInitScript((entries) => {
+            for (const [key, text] of entries) {
+                localStorage[key] ??= text;
             }
-        }, stored);
+        }, serializeStoredValues(stored));
         await this.page.goto(`/?${new URLSearchParams({ now, ...urlParameters })}`);
         await this.waitForStartup();
     }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { sum } from 'd3-array';
 
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
 import { getMapLines } from '../fakes/FakeMapView';
@@ -12,10 +13,6 @@ import {
 import { itOnAndroid, pressDeviceBack, renderApp } from '../support/renderApp';
 import { parseDurationMin } from '../support/summaryLabel';
 import { chooseOption, openSidePanel, pressButton } from '../support/userActions';
-
-function sum(values: number[]) {
-    return values.reduce((total, value) => total + value, 0);
-}
 
 async function checkUndo(undoLastPoint: () => Promise<void>) {
     await renderApp();

@@ -1,8 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { planEntry } from '../../src/storage/planEntry';
-import { getStorageKey } from '../../src/storage/storageEntry';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createStoredPlan } from '../fixtures/storedPlan';
 import { getSummaryFigures, openRouteDetail } from '../support/planning';
 import { itOnAndroid, pressDeviceBack, renderApp } from '../support/renderApp';
 import { layOutVisibleChart, swipeToProfile } from '../support/routeDetail';
@@ -10,10 +9,7 @@ import { pressButton } from '../support/userActions';
 
 /** Starts the app with a route being planned, and opens its summary. */
 async function openDetail(...pointIds: string[]) {
-    const services = createFakeServices();
-    const plan = { pointIds, options: {}, savedRouteId: null };
-    await services.keyValueStore.setItem(getStorageKey(planEntry), JSON.stringify(plan));
-    await renderApp(services);
+    await renderApp(createFakeServices({ stored: { plan: createStoredPlan(pointIds) } }));
     const summaryFigures = getSummaryFigures();
     await openRouteDetail();
     return summaryFigures;

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '../support/renderApp';
 import { chooseOption, openSidePanel } from '../support/userActions';
 
-it('keeps the map mode, search mode and goal over a restart', async () => {
+it('keeps the map mode, search mode and goal across a restart', async () => {
     const optionNames = ['Satellite', 'Junctions', 'Shortest'];
     const services = await renderApp();
     await openSidePanel();

@@ -4,8 +4,7 @@ export const FEEDBACK_KEY = 'limba/feedback/v1';
 
 /** Fake services whose storage holds the feedback `items`. */
 export function createFeedbackServices({ items = [], behavior = 'succeed', isOnline = true } = {}) {
-    const services = createFakeServices({ isOnline });
-    services.keyValueStore.values.set(FEEDBACK_KEY, JSON.stringify(items));
+    const services = createFakeServices({ isOnline, stored: { feedback: items } });
     services.feedbackGateway.behavior = behavior;
     return services;
 }

@@ -2,8 +2,6 @@ import { act } from '@testing-library/react-native';
 
 import type { LatLon } from '../../src/domain/geo/geometry';
 import type { LocationAccess, LocationFix } from '../../src/domain/location/locationFix';
-import { hikeEntry } from '../../src/storage/hikeEntry';
-import { getStorageKey } from '../../src/storage/storageEntry';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createFix } from '../fixtures/hike';
 import { createStoredHike } from '../fixtures/storedHike';
@@ -20,13 +18,8 @@ export async function emitFix(
 
 /** With `hikePointIds`, the app starts in hike mode. */
 export function renderAppWithAccess(access: LocationAccess, hikePointIds?: string[]) {
-    const services = createFakeServices();
+    const stored = hikePointIds ? { hike: createStoredHike(hikePointIds) } : {};
+    const services = createFakeServices({ stored });
     services.location.access = access;
-    if (hikePointIds) {
-        services.keyValueStore.values.set(
-            getStorageKey(hikeEntry),
-            JSON.stringify(createStoredHike(hikePointIds)),
-        );
-    }
     return renderApp(services);
 }

@@ -1,15 +1,12 @@
 import type { SavedRoute } from '../../src/domain/savedRoutes/savedRoute';
 import { pickBackupFile } from '../../src/store/backup/importBackup';
 import { selectSavedRoutes } from '../../src/store/savedRoutes/savedRoutesSlice';
-import { selectSnackbarContent } from '../../src/store/snackbar/snackbarSlice';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { ROUTES_KEY } from '../fixtures/savedRoutes';
-import { startStore } from './startStore';
+import { getSnackbarMessage, startStore } from './startStore';
 
-export function createServicesWithRoutes(routes: SavedRoute[], serviceOptions = {}) {
-    const services = createFakeServices(serviceOptions);
-    services.keyValueStore.values.set(ROUTES_KEY, JSON.stringify(routes));
-    return services;
+export function createServicesWithRoutes(routes: SavedRoute[]) {
+    return createFakeServices({ stored: { routes } });
 }
 
 export function readStoredRoutes({ keyValueStore }: FakeServices): SavedRoute[] {
@@ -40,7 +37,7 @@ export async function startRoutesStore(routes: SavedRoute[] = []) {
         services,
         getRoutes: () => selectSavedRoutes(store.getState()),
         getStoredRoutes: () => readStoredRoutes(services),
-        getSnackbarMessage: () => selectSnackbarContent(store.getState())?.message,
+        getSnackbarMessage: () => getSnackbarMessage(store),
         async pickFile(content: string | Buffer, overrides = {}) {
             const file = stubPickedFile(services, content, overrides);
             await store.dispatch(pickBackupFile());

@@ -1,7 +1,9 @@
 import { loadBundledNetwork } from '../../src/domain/network/bundledNetwork';
 import { JsonStorage } from '../../src/storage/JsonStorage';
 import { createAppStore } from '../../src/store/createAppStore';
+import { selectSnackbarContent } from '../../src/store/snackbar/snackbarSlice';
 import { initializeStore } from '../../src/store/startup';
+import type { AppStore } from '../../src/store/types';
 import { createFakeServices } from '../fakes/createFakeServices';
 
 const stopFunctions: (() => void)[] = [];
@@ -17,4 +19,8 @@ export async function startStore({
     const store = createAppStore(services, network);
     stopFunctions.push(await initializeStore(store, services));
     return { store, services };
+}
+
+export function getSnackbarMessage(store: AppStore) {
+    return selectSnackbarContent(store.getState())?.message;
 }

@@ -5,7 +5,7 @@ import { renderWithProviders } from '../../../test/support/renderApp';
 import { snackbarShown } from '../../store/snackbar/snackbarSlice';
 import { Snackbar } from './Snackbar';
 
-async function showSnackbarFor(durationMs: number, services = createFakeServices()) {
+async function showSnackbarAndAdvanceTime(durationMs: number, services = createFakeServices()) {
     const { store } = await renderWithProviders(<Snackbar bottomInset={0} />, { services });
     await act(() => store.dispatch(snackbarShown({ message: 'Route saved' })));
     await act(() => jest.advanceTimersByTime(durationMs));
@@ -15,7 +15,7 @@ beforeAll(() => jest.useFakeTimers());
 afterAll(() => jest.useRealTimers());
 
 it('is dismissed after its timeout', async () => {
-    await showSnackbarFor(10_000);
+    await showSnackbarAndAdvanceTime(10_000);
 
     expect(screen.queryByText('Route saved')).toBeNull();
 });
@@ -24,7 +24,7 @@ it('stays for the timeout that the accessibility settings require', async () => 
     const services = createFakeServices();
     services.system.getAccessibleTimeoutMs = async () => 60_000;
 
-    await showSnackbarFor(10_000, services);
+    await showSnackbarAndAdvanceTime(10_000, services);
 
     expect(screen.getByText('Route saved')).toBeOnTheScreen();
 });

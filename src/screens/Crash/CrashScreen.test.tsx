@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { FakeMapView } from '../../../test/fakes/FakeMapView';
 import { createStoredHike } from '../../../test/fixtures/storedHike';
+import { createStoredPlan } from '../../../test/fixtures/storedPlan';
 import { renderApp, restartApp } from '../../../test/support/renderApp';
 import { openSidePanelLink, pressButton } from '../../../test/support/userActions';
 import { Dialog } from '../../components/Dialog/Dialog';
@@ -11,7 +12,7 @@ import { Dialog } from '../../components/Dialog/Dialog';
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 const POINT_IDS = ['kuznice', 'giewont'];
-const PLAN = { pointIds: POINT_IDS, options: {}, savedRouteId: null };
+const PLAN = createStoredPlan(POINT_IDS);
 
 function throwError(): never {
     throw new Error('simulated failure');
@@ -65,8 +66,7 @@ describe('stored route that fails to render', () => {
     }
 
     function renderWithStoredValue(entryName, value) {
-        const services = createFakeServices();
-        services.keyValueStore.values.set(`limba/${entryName}/v1`, JSON.stringify(value));
+        const services = createFakeServices({ stored: { [entryName]: value } });
         return renderApp({ ...services, MapView });
     }
 

@@ -45,7 +45,7 @@ it('lists the rescue service of the current side first', async () => {
 it.each([
     ['Copy', 'copyText'],
     ['Share', 'shareText'],
-])('%s passes on the coordinates, accuracy, time and nearest point', async (label, method) => {
+])('%s includes the coordinates, accuracy, time and nearest point', async (label, method) => {
     const services = await openEmergency('precise');
     await emitFix(services, NEAR_TERYHO_CHATA);
 

@@ -72,13 +72,13 @@ describe('submission', () => {
         expect(getMessageField()).toHaveDisplayValue(MESSAGE);
     });
 
-    it('says when a message written offline will be sent', async () => {
+    it('states when a message written offline will be sent', async () => {
         await renderFeedback({ services: createFeedbackServices({ isOnline: false }) });
 
         expect(screen.getByText(/next time Limba starts with a connection/)).toBeOnTheScreen();
     });
 
-    it('says why a full queue disables the button', async () => {
+    it('states why a full queue disables the button', async () => {
         const items = createFeedbackItems(MAX_ITEM_COUNT);
         await renderFeedback({ services: createFeedbackServices({ items }) });
 

@@ -2,9 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { createHikeInProgress } from '../../../test/fixtures/hikeInProgress';
 import { createNetwork, createSection } from '../../../test/fixtures/network';
 import { computeTestRoute, WINTER_CLOSURE } from '../../../test/fixtures/routing';
+import { createHikeInProgress } from '../../../test/fixtures/storedHike';
 import { renderWithProviders } from '../../../test/support/renderApp';
 import { chooseOption, pressButton } from '../../../test/support/userActions';
 import { hikeChanged } from '../../store/hike/hikeSlice';

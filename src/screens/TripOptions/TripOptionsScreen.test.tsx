@@ -30,7 +30,7 @@ describe('options', () => {
         expect(screen.queryByLabelText(/Closure detour|Seasonally closed/)).toBeNull();
     });
 
-    it('warns of a late finish until the offered start time is taken', async () => {
+    it('warns of a late finish until the offered start time is applied', async () => {
         await renderApp();
         await planRoute('kuznice', 'murowaniec');
         await openTripOptions();
@@ -60,7 +60,7 @@ describe('options', () => {
     });
 });
 
-describe('stops', () => {
+describe('waypoints', () => {
     beforeEach(async () => {
         await renderApp();
         await planRoute('zawrat', 'swinica');
@@ -76,7 +76,7 @@ describe('stops', () => {
         expect(screen.getByText(/Open only in the other direction/)).toBeOnTheScreen();
     });
 
-    it('inserts a stop found by search', async () => {
+    it('inserts a waypoint found by search', async () => {
         await pressButton(/^Stop 1/);
         await pressButton('Insert a stop before');
 
@@ -86,7 +86,7 @@ describe('stops', () => {
         expect(getMapWaypointIds()).toEqual(['murowaniec', 'zawrat', 'swinica']);
     });
 
-    it('inserts a stop picked on the map', async () => {
+    it('inserts a waypoint picked on the map', async () => {
         await pressButton(/^Stop 2/);
         await pressButton('Insert a stop before');
         await pressButton('Pick on the map');
@@ -97,7 +97,7 @@ describe('stops', () => {
         expect(getMapWaypointIds()).toEqual(['zawrat', 'murowaniec', 'swinica']);
     });
 
-    it('keeps the buttons with a stop that has moved', async () => {
+    it('keeps the buttons with a waypoint that has moved', async () => {
         await pressButton(/^Stop 2/);
         await pressButton('Move up');
 

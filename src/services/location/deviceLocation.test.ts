@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
+import { flushPromises } from '../../../test/support/flushPromises';
 import { deviceLocation } from './deviceLocation';
 
 jest.mock('expo-location', () => ({
@@ -31,10 +32,6 @@ function createLocation(timestamp, overrides = {}) {
 
 function emitLocation(location) {
     Location.watchPositionAsync.mock.lastCall[1](location);
-}
-
-function flushPromises() {
-    return new Promise((resolve) => setTimeout(resolve));
 }
 
 beforeEach(() => {
@@ -68,7 +65,7 @@ describe('access', () => {
 });
 
 describe('subscribe', () => {
-    it('asks for fixes at rest, and for no system dialog', () => {
+    it('requests fixes at rest, and no system dialog', () => {
         deviceLocation.subscribe(listener);
 
         expect(Location.watchPositionAsync.mock.lastCall[0]).toMatchObject({

@@ -77,7 +77,7 @@ describe('pickBackupFile', () => {
 });
 
 describe('merge', () => {
-    it('keeps both copies of a route whose id clashes', async () => {
+    it('keeps both copies of a route whose id collides', async () => {
         const store = await startImport([SAVED_ROUTES[0]]);
 
         await store.dispatch(importBackup('merge'));

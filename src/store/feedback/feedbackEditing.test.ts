@@ -5,9 +5,10 @@ import {
     SENT,
 } from '../../../test/fixtures/feedback';
 import { readStoredFeedback } from '../../../test/support/feedback';
-import { flushPromises, startFeedbackStore } from '../../../test/support/feedbackStore';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { startFeedbackStore } from '../../../test/support/startFeedbackStore';
+import { getSnackbarMessage } from '../../../test/support/startStore';
 import { MAX_ITEM_COUNT } from '../../domain/feedback/feedbackQueue';
-import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { deleteFeedback, resendFeedback, submitFeedback } from './feedbackEditing';
 import { selectFeedbackItems } from './feedbackSlice';
 
@@ -15,10 +16,6 @@ jest.useFakeTimers();
 
 const DRAFT = { category: 'wrong_information', message: 'The time is wrong.', pointId: 'rysy' };
 const FAILED_ITEM = createFeedbackItem(1, FAILED);
-
-function getSnackbarMessage(store) {
-    return selectSnackbarContent(store.getState())?.message;
-}
 
 async function submitDraft(store) {
     const error = await store.dispatch(submitFeedback(DRAFT));

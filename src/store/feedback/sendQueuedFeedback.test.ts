@@ -5,7 +5,9 @@ import {
     SENT,
 } from '../../../test/fixtures/feedback';
 import { readStoredFeedback } from '../../../test/support/feedback';
-import { flushPromises, startFeedbackStore } from '../../../test/support/feedbackStore';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { startFeedbackStore } from '../../../test/support/startFeedbackStore';
+import { getSnackbarMessage } from '../../../test/support/startStore';
 import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { deleteFeedback, resendFeedback } from './feedbackEditing';
 import { sendQueuedFeedback } from './sendQueuedFeedback';
@@ -66,12 +68,12 @@ describe('failures', () => {
         expect(selectSnackbarContent(store.getState())).toBeNull();
     });
 
-    it('says where to resend an item whose last automatic retry failed', async () => {
+    it('states where to resend an item whose last automatic retry failed', async () => {
         const items = [{ ...ITEM, failureCount: 2 }];
 
         const { store } = await startSending({ items, behavior: 'refuse' });
 
-        expect(selectSnackbarContent(store.getState()).message).toContain('Open Feedback');
+        expect(getSnackbarMessage(store)).toContain('Open Feedback');
     });
 
     it('continues with the next item after a failure', async () => {
@@ -156,7 +158,7 @@ describe('concurrent changes', () => {
         },
     );
 
-    it('skips an item that was deleted before its turn', async () => {
+    it('skips an item that was deleted before its attempt', async () => {
         const { store, requests } = await startSending(TWO_HANGING_ITEMS);
 
         await store.dispatch(deleteFeedback(SECOND_ITEM.id));
@@ -165,7 +167,7 @@ describe('concurrent changes', () => {
         expect(requests).toHaveLength(1);
     });
 
-    it('skips an item that was sent manually before its turn', async () => {
+    it('skips an item that was sent manually before its attempt', async () => {
         const { store, services, requests } = await startSending(TWO_HANGING_ITEMS);
         services.feedbackGateway.behavior = 'succeed';
 

@@ -81,7 +81,7 @@ it('opens a plan requested during the hike only once the hike ends', async () =>
     expect(selectValue(selectWaypointIds)).toEqual(['c', 'a']);
 });
 
-it('brings back a replaced hike with its progress', async () => {
+it('restores a replaced hike with its progress', async () => {
     const { dispatch, emitFix, selectValue } = await startHikeStore(['a', 'c']);
     emitFix(getGridPosition(60));
     dispatch(startHike(createPlan(['b', 'c'])));
@@ -148,7 +148,7 @@ it('resumes tracking after a restart', async () => {
     expect(selectValue(selectWalkedDistanceM)).toBeCloseTo(700);
 });
 
-describe('a stored hike whose section is gone from the trail data', () => {
+describe('a stored hike whose section is missing from the trail data', () => {
     async function restartAfterDataUpdate() {
         const { services, advanceTime } = await startPlannedHike({ network: PARALLEL_NETWORK });
         await advanceTime();

@@ -29,7 +29,7 @@ it('leaves half of B-C when the first fix is halfway along it', async () => {
 
 it.each([
     ['with 2000 m accuracy', { accuracyM: 2000 }],
-    ['from long ago', { timestampMs: 0 }],
+    ['with a stale timestamp', { timestampMs: 0 }],
 ])('does not snap a fix %s to the route', async (_title, overrides) => {
     const { emitFix, selectValue } = await startHikeStore(['a', 'c']);
 

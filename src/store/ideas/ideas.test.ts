@@ -67,7 +67,7 @@ describe('selectIdeaDate', () => {
         expect(selectIdeaDate(store.getState())).toBe('2027-08-01');
     });
 
-    it('takes the date that was chosen last', async () => {
+    it('uses the date that was chosen last', async () => {
         const { store } = await startIdeas(planStart, ideaDateSelected('2027-08-02'));
         expect(selectIdeaDate(store.getState())).toBe('2027-08-02');
         store.dispatch(planOptionsChanged({ tripDate: '2027-08-03' }));

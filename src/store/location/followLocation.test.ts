@@ -50,7 +50,7 @@ it.each([
     ['a pan', mapPanned()],
     ['another camera request', cameraRequested({ type: 'center', position: getGridPosition(900) })],
     ['opening a sheet', featureSelected({ type: 'point', pointId: 'b' })],
-])('leaves the camera alone after %s', async (_title, action) => {
+])('requests no camera move after %s', async (_title, action) => {
     const { dispatch, emitFix, getRequest } = await startFollowing();
     dispatch(action);
     const request = getRequest();

@@ -1,9 +1,9 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { startStore } from '../../../test/support/startStore';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { getSnackbarMessage, startStore } from '../../../test/support/startStore';
 import { settingsEntry } from '../../storage/settingsEntry';
 import { getStorageKey } from '../../storage/storageEntry';
 import { selectGoal, settingsChanged } from '../settings/settingsSlice';
-import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { readFailuresDismissed, selectUnreadableNames } from './persistenceSlice';
 import { retryUnreadableValues } from './restoreStoredValues';
 import { writeStoredValue } from './writeStoredValue';
@@ -39,16 +39,15 @@ describe('autosave', () => {
         services.keyValueStore.isFull = true;
 
         store.dispatch(settingsChanged({ goal: 'shortest' }));
-        await new Promise(setImmediate);
+        await flushPromises();
 
-        expect(selectSnackbarContent(store.getState()).message).toMatch('Could not save: settings');
+        expect(getSnackbarMessage(store)).toMatch('Could not save: settings');
     });
 });
 
 describe('unreadable value', () => {
     function startWithUnreadableSettings() {
-        const services = createFakeServices();
-        services.keyValueStore.values.set(SETTINGS_KEY, STORED_TEXT);
+        const services = createFakeServices({ stored: { settings: STORED_TEXT } });
         services.keyValueStore.unreadableKeys.add(SETTINGS_KEY);
         return startStore({ services });
     }

@@ -1,4 +1,5 @@
-import { PLANNING_NETWORK, startPlanningStore } from '../../../test/fixtures/planning';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { PLANNING_NETWORK, startPlanningStore } from '../../../test/support/startPlanningStore';
 import { startStore } from '../../../test/support/startStore';
 import { settingsChanged } from '../settings/settingsSlice';
 import { planningExited, planOptionsChanged, selectIsPlanning } from './planningSlice';
@@ -6,7 +7,7 @@ import { selectCurrentPlan, selectTripDate } from './routeSelectors';
 
 async function restartStore(services) {
     // Lets the pending autosave finish.
-    await new Promise((resolve) => setTimeout(resolve));
+    await flushPromises();
     const { store } = await startStore({ services, network: PLANNING_NETWORK });
     return store.getState();
 }

@@ -1,4 +1,4 @@
-import { startPlanningStore } from '../../../test/fixtures/planning';
+import { startPlanningStore } from '../../../test/support/startPlanningStore';
 import { selectCameraRequest } from '../map/mapSlice';
 import { deleteSavedRoute, saveCurrentPlan } from '../savedRoutes/routeEditing';
 import { settingsChanged } from '../settings/settingsSlice';
@@ -46,7 +46,7 @@ describe('requestPlan', () => {
 });
 
 describe('requestExitPlanning', () => {
-    it('exits without a question from a saved route', async () => {
+    it('exits without a confirmation from a saved route', async () => {
         const { dispatch, getState } = await startPlanningStore(['a', 'b'], { maxDifficulty: 3 });
         await dispatch(saveCurrentPlan(ROUTE_ID, 'Walk'));
 
@@ -60,7 +60,7 @@ describe('requestExitPlanning', () => {
         ['given another option', planOptionsChanged({ startTime: '07:00' })],
         ['given another goal', settingsChanged({ goal: 'shortest' })],
         ['deleted', deleteSavedRoute(ROUTE_ID)],
-    ])('asks when the saved route has since been %s', async (_title, change) => {
+    ])('requires a confirmation when the saved route has since been %s', async (_title, change) => {
         const { dispatch, getState } = await startPlanningStore(['a', 'b']);
         await dispatch(saveCurrentPlan(ROUTE_ID, 'Walk'));
         await dispatch(change);

@@ -1,4 +1,4 @@
-import { startPlanningStore } from '../../../test/fixtures/planning';
+import { startPlanningStore } from '../../../test/support/startPlanningStore';
 import { snackbarDismissed } from '../snackbar/snackbarSlice';
 import { allowSection, avoidSection } from './optionEditing';
 import { planOptionsChanged, selectIsPlanning, selectPlanOptions } from './planningSlice';
@@ -50,7 +50,7 @@ describe('removeLastWaypoint', () => {
 it.each([
     ['a pick', appendWaypoint('d')],
     ['an option change', planOptionsChanged({ startTime: '07:00' })],
-])('withdraws an undo that would discard %s', async (_title, laterEdit) => {
+])('dismisses an undo that would discard %s', async (_title, laterEdit) => {
     const { dispatch, getSnackbar } = await startPlanningStore(['a', 'b', 'c']);
     dispatch(removeLastWaypoint());
 

@@ -1,4 +1,4 @@
-import { startPlanningStore } from '../../../test/fixtures/planning';
+import { startPlanningStore } from '../../../test/support/startPlanningStore';
 import { startHike } from '../hike/hikeLifecycle';
 import { startPlanning } from './planLifecycle';
 import { selectIsPlanning, selectPendingDiscard } from './planningSlice';
@@ -7,7 +7,7 @@ import { removeLastWaypoint } from './waypointEditing';
 
 const HIKED_PLAN = { pointIds: ['a', 'c'], goal: 'quickest', options: {} };
 
-it('asks for confirmation before planning starts during a hike', async () => {
+it('requires a confirmation before planning starts during a hike', async () => {
     const { dispatch, getState } = await startPlanningStore([]);
     dispatch(startHike(HIKED_PLAN));
 

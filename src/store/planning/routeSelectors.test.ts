@@ -1,4 +1,4 @@
-import { startPlanningStore } from '../../../test/fixtures/planning';
+import { startPlanningStore } from '../../../test/support/startPlanningStore';
 import { startStore } from '../../../test/support/startStore';
 import { environmentChanged } from '../environment/environmentSlice';
 import { planningStarted, planOptionsChanged } from './planningSlice';

@@ -1,4 +1,4 @@
-import { startPlanningStore } from '../../../test/fixtures/planning';
+import { startPlanningStore } from '../../../test/support/startPlanningStore';
 import { selectSelectedFeature } from '../map/mapSlice';
 import { insertionStarted, selectInsertionIndex } from './planningSlice';
 import { selectRouteFailure } from './routeSelectors';

@@ -1,4 +1,5 @@
 import { createNetwork, createPoint } from '../../../test/fixtures/network';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { startStore } from '../../../test/support/startStore';
 import { openSearchResult } from './openSearchResult';
 import {
@@ -20,7 +21,7 @@ async function openResults(pointIds) {
 }
 
 async function getIdsAfterRestart(services, network = NETWORK) {
-    await new Promise(setImmediate);
+    await flushPromises();
     const { store } = await startStore({ services, network });
     return selectRecentPointIds(store.getState());
 }
@@ -39,7 +40,7 @@ it('drops the oldest points above the limit', async () => {
     );
 });
 
-it('keeps recent points over a restart', async () => {
+it('keeps recent points across a restart', async () => {
     const { services } = await openResults(['a', 'b']);
 
     expect(await getIdsAfterRestart(services)).toEqual(['b', 'a']);

@@ -19,8 +19,7 @@ async function saveNewRoute(store) {
 describe('damaged stored routes', () => {
     it('keeps truncated JSON and reports it after another route is saved', async () => {
         const truncatedText = JSON.stringify(ROUTES).slice(0, -30);
-        const services = createFakeServices();
-        services.keyValueStore.values.set(ROUTES_KEY, truncatedText);
+        const services = createFakeServices({ stored: { routes: truncatedText } });
         const { store } = await startStore({ services });
 
         await saveNewRoute(store);

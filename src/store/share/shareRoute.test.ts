@@ -1,12 +1,11 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { CLIMB_NETWORK } from '../../../test/fixtures/chart';
 import { parseGpx } from '../../../test/support/parseGpx';
-import { startStore } from '../../../test/support/startStore';
+import { getSnackbarMessage, startStore } from '../../../test/support/startStore';
 import { requestPlan } from '../planning/planLifecycle';
 import { appendWaypoint, removeWaypoint } from '../planning/waypointEditing';
 import { saveCurrentPlan } from '../savedRoutes/routeEditing';
 import { settingsChanged } from '../settings/settingsSlice';
-import { selectSnackbarContent } from '../snackbar/snackbarSlice';
 import { shareRoute } from './shareRoute';
 
 async function startWithPlan({ options = {}, languageCode = 'en', pacePercent = 100 } = {}) {
@@ -127,5 +126,5 @@ it.each(['gpx', 'text'])('shows a failure to share %s', async (format) => {
 
     await store.dispatch(shareRoute(format));
 
-    expect(selectSnackbarContent(store.getState()).message).toMatch(/Could not share the route/);
+    expect(getSnackbarMessage(store)).toMatch(/Could not share the route/);
 });

@@ -61,7 +61,7 @@ describe('hike mode', () => {
         expect(getMapLines('route')[0]).toBe(routeLine);
     });
 
-    it('tells a route not yet reached from one that was left', async () => {
+    it('distinguishes a route not yet reached from one that was left', async () => {
         const services = await renderAppWithAccess('precise', HIKE_IDS);
 
         await leaveRoute(services);
@@ -90,7 +90,7 @@ describe('hike mode', () => {
         expect(getMapWaypointIds()).toEqual(['hrebienok', 'teryho-chata']);
     });
 
-    it('returns to the plan after a confirmed stop', async () => {
+    it('returns to the plan after the end of the hike is confirmed', async () => {
         await renderApp();
         await planRoute('hrebienok', 'teryho-chata');
         await pressButton('Start');
@@ -104,7 +104,7 @@ describe('hike mode', () => {
 });
 
 describe('routes from the position', () => {
-    it('replans through the remaining stops from another valley', async () => {
+    it('replans through the remaining waypoints from another valley', async () => {
         const services = await renderHikeBelowHut();
         await leaveRoute(services);
 
@@ -145,7 +145,7 @@ describe('routes from the position', () => {
         expect(screen.getByRole('button', { name: 'Routes from my position' })).toBeOnTheScreen();
     });
 
-    it('says so when no trail is near', async () => {
+    it('shows a notice when no trail is near', async () => {
         const services = await renderAppWithAccess('precise', HIKE_IDS);
         await emitFix(services, { lat: 49.1, lon: 19.7 });
 

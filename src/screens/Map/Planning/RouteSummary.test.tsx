@@ -20,7 +20,7 @@ describe('on 8 January', () => {
         expect(screen.queryByText(CLOSURE_WARNING)).toBeNull();
     });
 
-    it('warns of the closure for Rysy from Štrbské Pleso until the offered date is taken', async () => {
+    it('warns of the closure for Rysy from Štrbské Pleso until the offered date is applied', async () => {
         await planRoute('strbske-pleso', 'rysy');
         expect(screen.getByText(CLOSURE_WARNING)).toBeOnTheScreen();
 
@@ -32,21 +32,32 @@ describe('on 8 January', () => {
     });
 });
 
-it('names the limit that blocks a pick, and draws the route only once it is lifted', async () => {
-    await renderApp();
-    await planRoute('kuznice');
-    await editTripOptions(() => chooseOption('3 · Demanding'));
+describe('a pick above the difficulty limit', () => {
+    beforeEach(async () => {
+        await renderApp();
+        await planRoute('kuznice');
+        await editTripOptions(() => chooseOption('3 · Demanding'));
+        await pressMapPoint('giewont');
+    });
 
-    await pressMapPoint('giewont');
+    it('names the limit as the cause', () => {
+        expect(screen.getByText(/needs difficulty 4, and your limit is\s3/)).toBeOnTheScreen();
+        expect(screen.queryByText('No trail connects these points')).toBeNull();
+    });
 
-    expect(screen.getByText(/needs difficulty 4, and your limit is\s3/)).toBeOnTheScreen();
-    expect(screen.queryByText('No trail connects these points')).toBeNull();
-    expect(getMapLines('route')).toEqual([]);
-    expect(screen.getByLabelText('Active options: Max. difficulty 3')).toBeOnTheScreen();
+    it('draws no route', () => {
+        expect(getMapLines('route')).toEqual([]);
+    });
 
-    await pressButton('Allow difficulty 4');
+    it('keeps the limit among the active options', () => {
+        expect(screen.getByLabelText('Active options: Max. difficulty 3')).toBeOnTheScreen();
+    });
 
-    expect(getSummaryFigures().difficulty).toBe(4);
+    it('has a route once the limit is raised', async () => {
+        await pressButton('Allow difficulty 4');
+
+        expect(getSummaryFigures().difficulty).toBe(4);
+    });
 });
 
 it('shows no limit once difficulty 5 is allowed', async () => {

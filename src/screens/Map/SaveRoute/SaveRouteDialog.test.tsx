@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createSavedRoute, createSavedRoutes } from '../../../../test/fixtures/savedRoutes';
+import { createStoredPlan } from '../../../../test/fixtures/storedPlan';
 import { renderWithProviders } from '../../../../test/support/renderApp';
 import { getNameField, typeRouteName } from '../../../../test/support/savedRouteActions';
-import { createServicesWithRoutes, readStoredRoutes } from '../../../../test/support/savedRoutes';
+import { readStoredRoutes } from '../../../../test/support/savedRoutes';
 import { pressButton } from '../../../../test/support/userActions';
 import { SaveRouteDialog } from './SaveRouteDialog';
 
@@ -11,9 +13,8 @@ const POINT_IDS = ['kuznice', 'zawrat'];
 const OPENED_ROUTE = createSavedRoute(1);
 
 async function renderDialog({ routes = [], savedRouteId = null } = {}) {
-    const services = createServicesWithRoutes(routes);
-    const plan = { pointIds: POINT_IDS, options: {}, savedRouteId };
-    services.keyValueStore.values.set('limba/plan/v1', JSON.stringify(plan));
+    const plan = { ...createStoredPlan(POINT_IDS), savedRouteId };
+    const services = createFakeServices({ stored: { routes, plan } });
     const onDismiss = jest.fn();
     await renderWithProviders(<SaveRouteDialog onDismiss={onDismiss} />, { services });
     return { services, onDismiss };

@@ -155,7 +155,7 @@ describe('camera', () => {
         expect(getMap().camera).toEqual({ center, zoom: 14 });
     });
 
-    it('drops a request once the user pans', async () => {
+    it('discards a request once the user pans', async () => {
         const { dispatch } = await renderTrailMap();
         const center = { lat: 49.25, lon: 19.9 };
         await dispatch(cameraRequested({ type: 'center', position: rysy }));

@@ -7,8 +7,3 @@ export async function startFeedbackStore(serviceOptions = {}) {
     const { store } = await startStore({ services, network: createNetwork([]) });
     return { store, services, requests: services.feedbackGateway.requests };
 }
-
-/** Requires fake timers. */
-export function flushPromises() {
-    return jest.advanceTimersByTimeAsync(0);
-}
