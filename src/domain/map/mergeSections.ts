@@ -1,8 +1,11 @@
-import { group } from 'd3-array';
-
 import type { Vertex } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
-import { createBothTraversals, createTraversal, type Traversal } from '../network/traversal';
+import {
+    createBothTraversals,
+    createTraversal,
+    groupByStartPoint,
+    type Traversal,
+} from '../network/traversal';
 import type { Section } from '../network/types';
 import { simplifyVertices } from './lineGeometry';
 import type { ZoomBand } from './zoomBands';
@@ -14,7 +17,7 @@ export const getSectionSimplifier = memoizeByObject(({ minVertexSpacingM }: Zoom
 
 function chainSections(sections: readonly Section[], maxRetraceCount: number): Traversal[][] {
     const edges = sections.flatMap(createBothTraversals);
-    const edgesByStart = group(edges, (edge) => edge.fromPointId);
+    const edgesByStart = groupByStartPoint(edges);
     const remainingSections = new Set(sections);
 
     function findRemainingEdge(pointId: string): Traversal | undefined {

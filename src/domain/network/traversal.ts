@@ -1,4 +1,4 @@
-import { group, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
 import { computeBounds, type GeoBounds, type Vertex } from '../geo/geometry';
 import { memoizeByObject } from '../memoizeByObject';
@@ -56,10 +56,23 @@ export function getSectionColors(section: Section): SectionColor[] {
     return [section.markColor, ...(section.extraMarkColors ?? [])];
 }
 
-const getTraversalsByPointId = memoizeByObject((network: TrailNetwork) => {
-    const traversals = network.sections.flatMap(createBothTraversals);
-    return group(traversals, (traversal) => traversal.fromPointId);
-});
+/** Runs at start-up, where `group` of d3-array takes several times as long without a JIT. */
+export function groupByStartPoint(traversals: readonly Traversal[]): Map<string, Traversal[]> {
+    const traversalsByPointId = new Map<string, Traversal[]>();
+    for (const traversal of traversals) {
+        const pointTraversals = traversalsByPointId.get(traversal.fromPointId);
+        if (pointTraversals) {
+            pointTraversals.push(traversal);
+        } else {
+            traversalsByPointId.set(traversal.fromPointId, [traversal]);
+        }
+    }
+    return traversalsByPointId;
+}
+
+const getTraversalsByPointId = memoizeByObject((network: TrailNetwork) =>
+    groupByStartPoint(network.sections.flatMap(createBothTraversals)),
+);
 
 /** Returns every section at the point, directed away from it, forbidden directions included. */
 export function getTraversalsFrom(network: TrailNetwork, pointId: string): readonly Traversal[] {
