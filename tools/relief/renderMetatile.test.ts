@@ -1,6 +1,7 @@
 import { max } from 'd3-array';
 
 import type { LatLon } from '../../src/domain/geo/geometry';
+import { projectToPixels } from '../../src/domain/geo/webMercator';
 import { RELIEF_BACKGROUND_COLOR, RELIEF_BOUNDS } from '../../src/domain/relief/coverage';
 import { findTile, type TileCoordinates } from '../../src/domain/relief/tiles';
 import {
@@ -8,7 +9,7 @@ import {
     createLineFeature,
     createReliefSources,
 } from '../../test/fixtures/reliefSources';
-import { createMetatile, getTileOffset, projectToMetatile } from './metatile';
+import { createMetatile, getTileOffset } from './metatile';
 import { renderMetatile } from './renderMetatile';
 
 const LAKE_CENTER = { lat: 49.25, lon: 20.1 };
@@ -28,11 +29,13 @@ const sources = createReliefSources(
     ({ lat, lon }) => 1500 + 150 * Math.sin(lat * 400) * Math.cos(lon * 300),
 );
 
+/** Renders only the 64 by 64 pixels around `position`. */
 function renderPixel(position: LatLon) {
-    const metatile = createMetatile([findTile(position, 12)]);
-    const { x, y } = projectToMetatile(position, metatile);
+    const { x, y } = projectToPixels(position, 12);
+    const origin = { x: Math.floor(x) - 32, y: Math.floor(y) - 32 };
+    const metatile = { ...createMetatile([findTile(position, 12)]), origin, width: 64, height: 64 };
     const context = renderMetatile(sources, metatile).getContext('2d');
-    const [red, green, blue] = context.getImageData(x, y, 1, 1).data;
+    const [red, green, blue] = context.getImageData(32, 32, 1, 1).data;
     return {
         red,
         green,
@@ -43,7 +46,9 @@ function renderPixel(position: LatLon) {
 
 /** Returns the last four pixel columns of the first of `tiles`. */
 function renderEastEdge(tiles: TileCoordinates[]) {
-    const metatile = createMetatile(tiles);
+    const { origin, ...fullMetatile } = createMetatile(tiles);
+    // The top and bottom margins have no effect on a vertical seam.
+    const metatile = { ...fullMetatile, origin: { x: origin.x, y: tiles[0].y * 256 }, height: 256 };
     const { x, y } = getTileOffset(tiles[0], metatile);
     return renderMetatile(sources, metatile)
         .getContext('2d')
