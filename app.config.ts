@@ -6,11 +6,9 @@ import packageJson from './package.json';
 const APPLICATION_ID = 'app.limba.tatras';
 const PETROL = '#264653';
 
-const {
-    API_URL: apiUrl,
-    GOOGLE_MAPS_API_KEY: googleMapsApiKey,
-    BUILD_PROFILE: buildProfile,
-} = process.env;
+const apiUrl = process.env.API_URL;
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+const buildProfile = process.env.BUILD_PROFILE;
 
 if (buildProfile === 'release' && !apiUrl?.startsWith('https://')) {
     throw new Error(`API_URL must be an https:// URL in a release build, but is "${apiUrl ?? ''}"`);
