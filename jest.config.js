@@ -50,6 +50,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
     testTimeout: 120_000,
+    workerGracefulExitTimeout: 10_000,
     workerIdleMemoryLimit: '2GB',
     projects: [
         {
