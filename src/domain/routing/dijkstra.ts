@@ -3,7 +3,6 @@ import FlatQueue from 'flatqueue';
 import { memoizeByObject } from '../memoizeByObject';
 import { getDeadEnds } from './deadEnds';
 import type { Graph, GraphEdge } from './graph';
-import { createDistanceHeuristic } from './heuristic';
 import { getLegalEdges } from './legalEdges';
 import { isPreferredOnTie, type PathTree } from './pathTree';
 import { createTraversalFilter, hasUserConstraint, type Restrictions } from './restrictions';
@@ -48,7 +47,7 @@ function createInitialCosts(graph: Graph, query: DijkstraQuery): number[] {
     return costs;
 }
 
-/** A shortest path to one target uses A*. Times and distances must be positive integers. */
+/** Times and distances must be positive integers. */
 export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
     const { originIndex, targetIndex, restrictions } = query;
     const edgesByNode = getLegalEdges(graph, restrictions);
@@ -56,11 +55,6 @@ export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
     const isQuickest = query.goal === 'quickest';
     const isAllowed = createTraversalFilter(restrictions);
     const isConstrained = hasUserConstraint(restrictions);
-    // A straight line bounds the time too loosely to repay the cost of computing it.
-    const estimateRemainingM =
-        isQuickest || targetIndex === undefined
-            ? undefined
-            : createDistanceHeuristic(graph, targetIndex);
 
     const costs = createInitialCosts(graph, query);
     const parentEdges = new Array<GraphEdge | undefined>(edgesByNode.length);
@@ -93,7 +87,7 @@ export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
             costs[nextIndex] = cost;
             parentEdges[nextIndex] = edge;
             if (throughDegrees[nextIndex] > 2 || nextIndex === targetIndex) {
-                queue.push(nextIndex, cost + (estimateRemainingM?.(nextIndex) ?? 0));
+                queue.push(nextIndex, cost);
             } else {
                 passThroughStack[stackSize++] = nextIndex;
             }

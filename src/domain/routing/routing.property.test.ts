@@ -4,7 +4,6 @@ import { pre } from 'fast-check';
 
 import { createNetwork, createSection } from '../../../test/fixtures/network';
 import { JANUARY_OPTIONS, JULY_OPTIONS, WINTER_CLOSURE } from '../../../test/fixtures/routing';
-import { METERS_PER_DEGREE_LAT, type Vertex } from '../geo/geometry';
 import { DIFFICULTIES, type Section } from '../network/types';
 import { computeRoute } from './computeRoute';
 import { findReachablePoints } from './reachablePoints';
@@ -12,11 +11,6 @@ import { findRouteDetours } from './routeDetours';
 import { ROUTE_GOALS, type ComputedRoute, type RoutingOptions } from './types';
 
 const POINT_IDS = [...'ABCDEFGHIJ'];
-
-/** The points lie about as far apart as the sections are long, so the A* heuristic has an effect. */
-function getVertex(pointId: string): Vertex {
-    return [49.2 + POINT_IDS.indexOf(pointId) / 4 / METERS_PER_DEGREE_LAT, 20, 1000];
-}
 
 // Small costs make ties frequent.
 const cost = fc.integer({ min: 1, max: 3 });
@@ -38,13 +32,7 @@ const sectionsArbitrary = fc
         { minLength: 8, maxLength: 24, size: 'max' },
     )
     .map((records) =>
-        records.map((record, index) =>
-            createSection('', '', {
-                ...record,
-                id: `s${index}`,
-                geometry: [record.fromPointId, record.toPointId].map(getVertex),
-            }),
-        ),
+        records.map((record, index) => createSection('', '', { ...record, id: `s${index}` })),
     );
 
 const optionsArbitrary = fc.record({
