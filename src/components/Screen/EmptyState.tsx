@@ -5,6 +5,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Controls/Button';
 import type { IconName } from '../Icon';
+import { useIsCompact } from '../useIsCompact';
 import { RidgeIllustration } from './RidgeIllustration';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -12,7 +13,7 @@ interface EmptyStateProps extends PropsWithChildren {
     title: string;
     message: string;
     action?: { label: string; onPress(): void };
-    /** A smaller picture, for use inside a card. */
+    /** Uses the small illustration, as a compact layout always does. */
     isSmall?: boolean;
 }
 
@@ -24,9 +25,10 @@ export function EmptyState({
     isSmall = false,
     children,
 }: EmptyStateProps): ReactElement {
+    const isCompact = useIsCompact();
     return (
-        <View style={styles.container}>
-            <RidgeIllustration icon={icon} size={isSmall ? 96 : 160} />
+        <View style={[styles.container, isCompact && styles.compactContainer]}>
+            <RidgeIllustration icon={icon} size={isSmall || isCompact ? 96 : 160} />
             <AppText variant="heading" role="heading" style={styles.title}>
                 {title}
             </AppText>
@@ -42,7 +44,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-    container: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+    container: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+    compactContainer: { paddingTop: spacing.xs },
     title: { marginTop: spacing.md, textAlign: 'center' },
     message: { maxWidth: 300, textAlign: 'center' },
     action: { marginTop: spacing.md, minWidth: 200 },

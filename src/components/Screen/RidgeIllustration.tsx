@@ -4,10 +4,11 @@ import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { lightColors } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
-import { radius } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
 
-const BADGE_SIZE = 44;
+const BADGE_SIZE_RATIO = 0.3;
+const ICON_SIZE_RATIO = 0.18;
 
 interface RidgeIllustrationProps {
     /** Names the subject of the empty state, in a badge on the picture. */
@@ -18,6 +19,7 @@ interface RidgeIllustrationProps {
 export function RidgeIllustration({ icon, size }: RidgeIllustrationProps): ReactElement {
     const colors = useColors();
     const clipId = useId();
+    const badgeSize = Math.round(size * BADGE_SIZE_RATIO);
     return (
         <View aria-hidden>
             <Svg width={size} height={size} viewBox="0 0 160 160">
@@ -45,8 +47,17 @@ export function RidgeIllustration({ icon, size }: RidgeIllustrationProps): React
                     <Circle cx={98} cy={87} r={4.5} fill={colors.onPrimary} />
                 </G>
             </Svg>
-            <View style={[styles.badge, { backgroundColor: colors.highlight }]}>
-                <Icon name={icon} color="onHighlight" />
+            <View
+                style={[
+                    styles.badge,
+                    {
+                        width: badgeSize,
+                        borderRadius: badgeSize / 4,
+                        backgroundColor: colors.highlight,
+                    },
+                ]}
+            >
+                <Icon name={icon} size={Math.round(size * ICON_SIZE_RATIO)} color="onHighlight" />
             </View>
         </View>
     );
@@ -55,12 +66,10 @@ export function RidgeIllustration({ icon, size }: RidgeIllustrationProps): React
 const styles = StyleSheet.create({
     badge: {
         position: 'absolute',
-        right: -8,
+        right: -spacing.xs,
         bottom: 0,
-        width: BADGE_SIZE,
-        height: BADGE_SIZE,
+        aspectRatio: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: radius.card,
     },
 });

@@ -6,7 +6,7 @@ export const savedRoutes = {
     routeCount_many: '{{count}} tras w tym telefonie',
     routeCount_other: '{{count}} trasy w tym telefonie',
     empty: {
-        title: 'Nie masz jeszcze zapisanych tras',
+        title: 'Brak zapisanych tras',
         message: 'Zaplanuj trasę i ją zapisz. Otworzysz ją tutaj nawet bez zasięgu.',
         ideas: 'Pomysły na wycieczki',
     },

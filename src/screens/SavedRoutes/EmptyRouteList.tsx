@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Controls/Button';
 import { EmptyState } from '../../components/Screen/EmptyState';
-import { useIsCompact } from '../../components/useIsCompact';
 import { useAppNavigation } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reloadStoredValue } from '../../store/persistence/reloadStoredValue';
@@ -19,7 +18,6 @@ export function EmptyRouteList(): ReactElement {
     const styles = useStyles(createStyles);
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
-    const isCompact = useIsCompact();
     const isLoaded = useAppSelector(selectAreSavedRoutesLoaded);
 
     function planRoute(): void {
@@ -28,14 +26,13 @@ export function EmptyRouteList(): ReactElement {
     }
 
     return (
-        <View style={!isCompact && styles.emptyState}>
+        <View style={styles.emptyState}>
             {isLoaded ? (
                 <EmptyState
                     icon="bookmark-outline"
                     title={t('savedRoutes.empty.title')}
                     message={t('savedRoutes.empty.message')}
                     action={{ label: t('planning.enter'), onPress: planRoute }}
-                    isSmall={isCompact}
                 >
                     <Button
                         label={t('savedRoutes.empty.ideas')}
@@ -52,7 +49,6 @@ export function EmptyRouteList(): ReactElement {
                         label: t('common.action.retry'),
                         onPress: () => dispatch(reloadStoredValue('routes')),
                     }}
-                    isSmall={isCompact}
                 />
             )}
         </View>
