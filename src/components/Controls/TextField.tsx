@@ -59,7 +59,7 @@ export function TextField({
                 <AppText variant="label" color="dangerText" style={styles.error}>
                     {error}
                 </AppText>
-                <AppText variant="caption" color="textMuted">
+                <AppText variant="bodySmall" color="textMuted">
                     {counter}
                 </AppText>
             </View>

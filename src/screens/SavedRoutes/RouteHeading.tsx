@@ -62,7 +62,7 @@ export function RouteHeading({ route }: { route: SavedRoute }): ReactElement {
                 <AppText variant={isCompact ? 'bodyStrong' : 'heading'}>{route.name}</AppText>
             </View>
             {hasSubtitle && (
-                <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
+                <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>
                     {defaultName}
                 </AppText>
             )}
