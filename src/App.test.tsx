@@ -28,7 +28,7 @@ describe('damaged stored data', () => {
     it('names the damaged data in a dialog', async () => {
         await renderWithDamagedSettings();
 
-        expect(screen.getByText(/could not fully read: settings/)).toBeOnTheScreen();
+        expect(screen.getByText(/could not fully read your settings/)).toBeOnTheScreen();
     });
 
     it('does not repeat the dialog after a restart', async () => {

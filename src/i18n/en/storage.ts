@@ -1,28 +1,28 @@
 export const storage = {
     entry: {
-        settings: 'settings',
-        routes: 'saved routes',
+        settings: 'your settings',
+        routes: 'your saved routes',
         plan: 'the route being planned',
-        recentPoints: 'recent places',
+        recentPoints: 'your recent places',
         feedback: 'your feedback',
         hike: 'the current hike',
     },
     recovered: {
         title: 'Some data was damaged',
         message:
-            'Limba could not fully read: {{entries}}. It loaded what it could, and keeps a copy of the damaged data on this phone.',
+            'Limba could not fully read {{entries}}. It loaded what it could, and keeps a copy of the damaged data on this phone.',
     },
     unreadable: {
         title: 'Could not open your data',
         message:
-            'The phone did not let Limba read: {{entries}}. Nothing was deleted. Changes to this data cannot be saved until it opens.',
+            'The phone did not let Limba read {{entries}}. Nothing was deleted. Changes to this data cannot be saved until it opens.',
         reset: 'Reset this data',
         later: 'Not now',
     },
     reset: {
         title: 'Reset this data?',
-        message: 'This deletes for good: {{entries}}.',
+        message: 'This deletes {{entries}}. It cannot be undone.',
         confirm: 'Reset',
     },
-    writeFailed: 'Could not save: {{entry}}. Check the free space on your phone.',
+    writeFailed: 'Could not save {{entry}}. Check the free space on your phone.',
 };

@@ -68,7 +68,7 @@ describe('submission', () => {
 
         await sendMessage();
 
-        expect(screen.getByText(/Could not save: your feedback/)).toBeOnTheScreen();
+        expect(screen.getByText(/Could not save your feedback/)).toBeOnTheScreen();
         expect(getMessageField()).toHaveDisplayValue(MESSAGE);
     });
 

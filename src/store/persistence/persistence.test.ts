@@ -41,7 +41,7 @@ describe('autosave', () => {
         store.dispatch(settingsChanged({ goal: 'shortest' }));
         await flushPromises();
 
-        expect(getSnackbarMessage(store)).toMatch('Could not save: settings');
+        expect(getSnackbarMessage(store)).toMatch('Could not save your settings');
     });
 });
 
