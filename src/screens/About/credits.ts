@@ -18,7 +18,7 @@ export const MAP_CREDITS: Credit[] = [
 
 export const ELEVATION_CREDITS: Credit[] = [
     { name: 'NMT, GUGiK' },
-    { name: 'DMR 5.0 and DMR 3.5, ÚGKK SR / GKÚ Bratislava', license: 'CC BY 4.0' },
+    { name: 'DMR 5.0, DMR 3.5, ÚGKK SR / GKÚ Bratislava', license: 'CC BY 4.0' },
     { name: 'Jaskiniowy Kataster Tatr Zachodnich', license: 'CC BY-SA 4.0' },
     {
         name: 'Copernicus WorldDEM-30 © DLR e.V. 2010-2014 and © Airbus Defence and Space GmbH 2014-2018, provided under COPERNICUS by the European Union and ESA',

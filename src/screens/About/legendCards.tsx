@@ -24,7 +24,7 @@ function LegendItem({ label, isFullWidth = false, children }: LegendItemProps): 
     return (
         <View style={[styles.row, isFullWidth || isCompact ? styles.fullWidth : styles.halfWidth]}>
             <View aria-hidden>{children}</View>
-            <AppText variant="bodySmall" style={styles.fill}>
+            <AppText variant="bodySmall" style={styles.legendLabel}>
                 {label}
             </AppText>
         </View>
@@ -70,8 +70,8 @@ export function SymbolsCard(): ReactElement {
     const symbols = [
         ...POINT_TYPES.map((name) => ({ name, label: t(`common.pointType.${name}`) })),
         { name: 'chains', label: t('routeDetail.tag.chains') },
-        { name: 'oneWay', label: t('routeDetail.tag.oneWay') },
         { name: 'location', label: t('about.symbols.location') },
+        { name: 'oneWay', label: t('routeDetail.tag.oneWay') },
     ] as const;
     return (
         <Card title={t('about.symbols.title')}>
