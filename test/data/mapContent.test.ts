@@ -3,7 +3,7 @@ import { cross, max, range, sum } from 'd3-array';
 import { projectToPixels } from '../../src/domain/geo/webMercator';
 import { areBoxesOverlapping, createBox } from '../../src/domain/map/box';
 import { MAX_ZOOM } from '../../src/domain/map/camera';
-import { fitCamera, OPENING_BOUNDS } from '../../src/domain/map/cameraFit';
+import { fitOpeningCamera } from '../../src/domain/map/cameraFit';
 import { findPressedFeature, getLabelBox } from '../../src/domain/map/hitTest';
 import type { MapMarkers } from '../../src/domain/map/mapContent';
 import { computeMarkers } from '../../src/domain/map/markers';
@@ -135,7 +135,7 @@ describe('the map of the bundled network', () => {
     );
 
     it('opens with summits, huts and towns of both countries named', () => {
-        const camera = fitCamera(OPENING_BOUNDS, PHONE_SIZE, { top: 110, bottom: 65 });
+        const camera = fitOpeningCamera(PHONE_SIZE, { top: 110, bottom: 65 });
 
         const { labels } = computeMarkers(network, {
             ...STYLE,

@@ -8,8 +8,14 @@ import type { MapBadge } from './mapContent';
 export const BADGE_FONT_SIZE = 13;
 const BADGE_HEIGHT = 26;
 const BADGE_PADDING = 7;
+const MAX_NUMBER_COUNT = 3;
 
-/** A point that the route visits again gets one badge with all its numbers, such as "1·3". */
+function formatBadgeText(waypointIndexes: readonly number[]): string {
+    const numbers = waypointIndexes.slice(0, MAX_NUMBER_COUNT).map((index) => index + 1);
+    return numbers.join('·') + (waypointIndexes.length > MAX_NUMBER_COUNT ? '…' : '');
+}
+
+/** A point that the route visits again gets one badge with its numbers, such as "1·3". */
 export function createBadges(network: TrailNetwork, waypointIds: readonly string[]): MapBadge[] {
     const indexesByPointId = groups(range(waypointIds.length), (index) => waypointIds[index]);
     return indexesByPointId.flatMap(([pointId, indexes]) => {
@@ -17,7 +23,7 @@ export function createBadges(network: TrailNetwork, waypointIds: readonly string
         if (!point) {
             return [];
         }
-        const text = indexes.map((index) => index + 1).join('·');
+        const text = formatBadgeText(indexes);
         const textWidth = Math.ceil(measureText(text, 'bold') * BADGE_FONT_SIZE);
         return {
             id: `badge:${pointId}:${text}`,

@@ -13,7 +13,7 @@ import {
 } from './camera';
 
 /** With its margins, from Giewont to Gerlach. The whole range is a thin strip on an upright phone. */
-export const OPENING_BOUNDS: GeoBounds = {
+const OPENING_BOUNDS: GeoBounds = {
     south: 49.119,
     west: 19.955,
     north: 49.311,
@@ -23,21 +23,23 @@ export const OPENING_BOUNDS: GeoBounds = {
 const MAX_FIT_ZOOM = 15;
 /** Keeps badges and symbols at the edge of a fitted area whole. */
 const VERTICAL_MARGIN = 36;
-/** Also clears the map's buttons. */
-const SIDE_MARGIN = 64;
+/** Also clears the map's buttons, which end 62 pt from the edge, by half a badge. */
+const SIDE_MARGIN = 84;
+/** The opening view has no badges. */
+const OPENING_SIDE_MARGIN = 64;
 const MIN_FREE_HEIGHT = 48;
 
 /** Returns the part of the map view that no panel covers, less a margin. */
-function getFreeBox({ width, height }: Size, insets: MapInsets): Box {
+function getFreeBox({ width, height }: Size, insets: MapInsets, sideMargin: number): Box {
     const centerY = (insets.top + height - insets.bottom) / 2;
     const freeHeight = Math.max(
         MIN_FREE_HEIGHT,
         height - insets.top - insets.bottom - 2 * VERTICAL_MARGIN,
     );
     return {
-        left: SIDE_MARGIN,
+        left: sideMargin,
         top: centerY - freeHeight / 2,
-        right: width - SIDE_MARGIN,
+        right: width - sideMargin,
         bottom: centerY + freeHeight / 2,
     };
 }
@@ -59,12 +61,21 @@ export function computeFitZoom(bounds: GeoBounds, { width, height }: Size): numb
 }
 
 /** Returns the closest camera that shows all of `bounds` in the free area. */
-export function fitCamera(bounds: GeoBounds, size: Size, insets: MapInsets): Camera {
-    const freeBox = getFreeBox(size, insets);
+export function fitCamera(
+    bounds: GeoBounds,
+    size: Size,
+    insets: MapInsets,
+    sideMargin = SIDE_MARGIN,
+): Camera {
+    const freeBox = getFreeBox(size, insets, sideMargin);
     const freeSize = { width: freeBox.right - freeBox.left, height: freeBox.bottom - freeBox.top };
     const zoom = clamp(computeFitZoom(bounds, freeSize), MIN_ZOOM, MAX_FIT_ZOOM);
     const { left, top, right, bottom } = projectBounds(bounds, zoom);
     return centerPixel({ x: (left + right) / 2, y: (top + bottom) / 2 }, zoom, insets);
+}
+
+export function fitOpeningCamera(size: Size, insets: MapInsets): Camera {
+    return fitCamera(OPENING_BOUNDS, size, insets, OPENING_SIDE_MARGIN);
 }
 
 /**
@@ -78,7 +89,7 @@ export function panCameraToBounds(
 ): Camera | null {
     const { camera, size } = viewport;
     const origin = getViewportBox(viewport);
-    const freeBox = getFreeBox(size, insets);
+    const freeBox = getFreeBox(size, insets, SIDE_MARGIN);
     const box = projectBounds(bounds, camera.zoom);
     // Each overflow is positive when the bounds cross that side of the free area.
     const left = Math.round(origin.left + freeBox.left - box.left);

@@ -42,6 +42,17 @@ describe('resolveCameraGoal', () => {
         expect(getScreenY({ lat: 49.15, lon: 20 }, camera)).toBeCloseTo(408);
     });
 
+    it('fits wide bounds with room for a badge beside the map buttons', () => {
+        const buttonColumnWidth = 62;
+        const badgeHalfWidth = 17;
+        const bounds = { south: 49.2, west: 20, north: 49.21, east: 20.1 };
+
+        const camera = resolveGoal({ type: 'fit', bounds });
+
+        const { x } = projectToScreen({ lat: 49.2, lon: 20.1 }, { camera, size: PHONE_SIZE });
+        expect(x + badgeHalfWidth).toBeLessThan(PHONE_SIZE.width - buttonColumnWidth);
+    });
+
     it('limits the zoom for bounds of no size', () => {
         expect(resolveGoal({ type: 'fit', bounds: createPositionBounds(CENTER) }).zoom).toBe(15);
     });

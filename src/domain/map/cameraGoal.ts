@@ -3,12 +3,13 @@ import { computePathBounds } from '../network/traversal';
 import { isProperPrefix } from '../plan/waypoints';
 import type { ComputedRoute } from '../routing/types';
 import type { Camera, MapInsets, Viewport } from './camera';
-import { centerCamera, fitCamera, panCameraToBounds } from './cameraFit';
+import { centerCamera, fitCamera, fitOpeningCamera, panCameraToBounds } from './cameraFit';
 
 const DEFAULT_CENTER_MIN_ZOOM = 13.5;
 
 /** What the free area of the map should show. It still holds when a panel changes its height. */
 export type CameraGoal =
+    | { type: 'opening' }
     | { type: 'center'; position: LatLon; minZoom?: number }
     | { type: 'fit'; bounds: GeoBounds }
     /** Pans to `bounds`. If they are too large, pans to `fallbackPosition`, or else zooms out. */
@@ -21,6 +22,8 @@ export function createPositionBounds({ lat, lon }: LatLon): GeoBounds {
 /** Returns `viewport.camera` itself when a `reveal` goal is already met. */
 export function resolveCameraGoal(goal: CameraGoal, viewport: Viewport, insets: MapInsets): Camera {
     switch (goal.type) {
+        case 'opening':
+            return fitOpeningCamera(viewport.size, insets);
         case 'center': {
             const zoom = Math.max(viewport.camera.zoom, goal.minZoom ?? DEFAULT_CENTER_MIN_ZOOM);
             return centerCamera(goal.position, zoom, insets);

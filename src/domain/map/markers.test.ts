@@ -174,6 +174,14 @@ describe('route markers', () => {
         ]);
     });
 
+    it('truncate a badge after three numbers', () => {
+        const waypointIds = Array(4).fill(['junction', 'summit']).flat();
+
+        const { badges } = computeAtZoom(14, { waypointIds });
+
+        expect(badges).toMatchObject([{ text: '1·3·5…' }, { text: '2·4·6…' }]);
+    });
+
     it('skip a stored waypoint that the network no longer has', () => {
         expect(computeAtZoom(14, { waypointIds: ['removed', 'summit'] }).badges).toMatchObject([
             { text: '2' },

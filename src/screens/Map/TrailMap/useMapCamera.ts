@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 
 import type { Camera, MapInsets, Size } from '../../../domain/map/camera';
-import { fitCamera, OPENING_BOUNDS } from '../../../domain/map/cameraFit';
+import { fitOpeningCamera } from '../../../domain/map/cameraFit';
 import { resolveCameraGoal, type CameraGoal } from '../../../domain/map/cameraGoal';
 import type { MapViewHandle } from '../../../services/map/mapView';
 
@@ -18,8 +18,8 @@ export function useMapCamera(
     size: Size,
     insets: MapInsets,
 ): MapCamera {
-    const [camera, setCamera] = useState(() => fitCamera(OPENING_BOUNDS, size, insets));
-    const goalRef = useRef<CameraGoal | null>({ type: 'fit', bounds: OPENING_BOUNDS });
+    const [camera, setCamera] = useState(() => fitOpeningCamera(size, insets));
+    const goalRef = useRef<CameraGoal | null>({ type: 'opening' });
     // A goal that arrives during an animation starts from where that animation ends.
     const targetCameraRef = useRef(camera);
 
