@@ -38,7 +38,7 @@ export const location = {
             message: 'Za mała dokładność, by wskazać miejsce na szlaku. Pomaga odsłonięte niebo.',
         },
     },
-    age: { now: 'teraz', minutes: '{{minutes}} min temu', hours: '{{duration}} temu' },
+    age: { now: 'teraz', minutes: '{{minutes}}\u00a0min temu', hours: '{{duration}} temu' },
     displacement: '{{distance}} na {{direction}}',
     direction: {
         n: 'północ',

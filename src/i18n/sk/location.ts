@@ -37,7 +37,7 @@ export const location = {
             message: 'Na určenie miesta na chodníku to nestačí. Pomôže výhľad na oblohu.',
         },
     },
-    age: { now: 'teraz', minutes: 'pred {{minutes}} min', hours: 'pred {{duration}}' },
+    age: { now: 'teraz', minutes: 'pred {{minutes}}\u00a0min', hours: 'pred {{duration}}' },
     displacement: '{{distance}} na {{direction}}',
     direction: {
         n: 'sever',

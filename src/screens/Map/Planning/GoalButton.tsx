@@ -23,7 +23,8 @@ export function GoalButton({ goal, totals }: GoalAlternative): ReactElement {
     const isCompact = useIsCompact();
     const goalLabel = t(`common.goal.${goal}`);
     const time = formatDuration(totals.timeMin, totals.isTimeEstimated);
-    const figures = `${time} · ${formatDistance(totals.distanceM, language)}`;
+    const distance = formatDistance(totals.distanceM, language).replace(' ', '\u00a0');
+    const figures = `${time} · ${distance}`;
     return (
         <Touchable
             aria-label={t('planning.summary.switchGoal', { goal: goalLabel, figures })}
