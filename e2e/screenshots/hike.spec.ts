@@ -42,6 +42,11 @@ test('closed, chained and after sunset', async ({ app }) => {
     await app.captureScreenshot('hike-warnings');
 });
 
+test('a section with several markings', async ({ app }) => {
+    await openHike(app, ['murowaniec', 'krzyzne'], 0);
+    await app.captureScreenshot('hike-several-markings');
+});
+
 test('not on the route yet, then the wrong way', async ({ app, page }) => {
     const pointIds = ['hrebienok', 'teryho-chata'];
     await app.open({

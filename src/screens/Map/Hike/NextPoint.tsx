@@ -1,16 +1,18 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { useLocationNotice } from '../../../components/Location/useLocationNotice';
 import { usePointName } from '../../../components/Point/usePointName';
-import { TrailMarks } from '../../../components/Section/TrailMarks';
+import { formatTrailMarks, TrailMarks } from '../../../components/Section/TrailMarks';
 import { Tag } from '../../../components/Tag';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { formatDuration, formatShortDistance } from '../../../domain/format/quantities';
 import { getSectionColors } from '../../../domain/network/traversal';
+import type { Section } from '../../../domain/network/types';
 import type { RouteStep } from '../../../domain/routing/types';
 import { selectHikeGuidance } from '../../../store/hike/hikeSelectors';
 import { useAppSelector } from '../../../store/hooks';
@@ -19,20 +21,48 @@ import { selectLanguage } from '../../../store/settings/language';
 import { useStyles } from '../../../theme/theme';
 import { createStyles } from './styles';
 
+interface TrailRowProps extends PropsWithChildren {
+    section: Section;
+    /** Names the colours of the marks, for colour-blind users and screen readers. */
+    overline: string;
+}
+
+function TrailRow({ section, overline, children }: TrailRowProps): ReactElement {
+    const styles = useStyles(createStyles);
+    return (
+        <View style={styles.row}>
+            <View aria-hidden>
+                <TrailMarks markColors={getSectionColors(section)} size={21} direction="column" />
+            </View>
+            <View style={styles.fill}>
+                <AppText variant="caption" color="textMuted">
+                    {overline}
+                </AppText>
+                {children}
+            </View>
+        </View>
+    );
+}
+
 /** The marking to follow from the next point, and the point to which it leads. */
-function OnwardTrail({ step }: { step: RouteStep }): ReactElement {
+function OnwardTrail({ step }: { step: RouteStep }): ReactElement | null {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
+    const isCompact = useIsCompact();
     const getName = usePointName();
+    const hasNoticeAction = useLocationNotice()?.action !== undefined;
+    // With both this row and the notice's button, a compact card would overlap the SOS button.
+    if (isCompact && hasNoticeAction) {
+        return null;
+    }
+    const overline = `${t('hike.next.onward')} · ${formatTrailMarks(step.section, t)}`;
     return (
         <View style={styles.onwardRow}>
-            <AppText variant="label" color="textMuted">
-                {t('hike.next.onward')}
-            </AppText>
-            <TrailMarks markColors={getSectionColors(step.section)} size={21} />
-            <AppText variant="bodyMedium" numberOfLines={1} style={styles.fill}>
-                {getName(step.toPointId)}
-            </AppText>
+            <TrailRow section={step.section} overline={overline}>
+                <AppText variant={isCompact ? 'label' : 'bodyMedium'} numberOfLines={1}>
+                    {getName(step.toPointId)}
+                </AppText>
+            </TrailRow>
         </View>
     );
 }
@@ -52,22 +82,20 @@ export function NextPoint(): ReactElement | null {
         return null;
     }
     const { currentStep, nextStep, toNextPoint, isClosureAhead } = guidance;
-    const { hasChains } = currentStep.section;
+    const { section } = currentStep;
     const figureColor = isCurrent ? 'text' : 'textMuted';
     return (
         <>
             <View>
-                <View style={styles.tightRow}>
-                    <TrailMarks markColors={getSectionColors(currentStep.section)} size={21} />
+                <TrailRow section={section} overline={formatTrailMarks(section, t)}>
                     <AppText
                         variant={isCompact ? 'bodyStrong' : 'heading'}
                         role="heading"
                         numberOfLines={2}
-                        style={styles.fill}
                     >
                         {name}
                     </AppText>
-                </View>
+                </TrailRow>
                 <View style={styles.nextFigures}>
                     <AppText variant={isCompact ? 'title' : 'display'} color={figureColor}>
                         {formatDuration(toNextPoint.timeMin, toNextPoint.isTimeEstimated)}
@@ -80,9 +108,9 @@ export function NextPoint(): ReactElement | null {
                     </View>
                 </View>
             </View>
-            {(hasChains || isClosureAhead) && (
+            {(section.hasChains || isClosureAhead) && (
                 <View style={styles.tags}>
-                    {hasChains && (
+                    {section.hasChains && (
                         <Tag
                             icon="link-variant"
                             tone="warning"

@@ -40,6 +40,13 @@ describe('hike mode', () => {
         expect(services.location.requestCount).toBe(1);
     });
 
+    it('names the colours of the current and the next trail in text', async () => {
+        await renderHikeBelowHut();
+
+        expect(screen.getByText('Green trail')).toBeOnTheScreen();
+        expect(screen.getByText('Then · Green trail')).toBeOnTheScreen();
+    });
+
     it('corrects the leg in one tap', async () => {
         await renderHikeBelowHut();
         expect(queryHeading('Téryho chata')).toBeOnTheScreen();

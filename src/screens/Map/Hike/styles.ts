@@ -41,9 +41,6 @@ export function createStyles(colors: ThemeColors) {
         nextDistance: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
         tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
         onwardRow: {
-            flexDirection: 'row',
-            alignItems: 'center',
-            gap: spacing.sm,
             paddingTop: spacing.sm,
             borderTopWidth: StyleSheet.hairlineWidth,
             borderColor: colors.border,
