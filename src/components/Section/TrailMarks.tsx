@@ -9,6 +9,7 @@ import type { Section, SectionColor } from '../../domain/network/types';
 import { lightColors } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
 
 /** Returns a text such as "Red trail, Green trail". */
 export function formatTrailMarks(section: Section, t: TFunction): string {
@@ -59,7 +60,25 @@ export function TrailMarks({
     );
 }
 
+/** The marks followed by their colour names, for users who cannot distinguish the colours. */
+export function LabeledTrailMarks({
+    markColors,
+    size,
+}: Omit<TrailMarksProps, 'direction'>): ReactElement {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.labeledMarks}>
+            <TrailMarks markColors={markColors} size={size} />
+            <AppText variant="caption" color="textMuted" style={styles.label}>
+                {markColors.map((markColor) => t(`common.shortTrailMark.${markColor}`)).join(', ')}
+            </AppText>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
+    labeledMarks: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    label: { flexShrink: 1 },
     marks: { gap: spacing.xs },
     mark: { justifyContent: 'center', borderRadius: 3 },
     paintedMark: {

@@ -40,6 +40,14 @@ export const common = {
         black: 'Black trail',
         none: 'Unmarked link',
     },
+    shortTrailMark: {
+        red: 'red',
+        blue: 'blue',
+        green: 'green',
+        yellow: 'yellow',
+        black: 'black',
+        none: 'unmarked',
+    },
     pointType: {
         peak: 'Peak',
         pass: 'Pass',

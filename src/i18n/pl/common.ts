@@ -40,6 +40,14 @@ export const common = {
         black: 'Szlak czarny',
         none: 'Łącznik bez znaków',
     },
+    shortTrailMark: {
+        red: 'czerwony',
+        blue: 'niebieski',
+        green: 'zielony',
+        yellow: 'żółty',
+        black: 'czarny',
+        none: 'bez znaków',
+    },
     pointType: {
         peak: 'Szczyt',
         pass: 'Przełęcz',

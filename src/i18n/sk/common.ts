@@ -40,6 +40,14 @@ export const common = {
         black: 'Čierna značka',
         none: 'Neznačená spojka',
     },
+    shortTrailMark: {
+        red: 'červená',
+        blue: 'modrá',
+        green: 'zelená',
+        yellow: 'žltá',
+        black: 'čierna',
+        none: 'neznačená',
+    },
     pointType: {
         peak: 'Vrchol',
         pass: 'Sedlo',

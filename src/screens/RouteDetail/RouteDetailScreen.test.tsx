@@ -63,6 +63,12 @@ describe('listing', () => {
         );
     });
 
+    it('names the marks of a row in visible text', async () => {
+        await renderDetail();
+
+        expect(await findRow('A')).toHaveTextContent(/red, green/);
+    });
+
     it('marks an estimated time and explains the sign', async () => {
         await renderDetail();
 

@@ -92,9 +92,12 @@ export function TrailRow({ trail, onPress }: TrailRowProps): ReactElement {
             <View aria-hidden style={styles.trailRowBody}>
                 <View style={styles.trailHeadline}>
                     <TrailMarks markColors={getSectionColors(outbound.section)} />
-                    <AppText variant="bodyStrong" style={styles.fill}>
-                        {getName(outbound.toPointId)}
-                    </AppText>
+                    <View style={styles.fill}>
+                        <AppText variant="bodyStrong">{getName(outbound.toPointId)}</AppText>
+                        <AppText variant="caption" color="textMuted">
+                            {formatTrailMarks(outbound.section, t)}
+                        </AppText>
+                    </View>
                     {outboundTime === null ? (
                         <Icon name="minus-circle" color="dangerText" />
                     ) : (

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { usePositionLabel } from '../../../components/Location/usePositionLabel';
 import { DifficultyDots } from '../../../components/Route/DifficultyDots';
 import { SectionTags } from '../../../components/Section/SectionTags';
-import { TrailMarks } from '../../../components/Section/TrailMarks';
+import { LabeledTrailMarks } from '../../../components/Section/TrailMarks';
 import { TraversalFigures } from '../../../components/Section/TraversalFigures';
 import { Tag } from '../../../components/Tag';
 import { formatDuration } from '../../../domain/format/quantities';
@@ -75,14 +75,16 @@ export const StepRow = memo(function StepRow({
                             <Tag icon="hiking" tone="success" label={positionLabel} />
                         )}
                         <View style={styles.sectionHeadline}>
-                            <TrailMarks markColors={getSectionColors(section)} size={15} />
-                            <AppText
-                                variant="labelStrong"
-                                color={progress === 'walked' ? 'textMuted' : 'text'}
-                            >
-                                {formatDuration(step.timeMin, step.isTimeEstimated)}
-                            </AppText>
-                            <DifficultyDots difficulty={section.difficulty} />
+                            <LabeledTrailMarks markColors={getSectionColors(section)} size={15} />
+                            <View style={styles.timeAndDifficulty}>
+                                <AppText
+                                    variant="labelStrong"
+                                    color={progress === 'walked' ? 'textMuted' : 'text'}
+                                >
+                                    {formatDuration(step.timeMin, step.isTimeEstimated)}
+                                </AppText>
+                                <DifficultyDots difficulty={section.difficulty} />
+                            </View>
                         </View>
                         <TraversalFigures traversal={step} />
                         <SectionTags traversal={step} isForTripDateOnly />

@@ -61,6 +61,8 @@ export function createStyles(colors: ThemeColors) {
             minHeight: TOUCH_TARGET_SIZE,
             flexDirection: 'row',
             alignItems: 'center',
+            // Offsets the blank side of the chevron's glyph.
+            marginRight: -spacing.sm,
             paddingTop: spacing.sm,
             paddingBottom: spacing.lg,
         },
@@ -69,8 +71,9 @@ export function createStyles(colors: ThemeColors) {
             flexDirection: 'row',
             flexWrap: 'wrap',
             alignItems: 'center',
-            columnGap: spacing.md,
+            columnGap: spacing.sm,
             rowGap: spacing.xs,
         },
+        timeAndDifficulty: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     });
 }
