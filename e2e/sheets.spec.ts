@@ -1,5 +1,5 @@
 import { tapMapPoint } from './support/map';
-import { getSheet, openPointBySearch } from './support/search';
+import { getSheet, openPointBySearch, toggleSheet } from './support/search';
 import { expect, test } from './support/test';
 
 async function dragSheet(app, offsetY) {
@@ -60,4 +60,19 @@ test('expands on a tap at the bottom of the 48 pt handle', async ({ app, page })
     await app.getButton('Expand or collapse details').click({ position: { x: 60, y: 46 } });
 
     await expect(page.getByTestId('trail-row').last()).toBeInViewport();
+});
+
+test('hides what an expanded sheet covers from screen readers', async ({ app }) => {
+    await app.open();
+    await openPointBySearch(app, 'kuznice');
+    await app.pressButton('Start route here');
+    await openPointBySearch(app, 'zawrat');
+    await expect(app.getButton('Add to route')).toBeInViewport({ ratio: 1 });
+    const coveredButtons = app.getButton(/^(Open side panel|Undo last stop)$/);
+
+    await toggleSheet(app);
+    await expect(coveredButtons).toHaveCount(0);
+
+    await toggleSheet(app);
+    await expect(coveredButtons).toHaveCount(2);
 });

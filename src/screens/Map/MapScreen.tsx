@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Snackbar } from '../../components/Screen/Snackbar';
 import { selectIsHiking } from '../../store/hike/hikeSlice';
@@ -24,13 +24,17 @@ import { styles } from './styles';
 import { TrailMap } from './TrailMap/TrailMap';
 
 const CONTROL_INSET = MAP_MARGIN + SQUARE_BUTTON_SIZE;
+/** The height of the two rows of corner buttons, with their margins. */
+const CONTROLS_HEIGHT = 2 * CONTROL_INSET;
 
 export function MapScreen(): ReactElement {
     const safeArea = useSafeAreaInsets();
+    const windowHeight = useSafeAreaFrame().height;
     const isHiking = useAppSelector(selectIsHiking);
     const [topPanelHeight, setTopPanelHeight] = useState(0);
     const [bottomBarHeight, setBottomBarHeight] = useState(0);
     const [sheetHeight, setSheetHeight] = useState(0);
+    const [sheetExpansionHeight, setSheetExpansionHeight] = useState(0);
     const [isSearchOpen, setIsSearchOpen] = useState(false);
 
     const searchPanelTop = safeArea.top + spacing.sm;
@@ -40,6 +44,8 @@ export function MapScreen(): ReactElement {
     const top = topPanelTop + topPanelHeight;
     const bottom = Math.max(safeArea.bottom, bottomBarHeight, sheetHeight);
     const mapInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
+    const areControlsCovered = sheetExpansionHeight >= CONTROLS_HEIGHT;
+    const isTopPanelCovered = sheetHeight + sheetExpansionHeight >= windowHeight - topPanelTop;
 
     return (
         <View style={styles.screen}>
@@ -49,10 +55,18 @@ export function MapScreen(): ReactElement {
                 <TrailMap insets={mapInsets} />
                 {/* The Android map takes every touch, so the drawer's edge swipe needs a view above it. */}
                 <View style={styles.edgeSwipeStrip} collapsable={false} />
-                <MapControls bottomInset={bottom}>
-                    <LocationControls />
-                </MapControls>
                 <View
+                    aria-hidden={areControlsCovered}
+                    collapsable={false}
+                    style={styles.controlLayer}
+                >
+                    <MapControls bottomInset={bottom}>
+                        <LocationControls />
+                    </MapControls>
+                </View>
+                <View
+                    aria-hidden={isTopPanelCovered}
+                    collapsable={false}
                     style={[styles.topPanels, { top: topPanelTop }]}
                     onLayout={(event) => setTopPanelHeight(event.nativeEvent.layout.height)}
                 >
@@ -66,7 +80,10 @@ export function MapScreen(): ReactElement {
                 >
                     {isHiking ? <HikeBar /> : <RouteSummary />}
                 </View>
-                <FeatureSheet onHeightChange={setSheetHeight} />
+                <FeatureSheet
+                    onHeightChange={setSheetHeight}
+                    onExpansionChange={setSheetExpansionHeight}
+                />
                 <ObsoleteHikeDialog />
                 <Snackbar bottomInset={bottom + CONTROL_INSET} rightInset={CONTROL_INSET} />
             </View>

@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden' },
     fill: { flex: 1 },
     edgeSwipeStrip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: EDGE_SWIPE_WIDTH },
+    controlLayer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     topPanels: {
         position: 'absolute',
         left: MAP_MARGIN,

@@ -46,9 +46,12 @@ const NETWORK = createNetwork(
 
 async function renderSheet(feature, planDraft?) {
     const onHeightChange = jest.fn();
-    const { store } = await renderWithProviders(<FeatureSheet onHeightChange={onHeightChange} />, {
-        network: NETWORK,
-    });
+    const { store } = await renderWithProviders(
+        <FeatureSheet onHeightChange={onHeightChange} onExpansionChange={jest.fn()} />,
+        {
+            network: NETWORK,
+        },
+    );
     if (planDraft) {
         await act(() => store.dispatch(planningStarted(planDraft)));
     }
@@ -78,6 +81,12 @@ describe('point sheet', () => {
                 'Distance: 3.2 km, Ascent: 20 m, Descent: 670 m, ' +
                 'Difficulty 4 of 5: Difficult (chains), Chains, Closed 1 November – 31 May',
         );
+    });
+
+    it('names the marks of a trail in visible text', async () => {
+        await renderSheet({ type: 'point', pointId: 'pass' });
+
+        expect(queryButton(/^To Low Hut/)).toHaveTextContent(/Red trail, Green trail/);
     });
 
     it('gives the ban and no time for a forbidden direction', async () => {

@@ -6,17 +6,13 @@ import { closeTopSheet } from '../../../store/map/closeTopSheet';
 import { selectionCleared, selectSelectedFeature } from '../../../store/map/mapSlice';
 import { PointDetails } from './PointDetails';
 import { SectionDetails } from './SectionDetails';
-import { Sheet } from './Sheet';
-
-interface FeatureSheetProps {
-    /** Called with the resting height, and with 0 on closing. Its identity must be stable. */
-    onHeightChange(height: number): void;
-}
+import { Sheet, type SheetLayoutCallbacks } from './Sheet';
 
 /** Shows the selected point or section. Memoised, because each reported height renders the parent. */
 export const FeatureSheet = memo(function FeatureSheet({
     onHeightChange,
-}: FeatureSheetProps): ReactElement | null {
+    onExpansionChange,
+}: SheetLayoutCallbacks): ReactElement | null {
     const dispatch = useAppDispatch();
     const feature = useAppSelector(selectSelectedFeature);
     const clearSelection = useCallback(() => dispatch(selectionCleared()), [dispatch]);
@@ -29,6 +25,7 @@ export const FeatureSheet = memo(function FeatureSheet({
         <Sheet
             contentKey={feature.type === 'point' ? feature.pointId : feature.sectionId}
             onHeightChange={onHeightChange}
+            onExpansionChange={onExpansionChange}
             onClose={clearSelection}
         >
             {feature.type === 'point' ? (

@@ -19,35 +19,54 @@ import { SheetBackground, SheetHandle } from './sheetParts';
 import { computeSnapHeights } from './snapHeights';
 import { createStyles, HANDLE_HEIGHT } from './styles';
 
-interface SheetProps extends PropsWithChildren {
+/** The identity of each callback must be stable. Each is called with 0 on unmount. */
+export interface SheetLayoutCallbacks {
+    /** Called with the resting height. */
+    onHeightChange(height: number): void;
+    /** Called with the height by which the current snap point exceeds the resting height. */
+    onExpansionChange(expansionHeight: number): void;
+}
+
+interface SheetProps extends PropsWithChildren, SheetLayoutCallbacks {
     /** A change remounts `children` and returns the sheet to its resting height. */
     contentKey: string;
-    /** Called with the resting height, and with 0 on unmount. Its identity must be stable. */
-    onHeightChange(height: number): void;
     /** Called when the user drags the sheet off the screen. */
     onClose(): void;
 }
 
 /** Open while mounted. It expands up to the search field, and the map above it stays usable. */
-export function Sheet({ contentKey, onHeightChange, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+    contentKey,
+    onHeightChange,
+    onExpansionChange,
+    onClose,
+    children,
+}: SheetProps): ReactElement {
     const styles = useStyles(createStyles);
     const safeArea = useSafeAreaInsets();
     // Unlike the window dimensions, the frame includes the system bars on every Android version.
     const windowHeight = useSafeAreaFrame().height;
     const sheetRef = useRef<BottomSheet>(null);
     const [naturalHeight, setNaturalHeight] = useState(Infinity);
+    const [isExpanded, setIsExpanded] = useState(false);
 
     const topInset = safeArea.top + SEARCH_FIELD_HEIGHT + 2 * spacing.sm;
     const snapHeights = useMemo(
         () => computeSnapHeights({ naturalHeight, windowHeight, topInset }),
         [naturalHeight, windowHeight, topInset],
     );
-    const [restingHeight] = snapHeights;
+    const [restingHeight, expandedHeight] = snapHeights;
+    const expansionHeight = isExpanded ? expandedHeight - restingHeight : 0;
 
     useLayoutEffect(() => {
         onHeightChange(restingHeight);
         return () => onHeightChange(0);
     }, [restingHeight, onHeightChange]);
+
+    useEffect(() => {
+        onExpansionChange(expansionHeight);
+        return () => onExpansionChange(0);
+    }, [expansionHeight, onExpansionChange]);
 
     useEffect(() => {
         sheetRef.current?.snapToIndex(0);
@@ -72,6 +91,7 @@ export function Sheet({ contentKey, onHeightChange, onClose, children }: SheetPr
                 accessibilityLabel={null}
                 backgroundComponent={SheetBackground}
                 handleComponent={SheetHandle}
+                onChange={(snapIndex) => setIsExpanded(snapIndex > 0)}
                 onClose={onClose}
             >
                 <BottomSheetScrollView
