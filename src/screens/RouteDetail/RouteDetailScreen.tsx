@@ -21,12 +21,13 @@ import { useHasFullHeader } from './useHasFullHeader';
 /** Reached when avoiding a section leaves no route. The notice offers to relax the option. */
 function MissingRoute(): ReactElement {
     const { t } = useTranslation();
+    const styles = useStyles(createStyles);
     const failureNotice = useFailureNotice();
     const navigation = useAppNavigation();
     const contentPadding = useContentPadding();
     return (
         <Screen>
-            <ScrollView contentContainerStyle={contentPadding}>
+            <ScrollView contentContainerStyle={[contentPadding, styles.missingRoute]}>
                 {failureNotice && <PlanNotice content={failureNotice} />}
                 <EmptyState
                     icon="map-marker-path"

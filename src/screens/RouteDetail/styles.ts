@@ -31,6 +31,7 @@ export function createStyles(colors: ThemeColors) {
             backgroundColor: `${colors.textMuted}40`,
         },
         tabUnderline: { height: TAB_UNDERLINE_HEIGHT, backgroundColor: colors.selected },
+        missingRoute: { gap: spacing.md },
         page: { paddingTop: spacing.lg },
     });
 }
