@@ -1,6 +1,13 @@
 import { Portal } from '@gorhom/portal';
 import { BlurView } from 'expo-blur';
-import { type PropsWithChildren, type ReactElement, type ReactNode, use, useEffect } from 'react';
+import {
+    type PropsWithChildren,
+    type ReactElement,
+    type ReactNode,
+    use,
+    useEffect,
+    useState,
+} from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +18,8 @@ import { useColors } from '../../theme/theme';
 import { radius, SCREEN_MARGIN, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { useAnnouncement } from '../useAnnouncement';
+
+const CONTENT_BOTTOM_PADDING = spacing.sm;
 
 export interface DialogProps extends PropsWithChildren {
     title: string;
@@ -35,6 +44,10 @@ export function Dialog({
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const { blurTargetRef, registerDialog } = use(DialogHostContext);
+    const [contentHeight, setContentHeight] = useState(0);
+    const [viewportHeight, setViewportHeight] = useState(Infinity);
+    const isContentClipped = contentHeight - viewportHeight > CONTENT_BOTTOM_PADDING;
+    const dividerColor = isContentClipped ? colors.border : colors.surface;
     useEffect(() => registerDialog?.(), [registerDialog]);
     useBackHandler('dialog', true, onDismiss);
     useAnnouncement(title);
@@ -74,6 +87,10 @@ export function Dialog({
                                 contentContainerStyle={styles.content}
                                 keyboardShouldPersistTaps="handled"
                                 alwaysBounceVertical={false}
+                                onContentSizeChange={(_width, height) => setContentHeight(height)}
+                                onLayout={(event) =>
+                                    setViewportHeight(event.nativeEvent.layout.height)
+                                }
                             >
                                 <AppText variant="heading" role="heading">
                                     {title}
@@ -84,7 +101,13 @@ export function Dialog({
                                 {children}
                                 {isForm && <View style={styles.actions}>{actions}</View>}
                             </ScrollView>
-                            {!isForm && <View style={styles.pinnedActions}>{actions}</View>}
+                            {!isForm && (
+                                <View
+                                    style={[styles.pinnedActions, { borderTopColor: dividerColor }]}
+                                >
+                                    {actions}
+                                </View>
+                            )}
                         </Animated.View>
                     </View>
                 </KeyboardAvoidingView>
@@ -109,7 +132,12 @@ const styles = StyleSheet.create({
         borderRadius: radius.sheet,
         overflow: 'hidden',
     },
-    content: { padding: spacing.xl, paddingBottom: spacing.sm, gap: spacing.md },
-    pinnedActions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
+    content: { padding: spacing.xl, paddingBottom: CONTENT_BOTTOM_PADDING, gap: spacing.md },
+    pinnedActions: {
+        gap: spacing.sm,
+        padding: spacing.xl,
+        paddingTop: spacing.md,
+        borderTopWidth: 1,
+    },
     actions: { marginTop: spacing.sm, marginBottom: spacing.md, gap: spacing.sm },
 });
