@@ -59,7 +59,7 @@ export function TextField({
                 <AppText variant="label" color="dangerText" style={styles.error}>
                     {error}
                 </AppText>
-                <AppText variant="bodySmall" color="textMuted">
+                <AppText variant="caption" color="textMuted" style={styles.counter}>
                     {counter}
                 </AppText>
             </View>
@@ -81,4 +81,5 @@ const styles = StyleSheet.create({
     multilineInput: { minHeight: 132, maxHeight: 220, textAlignVertical: 'top' },
     footer: { flexDirection: 'row', gap: spacing.md },
     error: { flex: 1 },
+    counter: { lineHeight: typography.label.lineHeight },
 });

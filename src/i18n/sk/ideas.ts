@@ -51,7 +51,7 @@ export const ideas = {
         startAndFinish: 'Štart: {{start}} · Cieľ: {{finish}}',
         via: 'Po ceste: {{names}}',
         startBy: 'Za svetla: štart do {{time}}',
-        closed: 'Časť tejto trasy je uzavretá do {{date}}',
+        closed: 'Časť trasy je uzavretá do {{date}}',
         winter: 'Stúpa do {{elevation}}: riziko lavín, nutný zimný výstroj',
         mountaineering: 'Riziko lavín. Len s čakanom, mačkami a zimnými skúsenosťami',
         hint: 'Otvorí túru na mape',

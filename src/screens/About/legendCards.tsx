@@ -1,17 +1,19 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { DifficultyDots } from '../../components/Route/DifficultyDots';
 import { TrailMarks } from '../../components/Section/TrailMarks';
-import { useIsCompact } from '../../components/useIsCompact';
 import { DIFFICULTIES, MARK_COLORS, POINT_TYPES } from '../../domain/network/types';
 import { useStyles } from '../../theme/theme';
 import { LINE_KINDS, LineSample, SymbolSample } from './mapSamples';
 import { createStyles } from './styles';
+
+/** The narrowest window in which the longest Polish and Slovak labels fit half a card. */
+const MIN_TWO_COLUMN_WIDTH = 390;
 
 interface LegendItemProps extends PropsWithChildren {
     label: string;
@@ -20,11 +22,12 @@ interface LegendItemProps extends PropsWithChildren {
 
 function LegendItem({ label, isFullWidth = false, children }: LegendItemProps): ReactElement {
     const styles = useStyles(createStyles);
-    const isCompact = useIsCompact();
+    const { width, fontScale } = useWindowDimensions();
+    const isSingleColumn = isFullWidth || width / fontScale < MIN_TWO_COLUMN_WIDTH;
     return (
-        <View style={[styles.row, isFullWidth || isCompact ? styles.fullWidth : styles.halfWidth]}>
+        <View style={[styles.row, isSingleColumn ? styles.fullWidth : styles.halfWidth]}>
             <View aria-hidden>{children}</View>
-            <AppText variant="bodySmall" style={styles.legendLabel}>
+            <AppText variant="bodySmall" style={styles.fill}>
                 {label}
             </AppText>
         </View>

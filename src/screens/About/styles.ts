@@ -13,9 +13,7 @@ export function createStyles(colors: ThemeColors) {
         note: { flexDirection: 'row', gap: spacing.md },
         legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
         fullWidth: { width: '100%' },
-        // A label that is wider than its column takes the whole row, so no word is broken.
-        halfWidth: { minWidth: '50%', maxWidth: '100%', gap: spacing.sm },
-        legendLabel: { flexShrink: 1 },
+        halfWidth: { width: '50%', gap: spacing.sm },
         // The map is light in both themes, and its dark symbols need that background.
         mapSample: {
             minWidth: SAMPLE_HEIGHT,
