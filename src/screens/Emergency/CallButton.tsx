@@ -45,7 +45,7 @@ export function CallButton({ phoneNumber, variant, style }: CallButtonProps): Re
                     actions={<Button label={t('common.action.ok')} onPress={closeDialog} />}
                     onDismiss={closeDialog}
                 >
-                    <AppText variant={isCompact ? 'title' : 'display'} selectable>
+                    <AppText variant={isCompact ? 'heading' : 'display'} selectable>
                         {phoneNumber}
                     </AppText>
                 </Dialog>
