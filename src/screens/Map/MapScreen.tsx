@@ -56,6 +56,15 @@ export function MapScreen(): ReactElement {
                 {/* The Android map takes every touch, so the drawer's edge swipe needs a view above it. */}
                 <View style={styles.edgeSwipeStrip} collapsable={false} />
                 <View
+                    aria-hidden={isTopPanelCovered}
+                    collapsable={false}
+                    style={[styles.topPanels, { top: topPanelTop }]}
+                    onLayout={(event) => setTopPanelHeight(event.nativeEvent.layout.height)}
+                >
+                    {isHiking ? <HikeCard /> : <PlanningBanner />}
+                </View>
+                {/* Above the top panels, so that a tall hike card cannot cover the SOS button. */}
+                <View
                     aria-hidden={areControlsCovered}
                     collapsable={false}
                     style={styles.controlLayer}
@@ -63,14 +72,6 @@ export function MapScreen(): ReactElement {
                     <MapControls bottomInset={bottom}>
                         <LocationControls />
                     </MapControls>
-                </View>
-                <View
-                    aria-hidden={isTopPanelCovered}
-                    collapsable={false}
-                    style={[styles.topPanels, { top: topPanelTop }]}
-                    onLayout={(event) => setTopPanelHeight(event.nativeEvent.layout.height)}
-                >
-                    {isHiking ? <HikeCard /> : <PlanningBanner />}
                 </View>
                 <View
                     aria-hidden={sheetHeight > 0}
