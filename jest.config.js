@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
     'flatqueue',
     'flatbush',
@@ -50,6 +52,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
     testTimeout: 120_000,
+    // A phone-preset worker grows to over 1 GB, and then needs more than the default 500 ms to exit.
+    maxWorkers: Math.min(4, availableParallelism()),
     workerGracefulExitTimeout: 10_000,
     workerIdleMemoryLimit: '2GB',
     projects: [
