@@ -11,14 +11,17 @@ export interface TagProps {
     label: string;
     icon?: IconName;
     tone?: Tone;
+    /** Set when the parent's background is `surfaceMuted`, which a neutral tag otherwise has. */
+    isOnMutedSurface?: boolean;
 }
 
 /** A small read-only pill. */
-export function Tag({ label, icon, tone = 'neutral' }: TagProps): ReactElement {
+export function Tag({ label, icon, tone = 'neutral', isOnMutedSurface }: TagProps): ReactElement {
     const colors = useColors();
     const { background, content } = TONE_COLORS[tone];
+    const backgroundColor = colors[isOnMutedSurface && tone === 'neutral' ? 'surface' : background];
     return (
-        <View style={[styles.tag, { backgroundColor: colors[background] }]}>
+        <View style={[styles.tag, { backgroundColor }]}>
             {icon && <Icon name={icon} size={14} color={content} />}
             <AppText variant="caption" color={content} style={styles.label}>
                 {label}

@@ -10,7 +10,7 @@ import { selectTripDate } from '../../store/planning/routeSelectors';
 import { selectLanguage } from '../../store/settings/language';
 import { spacing } from '../../theme/tokens';
 import type { IconName } from '../Icon';
-import { Tag } from '../Tag';
+import { Tag, type TagProps } from '../Tag';
 import type { Tone } from '../tone';
 
 interface SectionTag {
@@ -19,7 +19,7 @@ interface SectionTag {
     tone: Tone;
 }
 
-interface SectionTagsProps {
+interface SectionTagsProps extends Pick<TagProps, 'isOnMutedSurface'> {
     traversal: Traversal;
     /** Omits a closure that does not apply on the trip date. */
     isForTripDateOnly?: boolean;
@@ -56,6 +56,7 @@ export function useSectionTags(traversal: Traversal, isForTripDateOnly = false):
 export function SectionTags({
     traversal,
     isForTripDateOnly,
+    isOnMutedSurface,
 }: SectionTagsProps): ReactElement | null {
     const tags = useSectionTags(traversal, isForTripDateOnly);
     if (tags.length === 0) {
@@ -64,7 +65,7 @@ export function SectionTags({
     return (
         <View style={styles.tags}>
             {tags.map((tag) => (
-                <Tag key={tag.icon} {...tag} />
+                <Tag key={tag.icon} {...tag} isOnMutedSurface={isOnMutedSurface} />
             ))}
         </View>
     );

@@ -114,7 +114,7 @@ export function TrailRow({ trail, onPress }: TrailRowProps): ReactElement {
                 </View>
                 <View style={styles.trailTags}>
                     <DifficultyDots difficulty={outbound.section.difficulty} hasLabel />
-                    <SectionTags traversal={outbound} />
+                    <SectionTags traversal={outbound} isOnMutedSurface />
                 </View>
             </View>
             <ArrowTip />
