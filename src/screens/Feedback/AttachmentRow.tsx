@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Controls/IconButton';
 import { PointTypeIcon } from '../../components/Point/PointTypeIcon';
-import { TrailMarks } from '../../components/Section/TrailMarks';
+import { formatTrailMarks, TrailMarks } from '../../components/Section/TrailMarks';
 import { getSectionColors } from '../../domain/network/traversal';
 import { useStyles } from '../../theme/theme';
 import { createStyles } from './styles';
@@ -32,6 +32,11 @@ export function AttachmentRow({ feature, onRemove }: AttachmentRowProps): ReactE
                     {t(isPoint ? 'feedback.attachment.point' : 'feedback.attachment.section')}
                 </AppText>
                 <AppText variant="labelStrong">{feature.name}</AppText>
+                {!isPoint && (
+                    <AppText variant="caption" color="textMuted">
+                        {formatTrailMarks(feature.section, t)}
+                    </AppText>
+                )}
             </View>
             <IconButton
                 icon="close"

@@ -88,6 +88,12 @@ describe('submission', () => {
 });
 
 describe('attachment', () => {
+    it('names the marking of a section', async () => {
+        await renderFeedback({ params: { sectionId: 'A-B' } });
+
+        expect(screen.getByText('Red trail')).toBeOnTheScreen();
+    });
+
     it('is sent with one message only', async () => {
         const services = await renderFeedback({ params: { sectionId: 'A-B' } });
         expect(screen.getByText('A – B')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/Controls/IconButton';
-import { TrailMarks } from '../../components/Section/TrailMarks';
+import { formatTrailMarks, TrailMarks } from '../../components/Section/TrailMarks';
 import { formatRangeName, useTextContext } from '../../components/textContext';
 import { findSection } from '../../domain/network/lookup';
 import { getSectionColors } from '../../domain/network/traversal';
@@ -42,9 +42,14 @@ function AvoidedSectionRow({ sectionId }: { sectionId: string }): ReactElement {
     return (
         <View style={styles.row}>
             {section && <TrailMarks markColors={getSectionColors(section)} direction="column" />}
-            <AppText variant="label" style={styles.fill}>
-                {name}
-            </AppText>
+            <View style={styles.fill}>
+                <AppText variant="label">{name}</AppText>
+                {section && (
+                    <AppText variant="caption" color="textMuted">
+                        {formatTrailMarks(section, t)}
+                    </AppText>
+                )}
+            </View>
             <IconButton
                 icon="close"
                 label={t('tripOptions.avoided.allow', { name })}

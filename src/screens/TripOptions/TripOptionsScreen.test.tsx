@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { WINTER_MORNING } from '../../../test/fakes/FakeClock';
 import { confirmPickerValue } from '../../../test/fakes/FakeDateTimePicker';
 import { pressMapPoint } from '../../../test/fakes/FakeMapView';
+import { createStoredPlan } from '../../../test/fixtures/storedPlan';
 import {
     editTripOptions,
     getMapWaypointIds,
@@ -41,6 +42,17 @@ describe('options', () => {
 
         await pressButton(/^Start at/);
         expect(screen.getByText(/^Ends 1:0\d\sh before sunset$/)).toBeOnTheScreen();
+    });
+
+    it('names the marking of an avoided section', async () => {
+        const plan = createStoredPlan(['zawrat', 'swinica'], {
+            avoidedSectionIds: ['zawrat--swinica'],
+        });
+        await renderApp(createFakeServices({ stored: { plan } }));
+
+        await openTripOptions();
+
+        expect(screen.getByText('Red trail')).toBeOnTheScreen();
     });
 
     it('scales the time with the pace, down to 70%', async () => {
