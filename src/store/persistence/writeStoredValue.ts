@@ -4,10 +4,16 @@ import { snackbarShown } from '../snackbar/snackbarSlice';
 import type { AppThunk } from '../types';
 import { readFailed } from './persistenceSlice';
 
+interface WriteOptions {
+    /** Omits the snackbar of a failed write, for a caller that shows the failure itself. */
+    isSnackbarOmitted?: boolean;
+}
+
 /** Resolves to true once `value` is stored. Otherwise shows the cause and resolves to false. */
 export function writeStoredValue<Value>(
     entry: StorageEntry<Value>,
     value: Value,
+    { isSnackbarOmitted = false }: WriteOptions = {},
 ): AppThunk<Promise<boolean>> {
     return async (dispatch, _getState, { storage }) => {
         if (!storage.isWritable(entry)) {
@@ -18,10 +24,14 @@ export function writeStoredValue<Value>(
             await storage.writeValue(entry, value);
             return true;
         } catch {
-            const entryLabel = i18n.t(`storage.entry.${entry.name}`);
-            dispatch(
-                snackbarShown({ message: i18n.t('storage.writeFailed', { entry: entryLabel }) }),
-            );
+            if (!isSnackbarOmitted) {
+                const entryLabel = i18n.t(`storage.entry.${entry.name}`);
+                dispatch(
+                    snackbarShown({
+                        message: i18n.t('storage.writeFailed', { entry: entryLabel }),
+                    }),
+                );
+            }
             return false;
         }
     };

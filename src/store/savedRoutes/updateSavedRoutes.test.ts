@@ -87,7 +87,15 @@ describe('failed write', () => {
             store.services.keyValueStore.isFull = true;
 
             expect(await store.dispatch(changeRoutes)).toBe('writeFailed');
-            expect(store.getSnackbarMessage()).toMatch(/^Could not save/);
+        });
+
+        it('shows no snackbar', async () => {
+            const store = await startStoreWithPlan([createSavedRoute(1)]);
+            store.services.keyValueStore.isFull = true;
+
+            await store.dispatch(changeRoutes);
+
+            expect(store.getSnackbarMessage()).toBeUndefined();
         });
     });
 

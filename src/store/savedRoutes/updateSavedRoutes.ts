@@ -10,7 +10,10 @@ import { savedRoutesChanged, selectSavedRoutes } from './savedRoutesSlice';
 
 export type RouteWriteError = RouteLimitError | 'writeFailed';
 
-/** Resolves to null once the change is stored. After an error, storage and state are unchanged. */
+/**
+ * Resolves to null once the change is stored, or to an error that the caller must show. After an
+ * error, storage and state are unchanged.
+ */
 export type RouteWriteThunk = AppThunk<Promise<RouteWriteError | null>>;
 
 type RoutesTransform = (routes: SavedRoute[]) => SavedRoute[];
@@ -24,7 +27,10 @@ function writeRoutes(transformRoutes: RoutesTransform): RouteWriteThunk {
         if (limitError) {
             return limitError;
         }
-        if (!(await dispatch(writeStoredValue(routesEntry, routes)))) {
+        const isStored = await dispatch(
+            writeStoredValue(routesEntry, routes, { isSnackbarOmitted: true }),
+        );
+        if (!isStored) {
             return 'writeFailed';
         }
         dispatch(savedRoutesChanged(routes));
