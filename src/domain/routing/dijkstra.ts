@@ -1,7 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { memoizeByObject } from '../memoizeByObject';
-import { getDeadEnds } from './deadEnds';
+import { getContractedEdges } from './contractedEdges';
 import type { Graph, GraphEdge } from './graph';
 import { getLegalEdges } from './legalEdges';
 import { isPreferredOnTie, type PathTree } from './pathTree';
@@ -9,8 +8,6 @@ import { createTraversalFilter, hasUserConstraint, type Restrictions } from './r
 import type { RouteGoal } from './types';
 
 const UNREACHED_COST = 2 ** 31 - 1;
-/** No path improves on this cost, so the search never enters the node. */
-const SKIPPED_COST = -1;
 
 export interface DijkstraQuery {
     originIndex: number;
@@ -22,55 +19,41 @@ export interface DijkstraQuery {
     maxCost?: number;
 }
 
-const getCostsWithDeadEndsSkipped = memoizeByObject((graph: Graph) => {
-    const { exitIndexByNode } = getDeadEnds(graph);
-    return graph.pointIds.map((_, nodeIndex) =>
-        exitIndexByNode.has(nodeIndex) ? SKIPPED_COST : UNREACHED_COST,
-    );
-});
-
-/** A search for one target skips the dead-end branches that hold neither of its ends. */
-function createInitialCosts(graph: Graph, query: DijkstraQuery): number[] {
-    const { originIndex, targetIndex, maxCost = Infinity } = query;
-    if (targetIndex === undefined) {
-        return new Array<number>(graph.pointIds.length).fill(Math.min(maxCost + 1, UNREACHED_COST));
-    }
-    const costs = getCostsWithDeadEndsSkipped(graph).slice();
-    const { exitIndexByNode } = getDeadEnds(graph);
-    for (const endIndex of [originIndex, targetIndex]) {
-        let nodeIndex: number | undefined = endIndex;
-        while (nodeIndex !== undefined) {
-            costs[nodeIndex] = UNREACHED_COST;
-            nodeIndex = exitIndexByNode.get(nodeIndex);
-        }
-    }
-    return costs;
+function createEdgeFilter(restrictions: Restrictions): (edge: GraphEdge) => boolean {
+    const isAllowed = createTraversalFilter(restrictions);
+    return function isEdgeAllowed({ traversal, previousEdge }): boolean {
+        return isAllowed(traversal) && (!previousEdge || isEdgeAllowed(previousEdge));
+    };
 }
 
 /** Times and distances must be positive integers. */
 export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
-    const { originIndex, targetIndex, restrictions } = query;
-    const edgesByNode = getLegalEdges(graph, restrictions);
-    const { throughDegrees } = getDeadEnds(graph);
+    const { originIndex, targetIndex, restrictions, maxCost = Infinity } = query;
+    const legalEdges = getLegalEdges(graph, restrictions);
+    const edgesByNode =
+        targetIndex === undefined ? legalEdges : getContractedEdges(graph, legalEdges, targetIndex);
     const isQuickest = query.goal === 'quickest';
-    const isAllowed = createTraversalFilter(restrictions);
-    const isConstrained = hasUserConstraint(restrictions);
+    const isEdgeAllowed = hasUserConstraint(restrictions) ? createEdgeFilter(restrictions) : null;
 
-    const costs = createInitialCosts(graph, query);
+    const costs = new Array<number>(edgesByNode.length).fill(Math.min(maxCost + 1, UNREACHED_COST));
     const parentEdges = new Array<GraphEdge | undefined>(edgesByNode.length);
+    const settledFlags = new Array<boolean>(edgesByNode.length);
     const queue = new FlatQueue<number>();
-    // Only forks and the target go through the costly queue. A node between two forks is expanded
-    // at once, and again if the second fork reaches it at a lower cost.
-    const passThroughStack: number[] = [];
-    // An interpreter indexes an array much faster than it calls `push` and `pop`.
-    let stackSize = 0;
     costs[originIndex] = 0;
+    queue.push(originIndex, 0);
 
-    let nodeIndex: number | undefined = originIndex;
-    while (nodeIndex !== undefined && nodeIndex !== targetIndex) {
+    for (let nodeIndex = queue.pop(); nodeIndex !== undefined; nodeIndex = queue.pop()) {
+        if (nodeIndex === targetIndex) {
+            break;
+        }
+        if (settledFlags[nodeIndex]) {
+            continue;
+        }
+        settledFlags[nodeIndex] = true;
         const nodeCost = costs[nodeIndex];
         const edges = edgesByNode[nodeIndex];
-        for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
+        const edgeCount = edges.length;
+        for (let edgeIndex = 0; edgeIndex < edgeCount; edgeIndex++) {
             const edge = edges[edgeIndex];
             const nextIndex = edge.targetIndex;
             const cost = nodeCost + (isQuickest ? edge.timeMin : edge.distanceM);
@@ -78,7 +61,7 @@ export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
             if (cost > knownCost) {
                 continue;
             }
-            if (isConstrained && !isAllowed(edge.traversal)) {
+            if (isEdgeAllowed && !isEdgeAllowed(edge)) {
                 continue;
             }
             if (cost === knownCost && !isPreferredOnTie(parentEdges, edge)) {
@@ -86,13 +69,8 @@ export function runDijkstra(graph: Graph, query: DijkstraQuery): PathTree {
             }
             costs[nextIndex] = cost;
             parentEdges[nextIndex] = edge;
-            if (throughDegrees[nextIndex] > 2 || nextIndex === targetIndex) {
-                queue.push(nextIndex, cost);
-            } else {
-                passThroughStack[stackSize++] = nextIndex;
-            }
+            queue.push(nextIndex, cost);
         }
-        nodeIndex = stackSize > 0 ? passThroughStack[--stackSize] : queue.pop();
     }
     return { costs, parentEdges };
 }

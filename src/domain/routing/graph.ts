@@ -10,6 +10,8 @@ export interface GraphEdge {
     timeMin: number;
     distanceM: number;
     traversal: Traversal;
+    /** In a contracted chain, the part before `traversal`. The time and distance include it. */
+    previousEdge: GraphEdge | undefined;
 }
 
 /** Trail points as numbered nodes. Both directions of a one-way section have an edge. */
@@ -44,6 +46,7 @@ function buildGraph(network: TrailNetwork, isTransposed: boolean): Graph {
                 timeMin: traversal.timeMin,
                 distanceM: section.distanceM,
                 traversal,
+                previousEdge: undefined,
             });
         }
     });

@@ -13,6 +13,9 @@ const getClosureSamples = memoizeByObject(({ edgesByNode }: Graph) => {
     );
 });
 
+const getClosureKeyCache = memoizeByObject(
+    (_graph: Graph) => new Map<string | undefined, string>(),
+);
 const getEdgeCache = memoizeByObject((_graph: Graph) => new Map<string, GraphEdge[][]>());
 
 /** Equal for any two `restrictions` under which the same one-way rules and closures apply. */
@@ -20,10 +23,15 @@ export function getParkRuleKey(
     graph: Graph,
     { isOneWayIgnored = false, tripDate }: Restrictions,
 ): string {
-    const closedFlags = getClosureSamples(graph).map(
-        (section) => tripDate !== undefined && isSectionClosed(section, tripDate),
-    );
-    return [isOneWayIgnored, ...closedFlags].join();
+    const cache = getClosureKeyCache(graph);
+    let closureKey = cache.get(tripDate);
+    if (closureKey === undefined) {
+        closureKey = getClosureSamples(graph)
+            .map((section) => Number(tripDate !== undefined && isSectionClosed(section, tripDate)))
+            .join('');
+        cache.set(tripDate, closureKey);
+    }
+    return `${isOneWayIgnored} ${closureKey}`;
 }
 
 /**

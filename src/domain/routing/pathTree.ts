@@ -13,7 +13,11 @@ export interface PathTree {
 /** Returns the traversals between the origin and `nodeIndex`, the one at `nodeIndex` first. */
 export function tracePath(parentEdges: ParentEdges, nodeIndex: number): Traversal[] {
     const traversals: Traversal[] = [];
-    for (let edge = parentEdges[nodeIndex]; edge; edge = parentEdges[edge.sourceIndex]) {
+    for (
+        let edge = parentEdges[nodeIndex];
+        edge;
+        edge = edge.previousEdge ?? parentEdges[edge.sourceIndex]
+    ) {
         traversals.push(edge.traversal);
     }
     return traversals;
@@ -27,7 +31,7 @@ export function listReachedIndexes({ costs, parentEdges }: PathTree): number[] {
 
 function sumAscentM(parentEdges: ParentEdges, lastEdge: GraphEdge | undefined): number {
     let ascentM = 0;
-    for (let edge = lastEdge; edge; edge = parentEdges[edge.sourceIndex]) {
+    for (let edge = lastEdge; edge; edge = edge.previousEdge ?? parentEdges[edge.sourceIndex]) {
         ascentM += edge.traversal.ascentM;
     }
     return ascentM;
@@ -36,7 +40,7 @@ function sumAscentM(parentEdges: ParentEdges, lastEdge: GraphEdge | undefined): 
 /** Compares the path that ends with `edge` to the known path of equal cost to the same node. */
 export function isPreferredOnTie(parentEdges: ParentEdges, edge: GraphEdge): boolean {
     const knownEdge = parentEdges[edge.targetIndex];
-    if (!knownEdge || knownEdge === edge) {
+    if (!knownEdge) {
         return false;
     }
     const addedAscentM = sumAscentM(parentEdges, edge) - sumAscentM(parentEdges, knownEdge);
