@@ -54,3 +54,13 @@ test('opens each linked screen and is closed on return', async ({ app, page }) =
         await expect(getPanelTitle(page)).not.toBeInViewport();
     }
 });
+
+test('opens as a page under reduced motion', async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await app.open();
+
+    await app.openSidePanel();
+
+    await expect(app.getButton('Saved routes')).toBeVisible();
+    await expect(app.getButton('Back')).toBeVisible();
+});

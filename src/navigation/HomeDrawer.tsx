@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { LegacyPanGesture } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapScreen } from '../screens/Map/MapScreen';
 import { EDGE_SWIPE_WIDTH } from '../screens/Map/styles';
@@ -22,6 +23,7 @@ function addSwipeTestId(gesture: LegacyPanGesture): LegacyPanGesture {
 export function HomeDrawer(): ReactElement {
     const { t } = useTranslation();
     const colors = useColors();
+    const safeArea = useSafeAreaInsets();
     const { width } = useWindowDimensions();
     return (
         <Drawer.Navigator
@@ -37,6 +39,7 @@ export function HomeDrawer(): ReactElement {
                 overlayAccessibilityLabel: t('common.sidePanel.close'),
                 drawerStyle: {
                     width: Math.min(MAX_DRAWER_WIDTH, width * MAX_DRAWER_WIDTH_RATIO),
+                    paddingTop: safeArea.top,
                     backgroundColor: colors.background,
                     borderTopRightRadius: radius.sheet,
                     borderBottomRightRadius: radius.sheet,

@@ -11,6 +11,7 @@ import { HikeIdeasScreen } from '../screens/HikeIdeas/HikeIdeasScreen';
 import { RouteDetailScreen } from '../screens/RouteDetail/RouteDetailScreen';
 import { SavedRoutesScreen } from '../screens/SavedRoutes/SavedRoutesScreen';
 import { SectionDetailScreen } from '../screens/SectionDetail/SectionDetailScreen';
+import { SidePanelScreen } from '../screens/SidePanel/SidePanelScreen';
 import { TripOptionsScreen } from '../screens/TripOptions/TripOptionsScreen';
 import { HomeDrawer } from './HomeDrawer';
 import type { RootStackParams } from './types';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
                 <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} />
                 <Stack.Screen name="SectionDetail" component={SectionDetailScreen} />
+                <Stack.Screen name="SidePanel" component={SidePanelScreen} />
                 <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
             </Stack.Group>
         </Stack.Navigator>

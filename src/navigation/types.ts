@@ -7,6 +7,7 @@ import type {
 export type RootStackParams = {
     /** The map inside the side panel's drawer. */
     Home: undefined;
+    SidePanel: undefined;
     RouteDetail: undefined;
     /** `stepIndex` is an index into the steps of the displayed route. */
     SectionDetail: { sectionId: string; isForward: boolean; stepIndex: number };

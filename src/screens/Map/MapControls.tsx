@@ -1,10 +1,11 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { DrawerActions } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
 import { SquareButton } from '../../components/Controls/IconButton';
+import { useAppNavigation } from '../../navigation/types';
 import { useScreenBackHandler } from '../../providers/useBackHandler';
 import { styles } from './styles';
 
@@ -16,7 +17,8 @@ interface MapControlsProps extends PropsWithChildren {
 /** The side panel's handle in the bottom left corner, and `children` in the bottom right. */
 export function MapControls({ bottomInset, children }: MapControlsProps): ReactElement {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const navigation = useAppNavigation();
+    const isMotionReduced = useReducedMotion();
     const isSidePanelOpen = useDrawerStatus() === 'open';
     useScreenBackHandler('sidePanel', isSidePanelOpen, () =>
         navigation.dispatch(DrawerActions.closeDrawer()),
@@ -25,13 +27,21 @@ export function MapControls({ bottomInset, children }: MapControlsProps): ReactE
         transform: [{ translateY: withTiming(-bottomInset, { duration: 200 }) }],
     }));
 
+    function openSidePanel(): void {
+        if (isMotionReduced) {
+            navigation.navigate('SidePanel');
+        } else {
+            navigation.dispatch(DrawerActions.openDrawer());
+        }
+    }
+
     return (
         <Animated.View pointerEvents="box-none" style={[styles.controls, offsetStyle]}>
             <SquareButton
                 icon="menu"
                 label={t('common.sidePanel.open')}
                 style={styles.control}
-                onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+                onPress={openSidePanel}
             />
             {children}
         </Animated.View>

@@ -22,14 +22,14 @@ const LINKS = [
     { screenName: 'Emergency', titleKey: 'emergency.title', icon: 'phone-alert-outline' },
 ] as const;
 
-export function SidePanel({ onClose }: { onClose(): void }): ReactElement {
+/** `onClose` is absent when the panel is shown as a page. */
+export function SidePanel({ onClose }: { onClose?(): void }): ReactElement {
     const { t } = useTranslation();
     const styles = useStyles(createStyles);
     const navigation = useAppNavigation();
     const safeArea = useSafeAreaInsets();
     return (
         <ScrollView
-            style={{ marginTop: safeArea.top }}
             contentContainerStyle={[
                 styles.content,
                 { paddingBottom: safeArea.bottom + SCREEN_MARGIN },
@@ -56,7 +56,7 @@ export function SidePanel({ onClose }: { onClose(): void }): ReactElement {
                         label={t(titleKey)}
                         isDestructive={screenName === 'Emergency'}
                         onPress={() => {
-                            onClose();
+                            onClose?.();
                             navigation.navigate(screenName);
                         }}
                     />
