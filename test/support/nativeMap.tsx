@@ -50,3 +50,7 @@ export async function renderNativeMap(
         screen.rerender(<NativeMapView {...props} {...changes} />);
     return { ...props, animateToRegion, updateProps };
 }
+
+export function getMapProps() {
+    return getHostViews('MapView')[0].props;
+}
